@@ -1,0 +1,320 @@
+- code: penicillins
+  nameEn: Penicillins
+  nameAr: البنسلينات
+  synonyms: [penicillin, penicillin antibiotics, بنسلين, البنسلين, بنسيلين, البنسيلين, مشتقات البنسلين]
+  isAllergen: true
+  isQuickPick: true
+  members: [amoxicillin, ampicillin, flucloxacillin, cloxacillin, dicloxacillin, oxacillin, benzylpenicillin,
+    phenoxymethylpenicillin, piperacillin, sultamicillin]
+
+- code: cephalosporins
+  nameEn: Cephalosporins
+  nameAr: السيفالوسبورينات
+  synonyms: [cephalosporin, cefalosporin, سيفالوسبورين, السيفالوسبورين, سيفالوسبورينات]
+  isAllergen: true
+  isQuickPick: true
+  members: [cefalexin, cefuroxime, cefixime, ceftriaxone, cefaclor, cefadroxil, cefazolin, cefdinir, cefditoren,
+    cefepime, cefoperazone, cefotaxime, cefoxitin, cefpodoxime, cefprozil, cefradine, ceftaroline, ceftazidime,
+    ceftizoxime, ceftobiprole, ceftolozane]
+
+- code: carbapenems
+  nameEn: Carbapenems
+  nameAr: الكاربابينيمات
+  synonyms: [carbapenem, كاربابينيم, الكاربابينيم]
+  isAllergen: true
+  members: [meropenem, imipenem, ertapenem]
+
+- code: macrolides
+  nameEn: Macrolide antibiotics
+  nameAr: الماكروليدات
+  synonyms: [macrolide, macrolides, ماكروليد, الماكروليد, ماكرولايد]
+  isAllergen: true
+  members: [azithromycin, clarithromycin, erythromycin, roxithromycin, midecamycin, spiramycin]
+
+- code: fluoroquinolones
+  nameEn: Fluoroquinolone antibiotics
+  nameAr: الفلوروكينولونات
+  synonyms: [fluoroquinolone, fluoroquinolones, quinolone, quinolones, كينولون, الكينولون, الكينولونات,
+    فلوروكينولون]
+  isAllergen: true
+  members: [ciprofloxacin, levofloxacin, moxifloxacin, ofloxacin, norfloxacin, gatifloxacin, gemifloxacin,
+    lomefloxacin, delafloxacin]
+
+- code: tetracyclines
+  nameEn: Tetracyclines
+  nameAr: التتراسيكلينات
+  synonyms: [tetracycline antibiotics, تتراسيكلينات]
+  isAllergen: true
+  members: [doxycycline, tetracycline, oxytetracycline, minocycline, tigecycline]
+
+- code: aminoglycosides
+  nameEn: Aminoglycoside antibiotics
+  nameAr: الأمينوجليكوزيدات
+  synonyms: [aminoglycoside, aminoglycosides, أمينوجليكوزيد, أمينوغليكوزيد]
+  isAllergen: true
+  members: [gentamicin, amikacin, tobramycin, neomycin, streptomycin]
+
+- code: lincosamides
+  nameEn: Lincosamide antibiotics
+  nameAr: اللينكوساميدات
+  synonyms: [lincosamide, lincosamides, لينكوساميد]
+  isAllergen: true
+  members: [clindamycin, lincomycin]
+
+- code: nitroimidazoles
+  nameEn: Nitroimidazoles
+  nameAr: النيتروإيميدازولات
+  synonyms: [nitroimidazole, نيتروإيميدازول]
+  isAllergen: true
+  members: [metronidazole, tinidazole, secnidazole]
+
+- code: rifamycins
+  nameEn: Rifamycins
+  nameAr: الريفاميسينات
+  synonyms: [rifamycin, ريفاميسين]
+  isAllergen: true
+  members: [rifampicin, rifaximin, rifabutin]
+
+- code: sulfonamide-antibiotics
+  nameEn: Sulfa antibiotics
+  nameAr: مضادات السلفا الحيوية
+  synonyms: [sulfa, sulpha, sulfa drugs, sulpha drugs, sulfonamide, sulfonamides, sulphonamide, sulphonamides,
+    sulfonamide antibiotics, سلفا, السلفا, أدوية السلفا, مركبات السلفا, سلفوناميد, السلفوناميدات]
+  isAllergen: true
+  isQuickPick: true
+  members: [sulfamethoxazole, sulfadiazine, sulfasalazine, sulfacetamide, sulfathiazole]
+
+- code: azole-antifungals
+  nameEn: Azole antifungals
+  nameAr: مضادات الفطريات الآزولية
+  synonyms: [azole, azoles, آزول, الآزولات]
+  isAllergen: true
+  members: [fluconazole, itraconazole, ketoconazole, voriconazole, posaconazole, miconazole, clotrimazole,
+    econazole]
+
+- code: nsaids
+  nameEn: Anti-inflammatory painkillers (NSAIDs)
+  nameAr: مضادات الالتهاب غير الستيرويدية
+  synonyms: [NSAID, NSAIDs, anti-inflammatories, anti-inflammatory, anti-inflammatory painkillers, nonsteroidal
+      anti-inflammatory drugs, non-steroidal anti-inflammatory drugs, salicylates, مضادات الالتهاب, مضاد
+      الالتهاب, مضاد التهاب, المسكنات غير الستيرويدية, الساليسيلات]
+  isAllergen: true
+  isQuickPick: true
+  members: [aspirin, ibuprofen, diclofenac, naproxen, celecoxib, meloxicam, aceclofenac, ketoprofen, dexketoprofen,
+    flurbiprofen, loxoprofen, mefenamic-acid, indometacin, ketorolac, piroxicam, tenoxicam, lornoxicam,
+    etoricoxib, parecoxib, nepafenac, bromfenac]
+
+- code: opioids
+  nameEn: Opioid painkillers
+  nameAr: المسكنات الأفيونية
+  synonyms: [opioid, opioids, opiate, opiates, narcotic painkillers, الأفيونات, أفيونات, الأفيونيات, المواد
+      الأفيونية, مشتقات المورفين]
+  isAllergen: true
+  isQuickPick: true
+  members: [tramadol, codeine, morphine, fentanyl, oxycodone, hydromorphone, pethidine, methadone, buprenorphine,
+    nalbuphine]
+
+- code: ace-inhibitors
+  nameEn: ACE inhibitors
+  nameAr: مثبطات الإنزيم المحول للأنجيوتنسين
+  synonyms: [ACE inhibitor, ACEI, مثبطات ACE, مثبطات الإنزيم المحول]
+  isAllergen: true
+  members: [lisinopril, enalapril, ramipril, captopril, perindopril, fosinopril, imidapril]
+
+- code: angiotensin-receptor-blockers
+  nameEn: Angiotensin receptor blockers
+  nameAr: حاصرات مستقبلات الأنجيوتنسين
+  synonyms: [ARB, ARBs, sartans, angiotensin receptor blocker, السارتانات, مضادات مستقبلات الأنجيوتنسين]
+  isAllergen: true
+  members: [losartan, valsartan, irbesartan, olmesartan, candesartan, telmisartan, azilsartan, eprosartan]
+
+- code: beta-blockers
+  nameEn: Beta blockers
+  nameAr: حاصرات بيتا
+  synonyms: [beta blocker, beta-blocker, beta-blockers, حاصرات مستقبلات بيتا, مثبطات بيتا]
+  isAllergen: true
+  members: [bisoprolol, atenolol, metoprolol, carvedilol, propranolol, nebivolol, labetalol, timolol,
+    betaxolol, sotalol]
+
+- code: dihydropyridines
+  nameEn: Dihydropyridine calcium channel blockers
+  nameAr: حاصرات قنوات الكالسيوم من فئة ديهيدروبيريدين
+  synonyms: [dihydropyridine, dihydropyridines, ديهيدروبيريدين]
+  isAllergen: true
+  members: [amlodipine, nifedipine, felodipine, lercanidipine, nimodipine]
+
+- code: thiazide-diuretics
+  nameEn: Thiazide diuretics
+  nameAr: مدرات البول الثيازيدية
+  synonyms: [thiazide, thiazides, ثيازيد, الثيازيد, الثيازيدات]
+  isAllergen: true
+  members: [hydrochlorothiazide, indapamide, chlortalidone, metolazone]
+
+- code: nitrates
+  nameEn: Nitrates
+  nameAr: النترات
+  synonyms: [nitrate, nitrate medicines, نترات, النيترات]
+  isAllergen: true
+  members: [nitroglycerin, isosorbide-mononitrate, isosorbide-dinitrate]
+
+- code: statins
+  nameEn: Statins
+  nameAr: الستاتينات
+  synonyms: [statin, ستاتين, الستاتين, ستاتينات]
+  isAllergen: true
+  members: [atorvastatin, rosuvastatin, simvastatin, pravastatin, fluvastatin, pitavastatin]
+
+- code: fibrates
+  nameEn: Fibrates
+  nameAr: الفيبرات
+  synonyms: [fibrate, فيبرات, الفايبرات]
+  isAllergen: true
+  members: [fenofibrate, gemfibrozil, bezafibrate]
+
+- code: sulfonylureas
+  nameEn: Sulfonylureas
+  nameAr: أدوية السلفونيل يوريا
+  synonyms: [sulfonylurea, sulphonylurea, sulphonylureas, سلفونيل يوريا, السلفونيل يوريا]
+  isAllergen: true
+  members: [glimepiride, glibenclamide, gliclazide, glipizide]
+
+- code: insulins
+  nameEn: Insulins
+  nameAr: الإنسولينات
+  synonyms: [insulin, إنسولين, الإنسولين]
+  isAllergen: true
+  members: [insulin-glargine, insulin-aspart, insulin-human, insulin-isophane, insulin-lispro, insulin-glulisine,
+    insulin-detemir, insulin-degludec]
+
+- code: heparins
+  nameEn: Heparins
+  nameAr: الهيبارينات
+  synonyms: [low molecular weight heparin, LMWH, الهيبارين منخفض الوزن الجزيئي]
+  isAllergen: true
+  members: [enoxaparin, heparin, tinzaparin, bemiparin, dalteparin]
+
+- code: corticosteroids
+  nameEn: Corticosteroids
+  nameAr: الكورتيكوستيرويدات
+  synonyms: [corticosteroid, steroid, steroids, cortisone, كورتيزون, الكورتيزون, ستيرويد, الستيرويدات,
+    مشتقات الكورتيزون]
+  isAllergen: true
+  members: [prednisolone, dexamethasone, prednisone, methylprednisolone, hydrocortisone, betamethasone,
+    triamcinolone, budesonide, fluticasone, beclometasone, mometasone]
+
+- code: proton-pump-inhibitors
+  nameEn: Proton pump inhibitors
+  nameAr: مثبطات مضخة البروتون
+  synonyms: [PPI, PPIs, proton pump inhibitor, مثبط مضخة البروتون]
+  isAllergen: true
+  members: [omeprazole, esomeprazole, pantoprazole, lansoprazole, dexlansoprazole, rabeprazole]
+
+- code: h2-blockers
+  nameEn: H2 blockers
+  nameAr: حاصرات مستقبلات الهيستامين 2
+  synonyms: [H2 blocker, H2 antagonists, حاصرات H2]
+  isAllergen: true
+  members: [famotidine, ranitidine, cimetidine, nizatidine]
+
+- code: benzodiazepines
+  nameEn: Benzodiazepines
+  nameAr: البنزوديازيبينات
+  synonyms: [benzodiazepine, benzos, بنزوديازيبين, البنزوديازيبين]
+  isAllergen: true
+  members: [alprazolam, diazepam, clonazepam, lorazepam, bromazepam, midazolam, clobazam, chlordiazepoxide,
+    nitrazepam]
+
+- code: ssris
+  nameEn: SSRI antidepressants
+  nameAr: مثبطات استرداد السيروتونين الانتقائية
+  synonyms: [SSRI, SSRIs, selective serotonin reuptake inhibitors, مثبطات استرداد السيروتونين]
+  isAllergen: true
+  members: [sertraline, escitalopram, citalopram, fluoxetine, paroxetine, fluvoxamine, dapoxetine]
+
+- code: tricyclic-antidepressants
+  nameEn: Tricyclic antidepressants
+  nameAr: مضادات الاكتئاب ثلاثية الحلقات
+  synonyms: [tricyclic, tricyclics, TCA, TCAs, ثلاثية الحلقات]
+  isAllergen: true
+  members: [amitriptyline, nortriptyline, imipramine, clomipramine]
+
+- code: aromatic-anticonvulsants
+  nameEn: Aromatic seizure medicines
+  nameAr: مضادات الصرع العطرية
+  synonyms: [aromatic anticonvulsants, aromatic antiepileptics, مضادات الاختلاج العطرية]
+  isAllergen: true
+  members: [carbamazepine, phenytoin, oxcarbazepine, phenobarbital, primidone, fosphenytoin]
+
+- code: triptans
+  nameEn: Triptans
+  nameAr: التريبتانات
+  synonyms: [triptan, تريبتان, التريبتان]
+  isAllergen: true
+  members: [sumatriptan, eletriptan, zolmitriptan, rizatriptan]
+
+- code: setrons
+  nameEn: 5-HT3 anti-nausea medicines (setrons)
+  nameAr: مضادات الغثيان من فئة السيترون
+  synonyms: [setron, setrons, 5-HT3 antagonists, السيترونات]
+  isAllergen: true
+  members: [ondansetron, granisetron, palonosetron]
+
+- code: pde5-inhibitors
+  nameEn: PDE5 inhibitors
+  nameAr: مثبطات الفوسفوديستيراز 5
+  synonyms: [PDE5 inhibitor, PDE5, مثبطات PDE5]
+  isAllergen: true
+  members: [sildenafil, tadalafil, vardenafil, avanafil]
+
+- code: xanthines
+  nameEn: Xanthines
+  nameAr: الزانثينات
+  synonyms: [xanthine, methylxanthines, زانثين, الميثيل زانثينات]
+  isAllergen: true
+  members: [theophylline, caffeine, aminophylline, pentoxifylline]
+
+- code: aminoquinolines
+  nameEn: Aminoquinoline antimalarials
+  nameAr: الأمينوكينولينات
+  synonyms: [aminoquinoline, aminoquinolines, 4-aminoquinolines, أمينوكينولين]
+  isAllergen: true
+  members: [hydroxychloroquine, chloroquine]
+
+- code: retinoids
+  nameEn: Retinoids
+  nameAr: الريتينويدات
+  synonyms: [retinoid, vitamin A derivatives, ريتينويد, مشتقات فيتامين أ]
+  isAllergen: true
+  members: [isotretinoin, tretinoin, acitretin, adapalene]
+
+- code: bisphosphonates
+  nameEn: Bisphosphonates
+  nameAr: البيسفوسفونات
+  synonyms: [bisphosphonate, بيسفوسفونات]
+  isAllergen: true
+  members: [alendronate, risedronate, ibandronate, zoledronic-acid]
+
+- code: local-anesthetics
+  nameEn: Local anesthetics
+  nameAr: أدوية التخدير الموضعي
+  synonyms: [local anesthetic, local anaesthetic, local anaesthetics, local anesthesia, مخدر موضعي, المخدر
+      الموضعي, التخدير الموضعي, بنج موضعي, البنج الموضعي]
+  isAllergen: true
+  members: [lidocaine, bupivacaine, articaine, mepivacaine, prilocaine, benzocaine, tetracaine]
+
+- code: anticoagulants
+  nameEn: Anticoagulants
+  nameAr: مضادات التخثر
+  members: [warfarin, apixaban, rivaroxaban, dabigatran, enoxaparin, heparin, tinzaparin, bemiparin, dalteparin]
+
+- code: p2y12-inhibitors
+  nameEn: P2Y12 antiplatelet medicines
+  nameAr: مضادات الصفيحات من فئة P2Y12
+  members: [clopidogrel, ticagrelor]
+
+- code: non-aspirin-nsaids
+  nameEn: NSAIDs other than aspirin
+  nameAr: مضادات الالتهاب غير الستيرويدية عدا الأسبرين
+  members: [ibuprofen, diclofenac, naproxen, celecoxib, meloxicam, aceclofenac, ketoprofen, dexketoprofen,
+    flurbiprofen, loxoprofen, mefenamic-acid, indometacin, ketorolac, piroxicam, tenoxicam, lornoxicam,
+    etoricoxib, parecoxib]

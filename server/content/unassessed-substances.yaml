@@ -1,0 +1,169 @@
+- {code: flucloxacillin, nameEn: Flucloxacillin, nameAr: فلوكلوكساسيلين, aliases: [floxacillin, flucloxacillin sodium]}
+- {code: cloxacillin, nameEn: Cloxacillin, nameAr: كلوكساسيلين, aliases: [cloxacillin sodium]}
+- {code: dicloxacillin, nameEn: Dicloxacillin, nameAr: ديكلوكساسيلين}
+- {code: oxacillin, nameEn: Oxacillin, nameAr: أوكساسيلين}
+- {code: benzylpenicillin, nameEn: Benzylpenicillin, nameAr: بنزيل بنسلين, aliases: [penicillin g, benzathine benzylpenicillin, benzathine penicillin, procaine penicillin, بنسلين ج]}
+- {code: phenoxymethylpenicillin, nameEn: Phenoxymethylpenicillin, nameAr: فينوكسي ميثيل بنسلين, aliases: [penicillin v, phenoxymethylpenicillin (penicillin v), phenoxymethylpenicillin (penicilin v)]}
+- {code: piperacillin, nameEn: Piperacillin, nameAr: بيبيراسيلين, aliases: [piperacillin sodium]}
+- {code: sultamicillin, nameEn: Sultamicillin, nameAr: سلتاميسيلين}
+- {code: cefaclor, nameEn: Cefaclor, nameAr: سيفاكلور}
+- {code: cefadroxil, nameEn: Cefadroxil, nameAr: سيفادروكسيل}
+- {code: cefazolin, nameEn: Cefazolin, nameAr: سيفازولين, aliases: [cephazolin, cefazolin (cephazolin), cefazolin sodium]}
+- {code: cefdinir, nameEn: Cefdinir, nameAr: سيفدينير}
+- {code: cefditoren, nameEn: Cefditoren, nameAr: سيفديتورين, aliases: [cefditoren pivoxil]}
+- {code: cefepime, nameEn: Cefepime, nameAr: سيفيبيم, aliases: [cefepime hydrochloride]}
+- {code: cefoperazone, nameEn: Cefoperazone, nameAr: سيفوبيرازون}
+- {code: cefotaxime, nameEn: Cefotaxime, nameAr: سيفوتاكسيم, aliases: [cefotaxime sodium]}
+- {code: cefoxitin, nameEn: Cefoxitin, nameAr: سيفوكسيتين, aliases: [cefoxitin sodium]}
+- {code: cefpodoxime, nameEn: Cefpodoxime, nameAr: سيفبودوكسيم, aliases: [cefpodoxime proxetil]}
+- {code: cefprozil, nameEn: Cefprozil, nameAr: سيفبروزيل}
+- {code: cefradine, nameEn: Cefradine, nameAr: سيفرادين, aliases: [cephradine, cefradine (cephradine)]}
+- {code: ceftaroline, nameEn: Ceftaroline, nameAr: سيفتارولين, aliases: [ceftaroline fosamil, ceftaroline fosamil acetic acid solvate monohydrate]}
+- {code: ceftazidime, nameEn: Ceftazidime, nameAr: سيفتازيديم, aliases: [ceftazidime pentahydrate]}
+- {code: ceftizoxime, nameEn: Ceftizoxime, nameAr: سيفتيزوكسيم}
+- {code: ceftobiprole, nameEn: Ceftobiprole, nameAr: سيفتوبيبرول, aliases: [ceftobiprole medocaril sodium]}
+- {code: ceftolozane, nameEn: Ceftolozane, nameAr: سيفتولوزان}
+- {code: meropenem, nameEn: Meropenem, nameAr: ميروبينيم, aliases: [meropenem trihydrate]}
+- {code: imipenem, nameEn: Imipenem, nameAr: إيميبينيم, aliases: [imipenem monohydrate]}
+- {code: ertapenem, nameEn: Ertapenem, nameAr: إرتابينيم, aliases: [ertapenem sodium]}
+- {code: roxithromycin, nameEn: Roxithromycin, nameAr: روكسيثرومايسين}
+- {code: midecamycin, nameEn: Midecamycin, nameAr: ميديكامايسين}
+- {code: spiramycin, nameEn: Spiramycin, nameAr: سبيرامايسين}
+- {code: ofloxacin, nameEn: Ofloxacin, nameAr: أوفلوكساسين}
+- {code: norfloxacin, nameEn: Norfloxacin, nameAr: نورفلوكساسين}
+- {code: gatifloxacin, nameEn: Gatifloxacin, nameAr: جاتيفلوكساسين}
+- {code: gemifloxacin, nameEn: Gemifloxacin, nameAr: جيميفلوكساسين, aliases: [gemifloxacin mesylate]}
+- {code: lomefloxacin, nameEn: Lomefloxacin, nameAr: لوميفلوكساسين}
+- {code: delafloxacin, nameEn: Delafloxacin, nameAr: ديلافلوكساسين, aliases: [delafloxacin meglumine]}
+- {code: tetracycline, nameEn: Tetracycline, nameAr: تتراسيكلين, aliases: [tetracycline hydrochloride, تتراسايكلين]}
+- {code: oxytetracycline, nameEn: Oxytetracycline, nameAr: أوكسي تتراسيكلين}
+- {code: minocycline, nameEn: Minocycline, nameAr: مينوسيكلين}
+- {code: tigecycline, nameEn: Tigecycline, nameAr: تيجيسيكلين}
+- {code: gentamicin, nameEn: Gentamicin, nameAr: جنتاميسين, aliases: [gentamycin, gentamicin sulfate, جنتامايسين]}
+- {code: amikacin, nameEn: Amikacin, nameAr: أميكاسين, aliases: [amikacin sulfate]}
+- {code: tobramycin, nameEn: Tobramycin, nameAr: توبرامايسين}
+- {code: neomycin, nameEn: Neomycin, nameAr: نيومايسين, aliases: [neomycin sulphate, neomycin sulfate]}
+- {code: streptomycin, nameEn: Streptomycin, nameAr: ستربتومايسين}
+- {code: lincomycin, nameEn: Lincomycin, nameAr: لينكومايسين}
+- {code: tinidazole, nameEn: Tinidazole, nameAr: تينيدازول}
+- {code: secnidazole, nameEn: Secnidazole, nameAr: سيكنيدازول}
+- {code: rifaximin, nameEn: Rifaximin, nameAr: ريفاكسيمين, aliases: [rifaximin-a]}
+- {code: rifabutin, nameEn: Rifabutin, nameAr: ريفابيوتين}
+- {code: sulfadiazine, nameEn: Sulfadiazine, nameAr: سلفاديازين, aliases: [sulphadiazine, silver sulfadiazine, silver sulfadiazine (sulphadiazine)]}
+- {code: sulfasalazine, nameEn: Sulfasalazine, nameAr: سلفاسالازين, aliases: [sulphasalazine]}
+- {code: sulfacetamide, nameEn: Sulfacetamide, nameAr: سلفاسيتاميد}
+- {code: sulfathiazole, nameEn: Sulfathiazole, nameAr: سلفاثيازول, aliases: [sulphathiazol]}
+- {code: ketoconazole, nameEn: Ketoconazole, nameAr: كيتوكونازول}
+- {code: voriconazole, nameEn: Voriconazole, nameAr: فوريكونازول}
+- {code: posaconazole, nameEn: Posaconazole, nameAr: بوساكونازول}
+- {code: miconazole, nameEn: Miconazole, nameAr: ميكونازول, aliases: [miconazole nitrate]}
+- {code: clotrimazole, nameEn: Clotrimazole, nameAr: كلوتريمازول}
+- {code: econazole, nameEn: Econazole, nameAr: إيكونازول, aliases: [econazole nitrate]}
+- {code: aceclofenac, nameEn: Aceclofenac, nameAr: أسيكلوفيناك}
+- {code: ketoprofen, nameEn: Ketoprofen, nameAr: كيتوبروفين}
+- {code: dexketoprofen, nameEn: Dexketoprofen, nameAr: ديكسكيتوبروفين, aliases: [dexketoprofen trometamol]}
+- {code: flurbiprofen, nameEn: Flurbiprofen, nameAr: فلوربيبروفين}
+- {code: loxoprofen, nameEn: Loxoprofen, nameAr: لوكسوبروفين}
+- {code: mefenamic-acid, nameEn: Mefenamic acid, nameAr: حمض الميفيناميك, aliases: [ميفيناميك]}
+- {code: indometacin, nameEn: Indometacin, nameAr: إندوميثاسين, aliases: [indomethacin, indometacin (indomethacin)]}
+- {code: ketorolac, nameEn: Ketorolac, nameAr: كيتورولاك, aliases: [ketorolac trometamol, ketorolac tromethamine]}
+- {code: piroxicam, nameEn: Piroxicam, nameAr: بيروكسيكام}
+- {code: tenoxicam, nameEn: Tenoxicam, nameAr: تينوكسيكام}
+- {code: lornoxicam, nameEn: Lornoxicam, nameAr: لورنوكسيكام}
+- {code: etoricoxib, nameEn: Etoricoxib, nameAr: إيتوريكوكسيب}
+- {code: parecoxib, nameEn: Parecoxib, nameAr: باريكوكسيب}
+- {code: nepafenac, nameEn: Nepafenac, nameAr: نيبافيناك}
+- {code: bromfenac, nameEn: Bromfenac, nameAr: برومفيناك, aliases: [bromfenac sodium]}
+- {code: fentanyl, nameEn: Fentanyl, nameAr: فنتانيل, aliases: [fentanyl citrate]}
+- {code: oxycodone, nameEn: Oxycodone, nameAr: أوكسيكودون, aliases: [oxycodone hydrochloride, oxycodone hcl]}
+- {code: hydromorphone, nameEn: Hydromorphone, nameAr: هيدرومورفون, aliases: [hydromorphone hydrochloride]}
+- {code: pethidine, nameEn: Pethidine, nameAr: بيثيدين, aliases: [meperidine, pethidine hydrochloride, pethidine hydrochloridee]}
+- {code: methadone, nameEn: Methadone, nameAr: ميثادون}
+- {code: buprenorphine, nameEn: Buprenorphine, nameAr: بوبرينورفين}
+- {code: nalbuphine, nameEn: Nalbuphine, nameAr: نالبوفين}
+- {code: captopril, nameEn: Captopril, nameAr: كابتوبريل}
+- {code: perindopril, nameEn: Perindopril, nameAr: بيريندوبريل, aliases: [perindopril arginine, perindopril butylamine, perindopril erbumine]}
+- {code: fosinopril, nameEn: Fosinopril, nameAr: فوسينوبريل, aliases: [fosinopril sodium]}
+- {code: imidapril, nameEn: Imidapril, nameAr: إيميدابريل, aliases: [imidapril hydrochloride]}
+- {code: azilsartan, nameEn: Azilsartan, nameAr: أزيلسارتان, aliases: [azilsartan medoxomil]}
+- {code: eprosartan, nameEn: Eprosartan, nameAr: إبروسارتان, aliases: [eprosartan mesylate]}
+- {code: nebivolol, nameEn: Nebivolol, nameAr: نيبيفولول, aliases: [nebivolol hydrochloride]}
+- {code: labetalol, nameEn: Labetalol, nameAr: لابيتالول, aliases: [labetalol hydrochloride]}
+- {code: timolol, nameEn: Timolol, nameAr: تيمولول, aliases: [timolol maleate, timolol (as maleate)]}
+- {code: betaxolol, nameEn: Betaxolol, nameAr: بيتاكسولول, aliases: [betaxolol hydrochloride]}
+- {code: sotalol, nameEn: Sotalol, nameAr: سوتالول}
+- {code: felodipine, nameEn: Felodipine, nameAr: فيلوديبين}
+- {code: lercanidipine, nameEn: Lercanidipine, nameAr: ليركانيديبين, aliases: [lercanidipine hydrochloride]}
+- {code: nimodipine, nameEn: Nimodipine, nameAr: نيموديبين}
+- {code: chlortalidone, nameEn: Chlortalidone, nameAr: كلورتاليدون, aliases: [chlorthalidone]}
+- {code: metolazone, nameEn: Metolazone, nameAr: ميتولازون}
+- {code: isosorbide-dinitrate, nameEn: Isosorbide dinitrate, nameAr: إيزوسوربيد ثنائي النترات}
+- {code: pravastatin, nameEn: Pravastatin, nameAr: برافاستاتين, aliases: [pravastatin sodium]}
+- {code: fluvastatin, nameEn: Fluvastatin, nameAr: فلوفاستاتين}
+- {code: pitavastatin, nameEn: Pitavastatin, nameAr: بيتافاستاتين}
+- {code: bezafibrate, nameEn: Bezafibrate, nameAr: بيزافيبرات}
+- {code: gliclazide, nameEn: Gliclazide, nameAr: جليكلازيد, aliases: [غليكلازيد]}
+- {code: glipizide, nameEn: Glipizide, nameAr: جليبيزيد, aliases: [غليبيزيد]}
+- {code: insulin-human, nameEn: Insulin human, nameAr: إنسولين بشري, aliases: [human insulin, regular insulin, insulin neutral, insulin nutral]}
+- {code: insulin-isophane, nameEn: Insulin isophane, nameAr: إنسولين أيزوفان, aliases: [insulin nph, nph insulin, insulin hm isophane mc]}
+- {code: insulin-lispro, nameEn: Insulin lispro, nameAr: إنسولين ليسبرو}
+- {code: insulin-glulisine, nameEn: Insulin glulisine, nameAr: إنسولين جلوليزين}
+- {code: insulin-detemir, nameEn: Insulin detemir, nameAr: إنسولين ديتيمير}
+- {code: insulin-degludec, nameEn: Insulin degludec, nameAr: إنسولين ديجلوديك}
+- {code: heparin, nameEn: Heparin, nameAr: هيبارين, aliases: [heparin sodium, heparin calcium, unfractionated heparin, الهيبارين]}
+- {code: tinzaparin, nameEn: Tinzaparin, nameAr: تينزابارين, aliases: [tinzaparin sodium]}
+- {code: bemiparin, nameEn: Bemiparin, nameAr: بيميبارين, aliases: [bemiparin sodium]}
+- {code: dalteparin, nameEn: Dalteparin, nameAr: دالتيبارين}
+- {code: prednisone, nameEn: Prednisone, nameAr: بريدنيزون}
+- {code: methylprednisolone, nameEn: Methylprednisolone, nameAr: ميثيل بريدنيزولون, aliases: [methylprednisolone acetate, methylprednisolone sodium succinate, methylprednisolone hydrogen succinate]}
+- {code: hydrocortisone, nameEn: Hydrocortisone, nameAr: هيدروكورتيزون, aliases: [hydrocortisone acetate, hydrocortisone butyrate, hydrocortisone sodium succinate, hydrocortsone acetate]}
+- {code: betamethasone, nameEn: Betamethasone, nameAr: بيتاميثازون, aliases: [betamethasone dipropionate, betamethasone valerate, betamethasone sodium phosphate, betamethasone (as dipropionate)]}
+- {code: triamcinolone, nameEn: Triamcinolone, nameAr: تريامسينولون, aliases: [triamcinolone acetonide]}
+- {code: budesonide, nameEn: Budesonide, nameAr: بوديزونيد}
+- {code: fluticasone, nameEn: Fluticasone, nameAr: فلوتيكازون, aliases: [fluticasone propionate, fluticasone furoate, fluticasone furoate micronised]}
+- {code: beclometasone, nameEn: Beclometasone, nameAr: بيكلوميثازون, aliases: [beclomethasone, beclometasone dipropionate, beclomethasone dipropionate]}
+- {code: mometasone, nameEn: Mometasone, nameAr: موميتازون, aliases: [mometasone furoate]}
+- {code: lansoprazole, nameEn: Lansoprazole, nameAr: لانسوبرازول}
+- {code: dexlansoprazole, nameEn: Dexlansoprazole, nameAr: ديكسلانسوبرازول}
+- {code: rabeprazole, nameEn: Rabeprazole, nameAr: رابيبرازول, aliases: [rabeprazole sodium]}
+- {code: ranitidine, nameEn: Ranitidine, nameAr: رانيتيدين}
+- {code: cimetidine, nameEn: Cimetidine, nameAr: سيميتيدين}
+- {code: nizatidine, nameEn: Nizatidine, nameAr: نيزاتيدين}
+- {code: lorazepam, nameEn: Lorazepam, nameAr: لورازيبام}
+- {code: bromazepam, nameEn: Bromazepam, nameAr: برومازيبام}
+- {code: midazolam, nameEn: Midazolam, nameAr: ميدازولام}
+- {code: clobazam, nameEn: Clobazam, nameAr: كلوبازام}
+- {code: chlordiazepoxide, nameEn: Chlordiazepoxide, nameAr: كلورديازيبوكسيد}
+- {code: nitrazepam, nameEn: Nitrazepam, nameAr: نيترازيبام}
+- {code: fluvoxamine, nameEn: Fluvoxamine, nameAr: فلوفوكسامين, aliases: [fluvoxamine maleate]}
+- {code: dapoxetine, nameEn: Dapoxetine, nameAr: دابوكسيتين, aliases: [dapoxetine hydrochloride]}
+- {code: nortriptyline, nameEn: Nortriptyline, nameAr: نورتريبتيلين}
+- {code: imipramine, nameEn: Imipramine, nameAr: إيميبرامين, aliases: [imipramine hydrochloride]}
+- {code: clomipramine, nameEn: Clomipramine, nameAr: كلوميبرامين, aliases: [clomipramine hydrochloride]}
+- {code: oxcarbazepine, nameEn: Oxcarbazepine, nameAr: أوكسكاربازيبين}
+- {code: phenobarbital, nameEn: Phenobarbital, nameAr: فينوباربيتال, aliases: [phenobarbitone, phenobarbital sodium, فينوباربيتون]}
+- {code: primidone, nameEn: Primidone, nameAr: بريميدون}
+- {code: fosphenytoin, nameEn: Fosphenytoin, nameAr: فوسفينيتوين}
+- {code: eletriptan, nameEn: Eletriptan, nameAr: إليتريبتان}
+- {code: zolmitriptan, nameEn: Zolmitriptan, nameAr: زولميتريبتان}
+- {code: rizatriptan, nameEn: Rizatriptan, nameAr: ريزاتريبتان}
+- {code: granisetron, nameEn: Granisetron, nameAr: جرانيسيترون}
+- {code: palonosetron, nameEn: Palonosetron, nameAr: بالونوسيترون, aliases: [palonosetron hydrochloride]}
+- {code: vardenafil, nameEn: Vardenafil, nameAr: فاردينافيل}
+- {code: avanafil, nameEn: Avanafil, nameAr: أفانافيل}
+- {code: aminophylline, nameEn: Aminophylline, nameAr: أمينوفيلين}
+- {code: pentoxifylline, nameEn: Pentoxifylline, nameAr: بنتوكسيفيلين}
+- {code: chloroquine, nameEn: Chloroquine, nameAr: كلوروكين, aliases: [chloroquine phosphate]}
+- {code: tretinoin, nameEn: Tretinoin, nameAr: تريتينوين}
+- {code: acitretin, nameEn: Acitretin, nameAr: أسيتريتين}
+- {code: adapalene, nameEn: Adapalene, nameAr: أدابالين}
+- {code: risedronate, nameEn: Risedronate, nameAr: ريزيدرونات, aliases: [risedronic acid, risedronate sodium]}
+- {code: ibandronate, nameEn: Ibandronate, nameAr: إيباندرونات, aliases: [ibandronic acid]}
+- {code: zoledronic-acid, nameEn: Zoledronic acid, nameAr: حمض الزوليدرونيك, aliases: [zoledronate, zoledronic acid monohydrate]}
+- {code: lidocaine, nameEn: Lidocaine, nameAr: ليدوكايين, aliases: [lignocaine, lidocaine hydrochloride, lidocaine (lignocaine), lidocaine (lignocaine) hydrochloride, ليدوكائين]}
+- {code: bupivacaine, nameEn: Bupivacaine, nameAr: بوبيفاكايين, aliases: [bupivacaine hydrochloride, bupivacaine hcl]}
+- {code: articaine, nameEn: Articaine, nameAr: أرتيكايين, aliases: [articaine hydrochloride]}
+- {code: mepivacaine, nameEn: Mepivacaine, nameAr: ميبيفاكايين, aliases: [mepivacaine hydrochloride, mepivacaine hcl]}
+- {code: prilocaine, nameEn: Prilocaine, nameAr: بريلوكايين, aliases: [prilocaine hydrochloride]}
+- {code: benzocaine, nameEn: Benzocaine, nameAr: بنزوكايين}
+- {code: tetracaine, nameEn: Tetracaine, nameAr: تتراكايين, aliases: [amethocaine, tetracaine (amethocaine) hydrochloride]}
