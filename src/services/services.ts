@@ -1,0 +1,29 @@
+import { deviceDateTimePicker, type DateTimePicker } from './date-time-picker';
+import { deviceDocumentViewer, type DocumentViewer } from './document-viewer';
+import { deviceHaptics, type Haptics } from './haptics';
+import { deviceLayoutDirection, type LayoutDirection } from './layout-direction';
+import { deviceNetworkState, type NetworkState } from './network-state';
+import { deviceSecureStorage, type SecureStorage } from './secure-storage';
+
+/** Everything that the app needs from its environment. The entry point provides it. */
+export interface Services {
+  apiUrl: string;
+  dateTimePicker: DateTimePicker;
+  documentViewer: DocumentViewer;
+  haptics: Haptics;
+  layoutDirection: LayoutDirection;
+  networkState: NetworkState;
+  secureStorage: SecureStorage;
+}
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    dateTimePicker: deviceDateTimePicker,
+    documentViewer: deviceDocumentViewer,
+    haptics: deviceHaptics,
+    layoutDirection: deviceLayoutDirection,
+    networkState: deviceNetworkState,
+    secureStorage: deviceSecureStorage,
+  };
+}
