@@ -1,0 +1,187 @@
+code: diclofenac
+nameEn: Diclofenac
+nameAr: ديكلوفيناك
+aliases: [diclofenac sodium, diclofenac potassium, diclofenac diethylamine, diclofenac diethylammonium, diclofenac epolamine, ديكلوفيناك الصوديوم, ديكلوفيناك البوتاسيوم, دايكلوفيناك]
+assessedAdministrationRoutes: [oral, topical]
+sourceRef: US prescribing information for diclofenac, DailyMed set 363764a0-e0a8-3e3f-e063-6294a90ad672; US label for diclofenac potassium tablets, DailyMed set 1582c050-925a-4af8-a44f-948017946ae6 (2021-05-10); US label for diclofenac topical solution, DailyMed set d99ef8e0-1cb2-42ea-8b38-837ce8c8e672 (2014-11-12); UK, Spanish, Polish and Italian product information for Voltaren Emulgel 1.16%, excerpts
+sourceVersion: '2025-06-01'
+sections:
+  - type: indication
+    en: An anti-inflammatory painkiller (NSAID) for arthritis, ankylosing spondylitis, period pain and other pain.
+    ar: مسكّن مضاد للالتهاب لعلاج التهاب المفاصل والتهاب الفقار اللاصق وألم الدورة الشهرية وآلام أخرى.
+  - type: dosing
+    en: Adults usually take 100 to 150 mg a day in divided doses. Your prescriber sets the dose for your condition and product.
+    ar: جرعة البالغين المعتادة 100 إلى 150 ملغ يوميًا مقسمة على جرعات. يحدد الطبيب الجرعة بحسب حالتك والمستحضر.
+    routes: [oral]
+  - type: contraindication
+    en: Not for people who have had asthma, hives or another allergic reaction after aspirin or any anti-inflammatory painkiller (NSAID).
+    ar: لا يناسب من سبق أن أصيب بنوبة ربو أو شرى أو حساسية أخرى بعد الأسبرين أو أي مسكّن مضاد للالتهاب.
+    allergenCodes: [nsaids]
+  - type: contraindication
+    en: Not for use just before or after heart bypass surgery, when it raises the risk of heart attack and stroke. If your surgery was long ago, ask your doctor.
+    ar: لا يُستخدم قبيل جراحة مجازة الشرايين التاجية أو بُعيدها، لأنه يزيد خطر النوبة القلبية والسكتة الدماغية. إن كانت جراحتك قديمة فاستشر طبيبك.
+    conditionCodes: [Z95.1]
+  - type: warning
+    en: It raises the risk of heart attack and stroke, more so with heart or blood vessel disease. Get urgent help for chest pain, weakness on one side or slurred speech.
+    ar: يزيد خطر النوبة القلبية والسكتة الدماغية، خاصة مع أمراض القلب والأوعية الدموية. اطلب الإسعاف عند ألم الصدر أو ضعف أحد جانبي الجسم أو ثقل الكلام.
+    conditionCodes: [I25, I64, G45, I73]
+  - type: warning
+    en: It can cause stomach or bowel ulcers and bleeding, and the risk is much higher if you have had either. Get urgent help for black stools or vomiting blood.
+    ar: قد يسبب قرحة ونزيفًا في المعدة أو الأمعاء، والخطر أكبر بكثير لمن سبقت إصابته بأحدهما. اطلب المساعدة فورًا عند اسوداد البراز أو تقيؤ الدم.
+    conditionCodes: [K27, K92.2]
+  - type: warning
+    en: It can harm the kidneys, especially with kidney disease or dehydration, and is usually avoided in advanced kidney disease. Ask your doctor about kidney tests.
+    ar: قد يضر الكلى، خاصة مع أمراض الكلى أو الجفاف، ويُتجنب عادةً في مراحل المرض المتقدمة. اسأل طبيبك عن فحص وظائف الكلى.
+    conditionCodes: [N18, N17, E86]
+  - type: warning
+    en: It makes the body hold fluid and can worsen heart failure. Tell your doctor about swelling, sudden weight gain or breathlessness.
+    ar: يحبس السوائل في الجسم وقد يزيد قصور القلب سوءًا. أخبر طبيبك عند حدوث تورم أو زيادة مفاجئة في الوزن أو ضيق في التنفس.
+    conditionCodes: [I50]
+  - type: warning
+    en: It can raise blood pressure and weaken blood pressure medicines. Check your blood pressure while you use it.
+    ar: قد يرفع ضغط الدم ويُضعف مفعول أدوية الضغط. تابع قياس ضغطك خلال استخدامه.
+    conditionCodes: [I10]
+  - type: warning
+    en: From about week 20 of pregnancy it can harm the baby's kidneys, and from week 30 it is avoided because it can also harm the baby's heart. Ask your doctor before taking it.
+    ar: قد يضر كليتي الجنين بدءًا من الأسبوع 20 من الحمل تقريبًا، ويُتجنب من الأسبوع 30 لأنه قد يضر قلبه أيضًا. استشيري طبيبك قبل تناوله.
+    conditionCodes: [Z33]
+  - type: warning
+    en: In some people with asthma it sets off a severe attack. Get urgent help if you wheeze or struggle to breathe.
+    ar: قد يثير نوبة شديدة لدى بعض مرضى الربو. اطلب المساعدة فورًا عند حدوث صفير في الصدر أو صعوبة في التنفس.
+    conditionCodes: [J45]
+  - type: warning
+    en: It can harm the liver, and liver disease makes its side effects more likely. Tell your doctor at once about yellow skin or eyes.
+    ar: قد يضر الكبد، وتزيد أمراض الكبد احتمال آثاره الجانبية. أخبر طبيبك فورًا عند اصفرار الجلد أو العينين.
+    conditionCodes: [K76.9]
+  - type: warning
+    en: It can make bleeding more likely, so a bleeding problem needs closer monitoring. Tell your doctor about unusual bruising or bleeding.
+    ar: قد يزيد احتمال النزيف، لذا تحتاج مشكلات النزف إلى متابعة أدق. أخبر طبيبك عن أي كدمات أو نزيف غير معتاد.
+    conditionCodes: [D68, D69.6, R58]
+  - type: warning
+    en: Rarely, it causes a life-threatening skin or allergic reaction. Get urgent help for blisters, a rash with fever, or swelling of the face or throat.
+    ar: يسبب في حالات نادرة تفاعلًا جلديًا أو تحسسيًا يهدد الحياة. اطلب المساعدة فورًا عند ظهور فقاعات جلدية أو طفح مع حمى أو تورم الوجه أو الحلق.
+  - type: precaution
+    en: Older adults are more likely to have serious stomach bleeding or kidney problems with it. Ask your doctor whether it suits you.
+    ar: كبار السن أكثر عرضة معه لنزيف المعدة الخطير ومشكلات الكلى. اسأل طبيبك إن كان يناسبك.
+    riskFactorTags: [age-65-plus]
+  - type: precaution
+    en: Smoking and alcohol each add to the risk of stomach bleeding with this medicine.
+    ar: يزيد كل من التدخين والكحول خطر نزيف المعدة مع هذا الدواء.
+    riskFactorTags: [alcohol, smoking]
+  - type: precaution
+    en: It can delay ovulation for as long as it is used. Tell your doctor if you are trying to become pregnant.
+    ar: قد يؤخر الإباضة طوال مدة استخدامه. أخبري طبيبك إن كنتِ تحاولين الحمل.
+    riskFactorTags: [planning-pregnancy]
+  - type: precaution
+    en: It may pass into breast milk. Ask your doctor or pharmacist whether it suits you while breastfeeding.
+    ar: قد ينتقل إلى حليب الأم. اسألي الطبيب أو الصيدلي إن كان يناسبك أثناء الرضاعة.
+    conditionCodes: [Z39.1]
+  - type: precaution
+    en: The safety of these tablets has not been established in children. Ask a doctor before giving them to anyone under 18.
+    ar: لم تثبت مأمونية هذه الأقراص للأطفال. استشر الطبيب قبل إعطائها لمن هم دون 18 عامًا.
+    riskFactorTags: [age-under-18]
+  - type: interaction
+    en: Bleeding is more likely with blood thinners, aspirin, steroids and some antidepressants. It also interacts with blood pressure medicines, diuretics, lithium and methotrexate.
+    ar: يزداد خطر النزيف مع مميعات الدم والأسبرين والكورتيزون وبعض مضادات الاكتئاب. ويتداخل أيضًا مع أدوية الضغط ومدرات البول والليثيوم والميثوتريكسات.
+  - type: adverseReaction
+    en: Common effects are stomach pain, heartburn, nausea, gas, diarrhea or constipation, and dizziness.
+    ar: من آثاره الشائعة ألم المعدة والحرقة والغثيان والغازات والإسهال أو الإمساك والدوخة.
+  - type: labEffect
+    en: It can lower hemoglobin and worsen anemia. Long-term use needs blood counts, along with kidney and liver tests.
+    ar: قد يخفض الهيموغلوبين ويزيد فقر الدم. ويحتاج استخدامه الطويل إلى فحص تعداد الدم ووظائف الكلى والكبد.
+    conditionCodes: [D64.9]
+  - type: labEffect
+    en: It can raise blood potassium, even when the kidneys are healthy.
+    ar: قد يرفع البوتاسيوم في الدم حتى مع سلامة الكلى.
+    conditionCodes: [E87.5]
+  - type: storage
+    en: Keep at room temperature, around 25°C, away from moisture and out of the reach of children.
+    ar: يُحفظ في درجة حرارة الغرفة، نحو 25 درجة مئوية، بعيدًا عن الرطوبة وعن متناول الأطفال.
+    routes: [oral]
+  - type: administration
+    en: It is meant to be used at the lowest dose that helps, for the shortest time. Ask a pharmacist before adding another painkiller or a cold remedy.
+    ar: يُستخدم بأقل جرعة مفيدة ولأقصر مدة. استشر الصيدلي قبل إضافة مسكّن آخر أو دواء للزكام.
+    routes: [oral]
+  - type: indication
+    en: The gel eases local pain and swelling in joints and muscles, such as from sprains and strains.
+    ar: يخفف الجل الألم والتورم الموضعي في المفاصل والعضلات، كما في الالتواء والشد العضلي.
+    routes: [topical]
+  - type: dosing
+    en: Adults usually apply 2 to 4 g of 1% gel, 3 or 4 times a day. See a doctor if it is no better after 7 days or you need it for more than 14.
+    ar: يدهن البالغون عادةً 2 إلى 4 غرامات من جل 1%، 3 أو 4 مرات يوميًا. راجع الطبيب إن لم تتحسن بعد 7 أيام أو احتجت إليه أكثر من 14 يومًا.
+    routes: [topical]
+  - type: contraindication
+    en: Even on the skin, it is not for people who have had asthma, hives or another allergic reaction after aspirin or any anti-inflammatory painkiller.
+    ar: لا يناسب، حتى على الجلد، من سبق أن أصيب بنوبة ربو أو شرى أو حساسية أخرى بعد الأسبرين أو أي مسكّن مضاد للالتهاب.
+    allergenCodes: [nsaids]
+    routes: [topical]
+  - type: contraindication
+    en: Even on the skin, it is not for use just before or after heart bypass surgery. If your surgery was long ago, ask your doctor.
+    ar: لا يُستخدم، حتى على الجلد، قبيل جراحة مجازة الشرايين التاجية أو بُعيدها. إن كانت جراحتك قديمة فاستشر طبيبك.
+    conditionCodes: [Z95.1]
+    routes: [topical]
+  - type: warning
+    en: It must not be used in the last 3 months of pregnancy, when it can harm the baby. Earlier in pregnancy it needs a doctor's advice.
+    ar: يُمنع استخدامه في الأشهر الثلاثة الأخيرة من الحمل لأنه قد يضر الجنين. وقبل ذلك يحتاج إلى مشورة الطبيب.
+    conditionCodes: [Z33]
+    routes: [topical]
+  - type: warning
+    en: Even on the skin, it can set off wheezing in people with asthma. Get urgent help if you struggle to breathe.
+    ar: قد يثير صفير الصدر لدى مرضى الربو حتى عند دهنه على الجلد. اطلب المساعدة فورًا عند صعوبة التنفس.
+    conditionCodes: [J45]
+    routes: [topical]
+  - type: precaution
+    en: Little reaches the blood, but stomach bleeding is still possible if you have had an ulcer or a bleed. Get urgent help for black stools.
+    ar: يصل القليل منه إلى الدم، لكن نزيف المعدة يبقى ممكنًا لمن سبقت إصابته بقرحة أو نزيف. اطلب المساعدة فورًا عند اسوداد البراز.
+    conditionCodes: [K27, K92.2]
+    routes: [topical]
+  - type: precaution
+    en: Some is absorbed through the skin, so it is not recommended in advanced kidney disease. Ask your doctor first.
+    ar: يُمتص جزء منه عبر الجلد، لذا لا يُنصح به في أمراض الكلى المتقدمة. استشر طبيبك أولًا.
+    conditionCodes: [N18.4, N18.5]
+    routes: [topical]
+  - type: precaution
+    en: Ask your doctor before using it while breastfeeding, and keep it off the breasts.
+    ar: استشيري طبيبك قبل استخدامه أثناء الرضاعة، ولا تضعيه على الثدي.
+    conditionCodes: [Z39.1]
+    routes: [topical]
+  - type: precaution
+    en: The gel is not for children under 14. Older teenagers should see a doctor if they need it for more than 7 days.
+    ar: الجل غير مخصص لمن هم دون 14 عامًا. وعلى المراهقين الأكبر سنًا مراجعة الطبيب إن احتاجوا إليه أكثر من 7 أيام.
+    riskFactorTags: [age-under-18]
+    routes: [topical]
+  - type: precaution
+    en: Treated skin can react to sunlight. Keep it out of strong sun.
+    ar: قد يتحسس الجلد المعالَج من الشمس، فلا تعرّضه لأشعتها القوية.
+    riskFactorTags: [sun-exposure]
+    routes: [topical]
+  - type: interaction
+    en: Ask a pharmacist before using it together with anti-inflammatory tablets, such as diclofenac, ibuprofen or aspirin.
+    ar: استشر الصيدلي قبل استخدامه مع أقراص مضادة للالتهاب، مثل ديكلوفيناك أو إيبوبروفين أو الأسبرين.
+    routes: [topical]
+  - type: adverseReaction
+    en: The most common effect is irritation where it is applied. Ask a pharmacist if a rash appears.
+    ar: أكثر آثاره شيوعًا تهيج الجلد في موضع الدهن. استشر الصيدلي إن ظهر طفح.
+    routes: [topical]
+  - type: storage
+    en: Keep at room temperature, out of the reach of children.
+    ar: يُحفظ في درجة حرارة الغرفة، بعيدًا عن متناول الأطفال.
+    routes: [topical]
+  - type: administration
+    en: Rub it gently into unbroken skin, then wash your hands. Keep it away from the eyes and mouth, and do not cover it with an airtight dressing.
+    ar: ادهنه برفق على جلد سليم ثم اغسل يديك. أبعده عن العينين والفم، ولا تغطّه بضماد لا ينفذ منه الهواء.
+    routes: [topical]
+products:
+  - { tradeName: Voltaren, nameAr: فولتارين, strength: '50 mg', doseForm: tablet, route: oral, registerNumber: '126-9-16' }
+  - { tradeName: Voltaren SR, nameAr: فولتارين إس آر, strength: '75 mg', doseForm: tablet, route: oral, registerNumber: '128-9-16' }
+  - { tradeName: Voltaren Retard, nameAr: فولتارين ريتارد, strength: '100 mg', doseForm: tablet, route: oral, registerNumber: '30-11-86' }
+  - { tradeName: Voltaren Emulgel, nameAr: فولتارين إيمولجل, strength: '1%', doseForm: gel, route: topical, registerNumber: '261-11-13' }
+  - { tradeName: Cataflam, nameAr: كتافلام, strength: '50 mg', doseForm: tablet, route: oral, registerNumber: '136-9-16' }
+  - { tradeName: Catafast, nameAr: كتافاست, strength: '50 mg', doseForm: powder, route: oral, registerNumber: '137-9-16' }
+  - { tradeName: Rofenac, nameAr: روفيناك, strength: '50 mg', doseForm: tablet, route: oral, registerNumber: '12-212-92' }
+  - { tradeName: Rofenac, nameAr: روفيناك, strength: '1%', doseForm: gel, route: topical, registerNumber: '67-212-97' }
+  - { tradeName: Rapidus, nameAr: رابيدوس, strength: '50 mg', doseForm: tablet, route: oral, registerNumber: '62-277-99' }
+  - { tradeName: Olfen, nameAr: أولفين, strength: '50 mg', doseForm: tablet, route: oral, registerNumber: '3-222-94' }
+  - { tradeName: Divido, nameAr: ديفيدو, strength: '75 mg', doseForm: capsule, route: oral, registerNumber: '141-277-02' }
+  - { tradeName: Declophen, nameAr: ديكلوفين, strength: '50 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
+  - { tradeName: Divido Combo, nameAr: ديفيدو كومبو, strength: '75 mg/20 mg', doseForm: capsule, route: oral, substances: [diclofenac, omeprazole], registerNumber: '0208210900' }
