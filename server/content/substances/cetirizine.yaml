@@ -15,7 +15,6 @@ sections:
   - type: contraindication
     en: Not for people who are allergic to cetirizine or the related medicine hydroxyzine.
     ar: لا يناسب من لديه حساسية من سيتريزين أو من هيدروكسيزين، وهو دواء قريب منه.
-    allergenCodes: [hydroxyzine]
   - type: precaution
     en: It makes some people sleepy. See how it affects you before you drive or use machines.
     ar: يسبب النعاس لبعض الناس. تأكد من تأثيره عليك قبل القيادة أو تشغيل الآلات.
