@@ -50,7 +50,7 @@ sections:
   - type: warning
     en: It is not for people with severe anemia. If you have any anemia, ask your doctor whether it is suitable.
     ar: لا يناسب المصابين بفقر الدم الشديد. إن كان لديك أي نوع من فقر الدم فاسأل طبيبك إن كان مناسبًا لك.
-    conditionCodes: [D64.9, D51, D52, D56, D57, D61]
+    conditionCodes: [D64.9]
   - type: warning
     en: Even a small dose can drop blood pressure sharply if it is already low, a heart valve is narrowed or the sac around the heart is tight. Sit down to take it.
     ar: قد تُهبط الجرعة الصغيرة ضغط الدم بشدة إذا كان منخفضًا أصلًا، أو مع تضيّق أحد صمامات القلب أو غشاء التامور. اجلس عند أخذه.

@@ -102,7 +102,7 @@ sections:
     ar: يتداخل مع أدوية كثيرة، منها فيراباميل وديلتيازيم وأميودارون وديجوكسين ووارفارين وبعض مضادات الاكتئاب. استشر الصيدلي قبل أي دواء جديد.
   - type: adverseReaction
     en: It can cause tiredness, a slow pulse, cold hands, vivid dreams, low mood and nausea. Get urgent help for wheezing or a blistering rash.
-    ar: قد يسبب التعب وبطء النبض وبرودة اليدين والأحلام المزعجة وتدني المزاج والغثيان. اطلب مساعدة عاجلة عند صفير الصدر أو ظهور طفح مع فقاعات.
+    ar: قد يسبب التعب وبطء النبض وبرودة اليدين والأحلام الشديدة الوضوح وتدني المزاج والغثيان. اطلب مساعدة عاجلة عند صفير الصدر أو ظهور طفح مع فقاعات.
   - type: labEffect
     en: It can change thyroid, potassium and liver test results, and can affect the eye pressure test for glaucoma.
     ar: قد يغيّر نتائج تحاليل الغدة الدرقية والبوتاسيوم والكبد، ويؤثر في قياس ضغط العين للكشف عن الجلوكوما.
