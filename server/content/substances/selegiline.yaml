@@ -63,6 +63,6 @@ sections:
     en: Keep at room temperature, 20 to 25°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 20 و25 درجة مئوية.
 products:
-  - { tradeName: Tonus, nameAr: تونس, strength: '5 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
+  - { tradeName: Tonus, nameAr: تونوس, strength: '5 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Parkineast, nameAr: باركينيست, strength: '5 mg', doseForm: capsule, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Selegiline, nameAr: سيليجيلين, strength: '5 mg', doseForm: capsule, route: oral, sourceRef: 'US prescribing information for selegiline, DailyMed set 1924db3d-6a16-4496-cfd0-6903be146925' }

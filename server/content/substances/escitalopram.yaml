@@ -1,0 +1,113 @@
+code: escitalopram
+nameEn: Escitalopram
+nameAr: إسيتالوبرام
+aliases: [escitalopram oxalate, إسكيتالوبرام, إيسيتالوبرام]
+assessedAdministrationRoutes: [oral]
+washoutDays: 14
+sourceRef: US prescribing information for escitalopram, DailyMed set 13bb8267-1cab-43e5-acae-55a4d957630a; EU product information wording on escitalopram and QT prolongation, CMDh/PhVWP/044/2012
+sourceVersion: '2023-10-01'
+sections:
+  - type: indication
+    en: Treats depression and generalized anxiety disorder.
+    ar: يعالج الاكتئاب واضطراب القلق العام.
+  - type: dosing
+    en: Adults usually take 10 mg once a day, up to 20 mg; the usual dose in older adults is 10 mg. Your doctor decides the dose.
+    ar: الجرعة المعتادة للبالغين 10 ملجم مرة يوميًا وقد تصل إلى 20 ملجم، ولكبار السن 10 ملجم عادة. يحدد طبيبك الجرعة المناسبة.
+  - type: contraindication
+    en: Not for people who have had an allergic reaction to citalopram, escitalopram or any ingredient of this medicine.
+    ar: لا يناسب من سبق أن أصيب بحساسية من سيتالوبرام أو إسيتالوبرام أو أحد مكونات هذا الدواء.
+    allergenCodes: [citalopram, escitalopram]
+  - type: contraindication
+    en: Not for use with pimozide, or with an MAO inhibitor (such as selegiline or linezolid) or within 14 days of one. Your doctor will plan any switch between them.
+    ar: لا يُستعمل مع بيموزيد، ولا مع مثبطات أكسيداز أحادي الأمين (مثل سيليجيلين ولينزوليد) أو خلال 14 يومًا قبلها أو بعدها. يتولى طبيبك تنظيم الانتقال بينها.
+  - type: contraindication
+    en: Not for people with a prolonged QT interval or congenital long QT syndrome, because it can cause a dangerous heart rhythm.
+    ar: لا يناسب المصابين بإطالة فترة QT أو بمتلازمة QT الطويلة الخلقية، لأنه قد يسبب اضطرابًا خطيرًا في نظم القلب.
+    conditionCodes: [I45.8]
+  - type: warning
+    en: Antidepressants can increase suicidal thoughts, mainly under age 25 and in the first months or after a dose change. Get urgent help if your mood worsens or you think of harming yourself.
+    ar: قد تزيد مضادات الاكتئاب الأفكار الانتحارية، خاصة دون سن 25 وفي الأشهر الأولى أو بعد تغيير الجرعة. اطلب المساعدة فورًا إذا ساءت حالتك المزاجية أو فكرت في إيذاء نفسك.
+    conditionCodes: [R45.8]
+    riskFactorTags: [age-under-18]
+  - type: warning
+    en: It can cause serotonin syndrome, especially with St. John's wort or other medicines that raise serotonin. Get urgent help for agitation with fever, sweating, a racing heart or stiff, twitching muscles.
+    ar: قد يسبب متلازمة السيروتونين، خاصة مع عشبة سانت جون أو الأدوية الأخرى التي ترفع السيروتونين. اطلب المساعدة فورًا عند حدوث هياج مع حمى أو تعرق أو تسارع في النبض أو تيبس العضلات وارتعاشها.
+    riskFactorTags: [st-johns-wort]
+  - type: warning
+    en: It can disturb heart rhythm (QT prolongation), especially with a slow or irregular pulse, a recent heart attack, heart failure, or low potassium or magnesium. Get urgent help for fainting or palpitations.
+    ar: قد يسبب اضطراب نظم القلب (إطالة فترة QT)، خاصة مع بطء النبض أو اضطرابه، أو نوبة قلبية حديثة، أو قصور القلب، أو نقص البوتاسيوم أو المغنيسيوم. اطلب المساعدة فورًا عند الإغماء أو الخفقان.
+    conditionCodes: [I49, I21, I50, R00.1, E87.6, E83.4]
+  - type: warning
+    en: It makes bleeding more likely, especially with aspirin, anti-inflammatory painkillers or blood thinners. Tell your doctor about any bleeding problem or unusual bruising.
+    ar: يزيد احتمال النزيف، خاصة مع الأسبرين أو المسكنات المضادة للالتهاب أو مميعات الدم. أخبر طبيبك بأي مشكلة نزيف أو كدمات غير معتادة.
+    conditionCodes: [D68, R58]
+  - type: warning
+    en: It can set off mania in people who have bipolar disorder or a family history of it. Tell your doctor about racing thoughts, unusual energy or little need for sleep.
+    ar: قد يثير نوبة هوس لدى المصابين بالاضطراب ثنائي القطب أو من لديهم تاريخ عائلي له. أخبر طبيبك إذا لاحظت تسارع الأفكار أو نشاطًا غير معتاد أو قلة الحاجة إلى النوم.
+    conditionCodes: [F31]
+    riskFactorTags: [family-bipolar-disorder]
+  - type: warning
+    en: It can widen the pupils and set off a glaucoma attack in eyes with narrow angles. Get urgent help for eye pain, redness or a sudden change in vision.
+    ar: قد يوسّع حدقة العين ويثير نوبة جلوكوما (المياه الزرقاء) لدى من لديهم ضيق في زاوية العين. اطلب المساعدة فورًا عند ألم العين أو احمرارها أو تغير النظر فجأة.
+    conditionCodes: [H40.2]
+  - type: warning
+    en: Use late in pregnancy can cause breathing or feeding problems in the newborn and heavier bleeding after birth. Untreated depression also carries risks, so talk to your doctor before changing anything.
+    ar: قد يسبب استعماله في أواخر الحمل مشكلات في تنفس المولود أو رضاعته، ويزيد النزيف بعد الولادة. وللاكتئاب غير المعالج مخاطره أيضًا، فاستشيري طبيبك قبل أي تغيير.
+    conditionCodes: [Z33]
+  - type: precaution
+    en: Seizures can occur with this medicine, so it needs extra care if you have epilepsy or have had a seizure.
+    ar: قد تحدث نوبات تشنج مع هذا الدواء، لذا يلزم مزيد من الحذر إذا كنت مصابًا بالصرع أو سبق أن أصبت بنوبة تشنج.
+    conditionCodes: [G40]
+  - type: precaution
+    en: It passes into breast milk, and some babies become irritable, feed poorly or gain too little weight. Ask your doctor what to watch for while breastfeeding.
+    ar: ينتقل إلى حليب الأم، وقد يسبب لبعض الرضع تهيجًا أو ضعفًا في الرضاعة أو بطئًا في زيادة الوزن. اسألي طبيبك عما ينبغي مراقبته أثناء الرضاعة.
+    conditionCodes: [Z39.1]
+  - type: precaution
+    en: It has not been well studied in severe kidney disease. Ask your doctor whether your dose is suitable.
+    ar: لم يُدرس دراسة كافية في أمراض الكلى الشديدة. اسأل طبيبك هل تناسبك الجرعة.
+    conditionCodes: [N18.4, N18.5]
+  - type: precaution
+    en: Stopping suddenly can cause withdrawal symptoms such as dizziness, nausea, anxiety or tingling. Ask your doctor before any change, as the dose is usually lowered gradually.
+    ar: قد يسبب التوقف المفاجئ أعراض انسحاب مثل الدوخة والغثيان والقلق والتنميل. استشر طبيبك قبل أي تغيير، فالجرعة تُخفض عادة بالتدريج.
+  - type: precaution
+    en: It can make you drowsy or slow your thinking and reactions. Wait until you know how it affects you before driving or using machines.
+    ar: قد يسبب النعاس أو يبطئ التفكير وردود الفعل. انتظر حتى تعرف تأثيره عليك قبل القيادة أو تشغيل الآلات.
+    riskFactorTags: [driving]
+  - type: precaution
+    en: Alcohol is best avoided during treatment with this medicine. Tell your doctor if you drink.
+    ar: يُنصح بتجنب الكحول أثناء العلاج بهذا الدواء. أخبر طبيبك إذا كنت تشربه.
+    conditionCodes: [F10]
+    riskFactorTags: [alcohol]
+  - type: precaution
+    en: Liver disease raises its level in the body, so the recommended dose is 10 mg a day. Ask your doctor to confirm yours.
+    ar: يرفع مرض الكبد مستواه في الجسم، لذا فالجرعة الموصى بها 10 ملجم يوميًا. اطلب من طبيبك التأكد من جرعتك.
+    conditionCodes: [K76.9]
+  - type: interaction
+    en: It interacts with MAO inhibitors, medicines that raise serotonin or affect heart rhythm, blood thinners, aspirin and anti-inflammatory painkillers. Ask your pharmacist before adding any medicine.
+    ar: يتداخل مع مثبطات أكسيداز أحادي الأمين والأدوية التي ترفع السيروتونين أو تؤثر في نظم القلب ومميعات الدم والأسبرين والمسكنات المضادة للالتهاب. اسأل الصيدلي قبل إضافة أي دواء.
+  - type: adverseReaction
+    en: Common effects are nausea, trouble sleeping, sleepiness, tiredness, sweating and sexual problems.
+    ar: من آثاره الشائعة الغثيان والأرق والنعاس والتعب والتعرق والمشكلات الجنسية.
+  - type: labEffect
+    en: It can lower blood sodium, especially in older adults and people who are dehydrated or take diuretics. Tell your doctor promptly about headache, confusion, weakness or unsteadiness.
+    ar: قد يخفض صوديوم الدم، خاصة لدى كبار السن والمصابين بالجفاف ومن يتناولون مدرات البول. أخبر طبيبك سريعًا عند الصداع أو التشوش أو الضعف أو اختلال التوازن.
+    conditionCodes: [E87.1, E86]
+    riskFactorTags: [age-65-plus]
+  - type: food
+    en: You can take it with or without food.
+    ar: يمكن تناوله مع الطعام أو دونه.
+  - type: administration
+    en: Take it once a day, in the morning or the evening.
+    ar: يؤخذ مرة واحدة يوميًا، صباحًا أو مساءً.
+  - type: storage
+    en: Keep at room temperature, 20 to 25°C.
+    ar: يُحفظ في درجة حرارة الغرفة، بين 20 و25 درجة مئوية.
+products:
+  - { tradeName: Cipralex, nameAr: سبرالكس, strength: '10 mg', doseForm: tablet, route: oral, registerNumber: '2-972-15' }
+  - { tradeName: Cipralex, nameAr: سبرالكس, strength: '20 mg', doseForm: tablet, route: oral, registerNumber: '4-972-15' }
+  - { tradeName: Entapro, nameAr: إنتابرو, strength: '10 mg', doseForm: tablet, route: oral, registerNumber: '267-212-10' }
+  - { tradeName: Entapro, nameAr: إنتابرو, strength: '20 mg', doseForm: tablet, route: oral, registerNumber: '268-212-10' }
+  - { tradeName: Depralex, nameAr: ديبرالكس, strength: '10 mg', doseForm: tablet, route: oral, registerNumber: '277-277-14' }
+  - { tradeName: Ciprapro, nameAr: سيبرابرو, strength: '10 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
+  - { tradeName: Estikan, nameAr: إستيكان, strength: '10 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
+  - { tradeName: Estikan, nameAr: إستيكان, strength: '20 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
