@@ -3,12 +3,13 @@ nameEn: Amitriptyline
 nameAr: أميتريبتيلين
 aliases: [amitriptyline hydrochloride, amitriptyline hcl, أميتربتيلين, أميتريبتلين]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for amitriptyline, DailyMed set 4e520c63-1cf6-40f6-a51c-3f9b0e181342
+washoutDays: 14
+sourceRef: US prescribing information for amitriptyline, DailyMed set 4e520c63-1cf6-40f6-a51c-3f9b0e181342; UK and EU summaries of product characteristics for amitriptyline (Accord Healthcare, 2018, and Amitriptylin Abcur)
 sourceVersion: '2026-09-08'
 sections:
   - type: indication
-    en: Relieves the symptoms of depression.
-    ar: يخفف أعراض الاكتئاب.
+    en: Treats depression and nerve pain, and prevents migraine and chronic tension headache.
+    ar: يعالج الاكتئاب وألم الأعصاب، ويقي من الصداع النصفي وصداع التوتر المزمن.
   - type: dosing
     en: For depression, adults usually take 75 to 150 mg a day, and older adults less. Your doctor decides the dose.
     ar: الجرعة المعتادة للبالغين في الاكتئاب من 75 إلى 150 ملجم يوميًا، وتكون أقل لكبار السن. يحدد طبيبك الجرعة المناسبة.
@@ -16,12 +17,20 @@ sections:
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.
   - type: contraindication
-    en: Not for use with cisapride, with an MAO inhibitor (such as selegiline), or within 14 days after an MAO inhibitor.
-    ar: لا يُستعمل مع سيسابريد، ولا مع مثبطات أكسيداز أحادي الأمين (مثل سيليجيلين) أو خلال 14 يومًا بعدها.
+    en: Not for use with cisapride, or with an MAO inhibitor (such as selegiline) or within 14 days of one. Your doctor will plan any switch between them.
+    ar: لا يُستعمل مع سيسابريد، ولا مع مثبطات أكسيداز أحادي الأمين (مثل سيليجيلين) أو خلال 14 يومًا قبلها أو بعدها. يتولى طبيبك تنظيم الانتقال بينها.
   - type: contraindication
-    en: Not for use while recovering from a recent heart attack.
-    ar: لا يُستعمل في فترة التعافي من نوبة قلبية حديثة.
-    conditionCodes: [I21]
+    en: Not for people with a recent heart attack, coronary artery disease, heart block or a heart rhythm disorder.
+    ar: لا يناسب من أصيب حديثًا بنوبة قلبية، ولا المصابين بمرض الشرايين التاجية أو إحصار القلب أو اضطراب نظمه.
+    conditionCodes: [I21, I25, I44, I49]
+  - type: contraindication
+    en: Not for people with severe liver disease.
+    ar: لا يناسب المصابين بمرض كبدي شديد.
+    conditionCodes: [K72, K74]
+  - type: contraindication
+    en: Not for children under 6, and generally not recommended under 12. Ask the doctor before giving it to a child.
+    ar: لا يُعطى للأطفال دون سن 6، ولا يُنصح به عمومًا دون سن 12. استشر الطبيب قبل إعطائه لطفل.
+    riskFactorTags: [age-under-12]
   - type: warning
     en: Antidepressants can increase suicidal thoughts, mainly under age 25 and in the first months or after a dose change. Get urgent help if your mood worsens or you think of harming yourself.
     ar: قد تزيد مضادات الاكتئاب الأفكار الانتحارية، خاصة دون سن 25 وفي الأشهر الأولى أو بعد تغيير الجرعة. اطلب المساعدة فورًا إذا ساءت حالتك المزاجية أو فكرت في إيذاء نفسك.
@@ -46,9 +55,9 @@ sections:
     conditionCodes: [F10]
     riskFactorTags: [alcohol]
   - type: warning
-    en: It can cause a fast or irregular heartbeat, and heart attack and stroke have been reported with medicines of this kind. Heart or circulation disease needs close follow-up.
-    ar: قد يسبب تسارع النبض أو اضطرابه، وقد سُجلت نوبات قلبية وسكتات دماغية مع أدوية هذه الفئة. تستلزم أمراض القلب والدورة الدموية متابعة دقيقة.
-    conditionCodes: [I25, I49, I44, I45.8, I50, I42, I64]
+    en: It can disturb heart rhythm, especially with heart or circulation disease or abnormal potassium or magnesium. Get urgent help for fainting or palpitations.
+    ar: قد يسبب اضطراب نظم القلب، خاصة مع أمراض القلب والدورة الدموية أو اختلال البوتاسيوم أو المغنيسيوم. اطلب المساعدة فورًا عند الإغماء أو الخفقان.
+    conditionCodes: [I50, I42, I64, R00.1, E87.5, E87.6, E83.4]
   - type: warning
     en: It can raise pressure in the eye and set off a glaucoma attack, even at usual doses. Get urgent help for eye pain, redness or a sudden change in vision.
     ar: قد يرفع ضغط العين ويثير نوبة جلوكوما (المياه الزرقاء) حتى بالجرعات المعتادة. اطلب المساعدة فورًا عند ألم العين أو احمرارها أو تغير النظر فجأة.
@@ -58,6 +67,10 @@ sections:
     ar: قد يسبب التشوش وضعف الذاكرة والنعاس الشديد، خاصة لدى كبار السن. يبدأ الطبيب بجرعة منخفضة ويتابع الحالة عن قرب.
     conditionCodes: [F03]
     riskFactorTags: [age-65-plus, fall-risk]
+  - type: warning
+    en: It needs extra care when the liver is not working well. Ask your doctor whether your dose is suitable.
+    ar: يلزم الحذر عند استعماله مع ضعف وظائف الكبد. اسأل طبيبك هل تناسبك الجرعة.
+    conditionCodes: [K76.9]
   - type: precaution
     en: Seizures can occur with this medicine, so it needs extra care if you have epilepsy or have had a seizure.
     ar: قد تحدث نوبات تشنج مع هذا الدواء، لذا يلزم مزيد من الحذر إذا كنت مصابًا بالصرع أو سبق أن أصبت بنوبة تشنج.
@@ -79,17 +92,9 @@ sections:
     ar: قد يزيد أعراض الذهان أو الارتياب. أخبر طبيبك إذا اشتدت أعراضك.
     conditionCodes: [F20]
   - type: precaution
-    en: It needs extra care when the liver is not working well. Ask your doctor whether your dose is suitable.
-    ar: يلزم الحذر عند استعماله مع ضعف وظائف الكبد. اسأل طبيبك هل تناسبك الجرعة.
-    conditionCodes: [K76.9]
-  - type: precaution
     en: Its safety in pregnancy is not established, and there are a few reports of harm to babies. Ask your doctor to weigh the benefits and risks.
     ar: لم تثبت سلامته أثناء الحمل، وهناك تقارير قليلة عن ضرر أصاب المواليد. اطلبي من طبيبك الموازنة بين الفوائد والمخاطر.
     conditionCodes: [Z33]
-  - type: precaution
-    en: It is not recommended for children under 12.
-    ar: لا يُنصح به للأطفال دون سن 12.
-    riskFactorTags: [age-under-12]
   - type: precaution
     en: Tell your surgeon that you take it, as your doctor may want to adjust treatment several days before a planned operation.
     ar: أخبر الجرّاح بأنك تتناوله، فقد يرى طبيبك تعديل العلاج قبل العملية المقررة بعدة أيام.

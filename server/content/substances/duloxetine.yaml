@@ -19,7 +19,7 @@ sections:
   - type: contraindication
     en: It should not be prescribed in chronic liver disease or cirrhosis, because it can cause liver failure. Contact your doctor about your treatment.
     ar: لا ينبغي وصفه مع أمراض الكبد المزمنة أو تليف الكبد، لأنه قد يسبب فشلًا كبديًا. تواصل مع طبيبك بشأن علاجك.
-    conditionCodes: [K70, K72, K74, B18]
+    conditionCodes: [K70, K72, K74, K75.4, B18]
   - type: warning
     en: Antidepressants can increase suicidal thoughts, mainly under age 25 and in the first months or after a dose change. Get urgent help if your mood worsens or you think of harming yourself.
     ar: قد تزيد مضادات الاكتئاب الأفكار الانتحارية، خاصة دون سن 25 وفي الأشهر الأولى أو بعد تغيير الجرعة. اطلب المساعدة فورًا إذا ساءت حالتك المزاجية أو فكرت في إيذاء نفسك.

@@ -16,13 +16,13 @@ sections:
     en: Not for people who have had an allergic reaction to risperidone, paliperidone or any ingredient of this medicine.
     ar: لا يناسب من سبق أن أصيب بحساسية من ريسبيريدون أو باليبيريدون أو أحد مكونات هذا الدواء.
   - type: warning
+    en: It can rarely cause neuroleptic malignant syndrome, so tell your doctor if you have had it. Get urgent help for high fever with stiff muscles or confusion.
+    ar: قد يسبب نادرًا المتلازمة الخبيثة لمضادات الذهان، فأخبر طبيبك إذا سبق أن أصبت بها. اطلب المساعدة فورًا عند الحمى الشديدة مع تيبس العضلات أو التشوش.
+    conditionCodes: [G21.0]
+  - type: warning
     en: Antipsychotics raise the risk of death in older people with dementia, including from stroke, and this medicine is not approved for them. Ask the doctor to review the treatment.
     ar: تزيد مضادات الذهان خطر الوفاة لدى كبار السن المصابين بالخرف، بما في ذلك الوفاة بالسكتة الدماغية، وهذا الدواء غير معتمد لهم. اطلب من الطبيب مراجعة العلاج.
     conditionCodes: [F03]
-  - type: warning
-    en: It can rarely cause neuroleptic malignant syndrome, which can return in people who have had it. Get urgent help for high fever with stiff muscles or confusion.
-    ar: قد يسبب نادرًا المتلازمة الخبيثة لمضادات الذهان، وقد تتكرر لدى من سبق أن أصيب بها. اطلب المساعدة فورًا عند الحمى الشديدة مع تيبس العضلات أو التشوش.
-    conditionCodes: [G21.0]
   - type: warning
     en: It can cause involuntary movements of the face, tongue or body (tardive dyskinesia) that may be permanent. Tell your doctor promptly if you have them.
     ar: قد يسبب حركات لاإرادية في الوجه أو اللسان أو الجسم (خلل الحركة المتأخر) قد تصبح دائمة. أخبر طبيبك سريعًا إذا كانت لديك هذه الحركات.
