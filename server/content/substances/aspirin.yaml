@@ -24,7 +24,7 @@ sections:
   - type: contraindication
     en: Not for people who bleed easily because of a disorder such as hemophilia or low platelets.
     ar: لا يناسب من ينزف بسهولة بسبب مرض كالهيموفيليا أو نقص الصفائح.
-    conditionCodes: [D68, D69.6]
+    conditionCodes: [D66, D68.0, D69.6]
   - type: contraindication
     en: Not for people with severe liver disease.
     ar: لا يناسب المصابين بمرض كبدي شديد.

@@ -16,7 +16,7 @@ sections:
   - type: contraindication
     en: Not for people with active bleeding, such as a bleeding stomach ulcer or bleeding in the brain.
     ar: لا يناسب من لديه نزيف نشط، كقرحة المعدة النازفة أو نزيف الدماغ.
-    conditionCodes: [R58, K92.2, I61, K27]
+    conditionCodes: [R58, K92.2, I61]
   - type: contraindication
     en: Not for people who are allergic to clopidogrel. Also tell your doctor about any reaction to prasugrel or ticlopidine.
     ar: لا يناسب من لديه حساسية من كلوبيدوجريل. وأخبر طبيبك أيضًا عن أي تفاعل سابق مع براسوجريل أو تيكلوبيدين.
@@ -32,9 +32,9 @@ sections:
     en: Ending treatment early raises the risk of heart attack and stroke. Talk to your doctor before any break.
     ar: إنهاء العلاج قبل أوانه يزيد خطر النوبة القلبية والسكتة الدماغية. استشر طبيبك قبل أي انقطاع.
   - type: warning
-    en: Serious bleeding is more likely if you already bleed easily or have low platelets. Make sure your doctor knows.
-    ar: يزداد احتمال النزيف الخطير إذا كنت سهل النزف أو لديك نقص في الصفائح. تأكد من أن طبيبك على علم بذلك.
-    conditionCodes: [D68, D69.6]
+    en: Serious bleeding is more likely if you already bleed easily, as with a bleeding disorder, low platelets or a stomach ulcer. Make sure your doctor knows.
+    ar: يزداد احتمال النزيف الخطير إذا كنت معرضًا للنزف أصلًا، كما في اضطرابات النزف أو نقص الصفائح أو قرحة المعدة. تأكد من أن طبيبك على علم بذلك.
+    conditionCodes: [D68, D69.6, K27]
   - type: warning
     en: Poor CYP2C19 metabolizers activate less of this medicine, so it may not protect them. Ask your doctor about an alternative.
     ar: من لديه ضعف في إنزيم CYP2C19 لا يُفعّل جسمه الدواء بما يكفي، فقد لا يحميه. اسأل طبيبك عن بديل.

@@ -24,7 +24,7 @@ sections:
   - type: contraindication
     en: Not for people with a blood disorder that makes them bleed easily, because bleeding could be life-threatening.
     ar: لا يناسب من لديه مرض في الدم يجعله سهل النزف، لأن النزيف قد يهدد الحياة.
-    conditionCodes: [D68, D69.6, D61]
+    conditionCodes: [D66, D68.0, D69.6, D61]
   - type: contraindication
     en: Not for people with a brain aneurysm or a tear in the aorta, because of the risk of major bleeding. Any aneurysm needs your doctor's review.
     ar: لا يناسب من لديه تمدد في شرايين الدماغ أو تسلخ في الشريان الأبهر، لخطر النزيف الشديد. وأي تمدد شرياني يستدعي مراجعة الطبيب.
