@@ -31,7 +31,7 @@ sections:
   - type: warning
     en: An erection lasting over 4 hours needs emergency care. It is more likely with sickle cell disease, myeloma or leukemia.
     ar: الانتصاب الذي يستمر أكثر من 4 ساعات حالة طارئة. ويزداد احتماله مع فقر الدم المنجلي أو الورم النقوي أو ابيضاض الدم.
-    conditionCodes: [N48.3, D57, C90, C91, C92, C95]
+    conditionCodes: [N48.3, D57, C90, C95]
   - type: warning
     en: It has been linked to sudden vision loss, and needs a doctor's advice if you have optic nerve damage or an inherited retinal disease. Get urgent help if your sight drops.
     ar: ارتبط بحالات فقدان مفاجئ للبصر، ويحتاج إلى رأي الطبيب إن كان لديك تلف في العصب البصري أو مرض وراثي في الشبكية. اطلب المساعدة فورًا إن ضعف بصرك.

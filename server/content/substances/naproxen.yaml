@@ -1,0 +1,106 @@
+code: naproxen
+nameEn: Naproxen
+nameAr: نابروكسين
+aliases: [naproxen sodium, نابروكسين الصوديوم, نابروكسن]
+assessedAdministrationRoutes: [oral]
+sourceRef: US prescribing information for naproxen, DailyMed set 8bff5df5-d856-4237-b6a8-ae445b454844
+sourceVersion: '2025-09-22'
+sections:
+  - type: indication
+    en: An anti-inflammatory painkiller (NSAID) for arthritis, gout attacks, period pain and other pain.
+    ar: مسكّن مضاد للالتهاب لعلاج التهاب المفاصل ونوبات النقرس وألم الدورة الشهرية وآلام أخرى.
+  - type: dosing
+    en: Adults are usually prescribed 250 to 500 mg twice a day. Without a prescription, keep to the limit on the pack.
+    ar: يوصف للبالغين عادةً 250 إلى 500 ملغ مرتين يوميًا. ومن دون وصفة التزم بالحد المذكور على العبوة.
+  - type: contraindication
+    en: Not for people who have had asthma, hives or another allergic reaction after aspirin or any anti-inflammatory painkiller (NSAID).
+    ar: لا يناسب من سبق أن أصيب بنوبة ربو أو شرى أو حساسية أخرى بعد الأسبرين أو أي مسكّن مضاد للالتهاب.
+    allergenCodes: [nsaids]
+  - type: contraindication
+    en: Not for use just before or after heart bypass surgery, when it raises the risk of heart attack and stroke. If your surgery was long ago, ask your doctor.
+    ar: لا يُستخدم قبيل جراحة مجازة الشرايين التاجية أو بُعيدها، لأنه يزيد خطر النوبة القلبية والسكتة الدماغية. إن كانت جراحتك قديمة فاستشر طبيبك.
+    conditionCodes: [Z95.1]
+  - type: warning
+    en: It raises the risk of heart attack and stroke, more so with heart or blood vessel disease. Get urgent help for chest pain, weakness on one side or slurred speech.
+    ar: يزيد خطر النوبة القلبية والسكتة الدماغية، خاصة مع أمراض القلب والأوعية الدموية. اطلب الإسعاف عند ألم الصدر أو ضعف أحد جانبي الجسم أو ثقل الكلام.
+    conditionCodes: [I25, I64, G45, I73]
+  - type: warning
+    en: It can cause stomach or bowel ulcers and bleeding, and the risk is much higher if you have had either. Get urgent help for black stools or vomiting blood.
+    ar: قد يسبب قرحة ونزيفًا في المعدة أو الأمعاء، والخطر أكبر بكثير لمن سبقت إصابته بأحدهما. اطلب المساعدة فورًا عند اسوداد البراز أو تقيؤ الدم.
+    conditionCodes: [K27, K92.2]
+  - type: warning
+    en: It can harm the kidneys, especially with kidney disease or dehydration, and is usually avoided in advanced kidney disease. Ask your doctor about kidney tests.
+    ar: قد يضر الكلى، خاصة مع أمراض الكلى أو الجفاف، ويُتجنب عادةً في مراحل المرض المتقدمة. اسأل طبيبك عن فحص وظائف الكلى.
+    conditionCodes: [N18, N17, E86]
+  - type: warning
+    en: It makes the body hold fluid and can worsen heart failure. Tell your doctor about swelling, sudden weight gain or breathlessness.
+    ar: يحبس السوائل في الجسم وقد يزيد قصور القلب سوءًا. أخبر طبيبك عند حدوث تورم أو زيادة مفاجئة في الوزن أو ضيق في التنفس.
+    conditionCodes: [I50]
+  - type: warning
+    en: It can raise blood pressure and weaken blood pressure medicines. Check your blood pressure while you use it.
+    ar: قد يرفع ضغط الدم ويُضعف مفعول أدوية الضغط. تابع قياس ضغطك خلال استخدامه.
+    conditionCodes: [I10]
+  - type: warning
+    en: From about week 20 of pregnancy it can harm the baby's kidneys, and from week 30 it is avoided because it can also harm the baby's heart. Ask your doctor before taking it.
+    ar: قد يضر كليتي الجنين بدءًا من الأسبوع 20 من الحمل تقريبًا، ويُتجنب من الأسبوع 30 لأنه قد يضر قلبه أيضًا. استشيري طبيبك قبل تناوله.
+    conditionCodes: [Z33]
+  - type: warning
+    en: In some people with asthma it sets off a severe attack. Get urgent help if you wheeze or struggle to breathe.
+    ar: قد يثير نوبة شديدة لدى بعض مرضى الربو. اطلب المساعدة فورًا عند حدوث صفير في الصدر أو صعوبة في التنفس.
+    conditionCodes: [J45]
+  - type: warning
+    en: It can harm the liver, and liver disease makes its side effects more likely. Tell your doctor at once about yellow skin or eyes.
+    ar: قد يضر الكبد، وتزيد أمراض الكبد احتمال آثاره الجانبية. أخبر طبيبك فورًا عند اصفرار الجلد أو العينين.
+    conditionCodes: [K76.9]
+  - type: warning
+    en: It can make bleeding more likely, so a bleeding problem needs closer monitoring. Tell your doctor about unusual bruising or bleeding.
+    ar: قد يزيد احتمال النزيف، لذا تحتاج مشكلات النزف إلى متابعة أدق. أخبر طبيبك عن أي كدمات أو نزيف غير معتاد.
+    conditionCodes: [D68, D69.6, R58]
+  - type: warning
+    en: Rarely, it causes a life-threatening skin or allergic reaction. Get urgent help for blisters, a rash with fever, or swelling of the face or throat.
+    ar: يسبب في حالات نادرة تفاعلًا جلديًا أو تحسسيًا يهدد الحياة. اطلب المساعدة فورًا عند ظهور فقاعات جلدية أو طفح مع حمى أو تورم الوجه أو الحلق.
+  - type: precaution
+    en: Older adults are more likely to have serious stomach bleeding or kidney problems with it. Ask your doctor whether it suits you.
+    ar: كبار السن أكثر عرضة معه لنزيف المعدة الخطير ومشكلات الكلى. اسأل طبيبك إن كان يناسبك.
+    riskFactorTags: [age-65-plus]
+  - type: precaution
+    en: Smoking and alcohol each add to the risk of stomach bleeding with this medicine.
+    ar: يزيد كل من التدخين والكحول خطر نزيف المعدة مع هذا الدواء.
+    riskFactorTags: [alcohol, smoking]
+  - type: precaution
+    en: Small amounts pass into breast milk and could affect the baby. Ask your doctor before using it while breastfeeding.
+    ar: تنتقل كميات صغيرة منه إلى حليب الأم وقد تؤثر في الرضيع. استشيري طبيبك قبل استخدامه أثناء الرضاعة.
+    conditionCodes: [Z39.1]
+  - type: precaution
+    en: Children need a dose set by a doctor, and its safety is not established under age 2.
+    ar: يحتاج الأطفال إلى جرعة يحددها الطبيب، ولم تثبت مأمونيته لمن هم دون عامين.
+    riskFactorTags: [age-under-12]
+  - type: interaction
+    en: Bleeding is more likely with blood thinners, aspirin, steroids and some antidepressants. It also interacts with blood pressure medicines, diuretics, lithium and methotrexate.
+    ar: يزداد خطر النزيف مع مميعات الدم والأسبرين والكورتيزون وبعض مضادات الاكتئاب. ويتداخل أيضًا مع أدوية الضغط ومدرات البول والليثيوم والميثوتريكسات.
+  - type: adverseReaction
+    en: Common effects are stomach pain, heartburn, nausea, gas, diarrhea or constipation, and dizziness.
+    ar: من آثاره الشائعة ألم المعدة والحرقة والغثيان والغازات والإسهال أو الإمساك والدوخة.
+  - type: labEffect
+    en: It can lower hemoglobin and worsen anemia. Long-term use needs blood counts, along with kidney and liver tests.
+    ar: قد يخفض الهيموغلوبين ويزيد فقر الدم. ويحتاج استخدامه الطويل إلى فحص تعداد الدم ووظائف الكلى والكبد.
+    conditionCodes: [D64.9]
+  - type: labEffect
+    en: It can distort some urine hormone tests. Tell the lab that you take it.
+    ar: قد يؤثر في نتائج بعض تحاليل الهرمونات في البول. أخبر المختبر أنك تتناوله.
+  - type: storage
+    en: Keep at room temperature, around 25°C, away from light and out of the reach of children.
+    ar: يُحفظ في درجة حرارة الغرفة، نحو 25 درجة مئوية، بعيدًا عن الضوء وعن متناول الأطفال.
+  - type: administration
+    en: It is meant to be used at the lowest dose that helps, for the shortest time. Ask a pharmacist before adding another painkiller or a cold remedy.
+    ar: يُستخدم بأقل جرعة مفيدة ولأقصر مدة. استشر الصيدلي قبل إضافة مسكّن آخر أو دواء للزكام.
+  - type: administration
+    en: Swallow enteric-coated tablets whole, without breaking or chewing them.
+    ar: ابتلع الأقراص ذات الغلاف المعوي كاملة من دون كسر أو مضغ.
+products:
+  - { tradeName: Proxen, nameAr: بروكسين, strength: '250 mg', doseForm: tablet, route: oral, registerNumber: '4-328-19' }
+  - { tradeName: Proxen, nameAr: بروكسين, strength: '500 mg', doseForm: tablet, route: oral, registerNumber: '5-328-19' }
+  - { tradeName: Aleve, nameAr: أليف, strength: '220 mg', doseForm: tablet, route: oral, registerNumber: '7-949-16' }
+  - { tradeName: Naprox, nameAr: نابروكس, strength: '250 mg', doseForm: tablet, route: oral, registerNumber: '106-172-97' }
+  - { tradeName: Naprosyn, nameAr: نابروسين, strength: '500 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
+  - { tradeName: Naprofen, nameAr: نابروفين, strength: '500 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
