@@ -65,7 +65,7 @@ sections:
     en: Keep at room temperature, around 25°C, out of the reach of children.
     ar: يُحفظ في درجة حرارة الغرفة، نحو 25 درجة مئوية، بعيدًا عن متناول الأطفال.
 products:
-  - { tradeName: Lioresal, nameAr: ليوريسال, strength: '10 mg', doseForm: tablet, route: oral, registerNumber: '117-11-87' }
-  - { tradeName: Lioresal, nameAr: ليوريسال, strength: '25 mg', doseForm: tablet, route: oral, registerNumber: '118-11-87' }
+  - { tradeName: Lioresal, nameAr: ليوريزال, strength: '10 mg', doseForm: tablet, route: oral, registerNumber: '117-11-87' }
+  - { tradeName: Lioresal, nameAr: ليوريزال, strength: '25 mg', doseForm: tablet, route: oral, registerNumber: '118-11-87' }
   - { tradeName: Mylobac, nameAr: مايلوباك, strength: '10 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Mylobac, nameAr: مايلوباك, strength: '25 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }

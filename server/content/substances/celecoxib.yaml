@@ -111,8 +111,8 @@ sections:
     en: It is meant to be used at the lowest dose that helps, for the shortest time. Ask a pharmacist before adding another painkiller or a cold remedy.
     ar: يُستخدم بأقل جرعة مفيدة ولأقصر مدة. استشر الصيدلي قبل إضافة مسكّن آخر أو دواء للزكام.
 products:
-  - { tradeName: Celebrex, nameAr: سيليبركس, strength: '100 mg', doseForm: capsule, route: oral, registerNumber: '62-892-17' }
-  - { tradeName: Celebrex, nameAr: سيليبركس, strength: '200 mg', doseForm: capsule, route: oral, registerNumber: '63-892-17' }
+  - { tradeName: Celebrex, nameAr: سيليبريكس, strength: '100 mg', doseForm: capsule, route: oral, registerNumber: '62-892-17' }
+  - { tradeName: Celebrex, nameAr: سيليبريكس, strength: '200 mg', doseForm: capsule, route: oral, registerNumber: '63-892-17' }
   - { tradeName: Celect, nameAr: سيليكت, strength: '200 mg', doseForm: capsule, route: oral, registerNumber: '303-334-19' }
   - { tradeName: Relif, nameAr: ريليف, strength: '200 mg', doseForm: capsule, route: oral, registerNumber: '412-277-19' }
   - { tradeName: Arythrex, nameAr: أريثركس, strength: '200 mg', doseForm: capsule, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }

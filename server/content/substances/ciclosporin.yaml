@@ -129,8 +129,8 @@ sections:
     ar: اقلب العبوة عدة مرات قبل الاستخدام وتخلص منها بعده. اترك 15 دقيقة بينها وبين القطرات المرطبة.
     routes: [ophthalmic]
 products:
-  - { tradeName: Sandimmun Neoral, nameAr: ساندميون نيورال, strength: '25 mg', doseForm: capsule, route: oral, registerNumber: '101-9-16' }
-  - { tradeName: Sandimmun Neoral, nameAr: ساندميون نيورال, strength: '50 mg', doseForm: capsule, route: oral, registerNumber: '111-9-16' }
-  - { tradeName: Sandimmun Neoral, nameAr: ساندميون نيورال, strength: '100 mg', doseForm: capsule, route: oral, registerNumber: '102-9-16' }
-  - { tradeName: Sandimmun Neoral, nameAr: ساندميون نيورال, strength: '100 mg/ml', doseForm: liquid, route: oral, registerNumber: '108-9-16' }
+  - { tradeName: Sandimmun Neoral, nameAr: سانديميون نيورال, strength: '25 mg', doseForm: capsule, route: oral, registerNumber: '101-9-16' }
+  - { tradeName: Sandimmun Neoral, nameAr: سانديميون نيورال, strength: '50 mg', doseForm: capsule, route: oral, registerNumber: '111-9-16' }
+  - { tradeName: Sandimmun Neoral, nameAr: سانديميون نيورال, strength: '100 mg', doseForm: capsule, route: oral, registerNumber: '102-9-16' }
+  - { tradeName: Sandimmun Neoral, nameAr: سانديميون نيورال, strength: '100 mg/ml', doseForm: liquid, route: oral, registerNumber: '108-9-16' }
   - { tradeName: Restasis, nameAr: ريستاسيس, strength: '0.05%', doseForm: drops, route: ophthalmic, registerNumber: '30-93-11' }

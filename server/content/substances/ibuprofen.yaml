@@ -101,8 +101,8 @@ products:
   - { tradeName: Brufen, nameAr: بروفين, strength: '400 mg', doseForm: tablet, route: oral, registerNumber: '15-138-81' }
   - { tradeName: Brufen, nameAr: بروفين, strength: '600 mg', doseForm: tablet, route: oral, registerNumber: '16-138-87' }
   - { tradeName: Advil, nameAr: أدفيل, strength: '200 mg', doseForm: tablet, route: oral, registerNumber: '41-31-00' }
-  - { tradeName: Nurofen, nameAr: نوروفين, strength: '200 mg', doseForm: tablet, route: oral, registerNumber: '1-65-81' }
-  - { tradeName: Nurofen, nameAr: نوروفين, strength: '100 mg/5 ml', doseForm: liquid, route: oral, registerNumber: '23-65-94' }
+  - { tradeName: Nurofen, nameAr: نيوروفين, strength: '200 mg', doseForm: tablet, route: oral, registerNumber: '1-65-81' }
+  - { tradeName: Nurofen, nameAr: نيوروفين, strength: '100 mg/5 ml', doseForm: liquid, route: oral, registerNumber: '23-65-94' }
   - { tradeName: Profinal, nameAr: بروفينال, strength: '400 mg', doseForm: tablet, route: oral, registerNumber: '43-186-89' }
   - { tradeName: Sapofen, nameAr: سابوفين, strength: '400 mg', doseForm: tablet, route: oral, registerNumber: '25-212-94' }
   - { tradeName: Prof, nameAr: بروف, strength: '400 mg', doseForm: tablet, route: oral, registerNumber: '96-277-01' }

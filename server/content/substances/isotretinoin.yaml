@@ -96,8 +96,8 @@ sections:
 products:
   - { tradeName: Roaccutane, nameAr: روأكيوتان, strength: '10 mg', doseForm: capsule, route: oral, registerNumber: '86-24-87' }
   - { tradeName: Roaccutane, nameAr: روأكيوتان, strength: '20 mg', doseForm: capsule, route: oral, registerNumber: '87-24-87' }
-  - { tradeName: Curacne, nameAr: كيوراكني, strength: '20 mg', doseForm: capsule, route: oral, registerNumber: '2-823-12' }
-  - { tradeName: Oratane, nameAr: أوراتان, strength: '20 mg', doseForm: capsule, route: oral, registerNumber: '4-684-17' }
+  - { tradeName: Curacne, nameAr: كوراكني, strength: '20 mg', doseForm: capsule, route: oral, registerNumber: '2-823-12' }
+  - { tradeName: Oratane, nameAr: أوراتين, strength: '20 mg', doseForm: capsule, route: oral, registerNumber: '4-684-17' }
   - { tradeName: Xeractan, nameAr: زيراكتان, strength: '20 mg', doseForm: capsule, route: oral, registerNumber: '143-334-11' }
   - { tradeName: Netlook, nameAr: نت لوك, strength: '20 mg', doseForm: capsule, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Netlook, nameAr: نت لوك, strength: '40 mg', doseForm: capsule, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }

@@ -91,7 +91,7 @@ products:
   - { tradeName: Panadol Sinus, nameAr: بانادول ساينس, strength: '500 mg/30 mg', doseForm: tablet, route: oral, substances: [paracetamol, pseudoephedrine], registerNumber: '3-385-03' }
   - { tradeName: Panadol Cold & Flu, nameAr: بانادول كولد آند فلو, strength: '500 mg/2 mg/30 mg', doseForm: tablet, route: oral, substances: [paracetamol, chlorphenamine, pseudoephedrine], registerNumber: '1-385-03' }
   - { tradeName: Fevadol Cold & Flu, nameAr: فيفادول كولد آند فلو, strength: '500 mg/2 mg/30 mg', doseForm: tablet, route: oral, substances: [paracetamol, chlorphenamine, pseudoephedrine], registerNumber: '253-212-09' }
-  - { tradeName: Fludrex, nameAr: فلودركس, strength: '400 mg/3 mg/30 mg/32 mg', doseForm: tablet, route: oral, substances: [paracetamol, chlorphenamine, pseudoephedrine, caffeine], registerNumber: '27-352-03' }
+  - { tradeName: Fludrex, nameAr: فلودريكس, strength: '400 mg/3 mg/30 mg/32 mg', doseForm: tablet, route: oral, substances: [paracetamol, chlorphenamine, pseudoephedrine, caffeine], registerNumber: '27-352-03' }
   - { tradeName: Congestal, nameAr: كونجستال, strength: '650 mg/4 mg/60 mg', doseForm: tablet, route: oral, substances: [paracetamol, chlorphenamine, pseudoephedrine], sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026); strength from the package leaflet at instruka.ru' }
   - { tradeName: Solpadeine, nameAr: سولبادين, strength: '500 mg/30 mg/8 mg', doseForm: capsule, route: oral, substances: [paracetamol, caffeine, codeine], registerNumber: '4-887-15' }
   - { tradeName: Solpadeine Soluble, nameAr: سولبادين فوار, strength: '500 mg/30 mg/8 mg', doseForm: tablet, route: oral, substances: [paracetamol, caffeine, codeine], registerNumber: '3-887-13' }
