@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useLanguage } from '@/i18n';
+import {
+  colors,
+  fontFamilies,
+  lineHeightRatios,
+  textVariants,
+  type FontWeight,
+  type TextVariant,
+} from '@/ui/tokens';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: string;
+  align?: 'start' | 'center';
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = colors.text,
+  align = 'start',
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { language, direction } = useLanguage();
+  const { fontSize, weight: variantWeight } = textVariants[variant];
+
+  return (
+    <NativeText
+      // Titles are large already, and at 200% one word of them is wider than a small phone.
+      maxFontSizeMultiplier={fontSize >= textVariants.title.fontSize ? 1.4 : 2}
+      {...props}
+      style={[
+        {
+          color,
+          fontSize,
+          fontFamily: fontFamilies[weight ?? variantWeight],
+          lineHeight: Math.round(fontSize * lineHeightRatios[language]),
+          // An explicit direction keeps a Latin name at the start edge of an Arabic row.
+          writingDirection: direction,
+        },
+        align === 'center' && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
+
+/** The space kept below the focused input, for its hint or error. */
+const INPUT_MARGIN = 40;
+
+function revealFocusedInput(scrollView: ScrollView | null, scrollOffset: number): void {
+  scrollView?.getNativeScrollRef()?.measureInWindow((_viewX, viewTop, _viewWidth, viewHeight) => {
+    TextInput.State.currentlyFocusedInput()?.measureInWindow(
+      (_x, inputTop, _width, inputHeight) => {
+        const hiddenHeight = inputTop + inputHeight + INPUT_MARGIN - (viewTop + viewHeight);
+        if (hiddenHeight > 0) scrollView.scrollTo({ y: scrollOffset + hiddenHeight });
+      },
+    );
+  });
+}
+
+/** A scroll view that keeps the focused input visible when the keyboard makes it shorter. */
+export function FormScrollView(props: ScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      revealFocusedInput(scrollViewRef.current, scrollOffset.current),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={32}
+      {...props}
+      // iOS resizes the view before `keyboardDidShow`, and Android after it.
+      onLayout={() => {
+        if (Keyboard.isVisible()) revealFocusedInput(scrollViewRef.current, scrollOffset.current);
+      }}
+      onScroll={(event) => {
+        scrollOffset.current = event.nativeEvent.contentOffset.y;
+      }}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { createFormHook } from '@tanstack/react-form';
+
+import { BoundDateField, BoundFieldFrame, BoundTextField, BoundTimeField } from './bound-fields';
+import { fieldContext, formContext } from './form-contexts';
+import { SubmitButton } from './submit-button';
+
+export const { useAppForm, withForm } = createFormHook({
+  fieldContext,
+  formContext,
+  fieldComponents: {
+    TextField: BoundTextField,
+    DateField: BoundDateField,
+    TimeField: BoundTimeField,
+    Frame: BoundFieldFrame,
+  },
+  formComponents: { SubmitButton },
+});

@@ -1,0 +1,34 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect, test as base } from '../e2e/support/fixtures';
+
+interface ScreenshotFixtures {
+  /** Writes screenshots/<project>/<name>.png, and fails on a serious accessibility violation. */
+  captureScreen: (name: string) => Promise<void>;
+}
+
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    // These rules are about web documents and keyboard scrolling, not about a phone app.
+    .disableRules(['document-title', 'html-has-lang', 'scrollable-region-focusable'])
+    .analyze();
+
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+export const test = base.extend<ScreenshotFixtures>({
+  captureScreen: ({ page }, use, { project }) =>
+    use(async (name) => {
+      await page.evaluate(() => document.fonts.ready);
+      await page.screenshot({
+        path: `screenshots/${project.name}/${name}.png`,
+        animations: 'disabled',
+      });
+      expect.soft(await findSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
+    }),
+});
+
+export { expect };
