@@ -9,7 +9,10 @@ interface ScreenshotFixtures {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
+  // A screen reader cannot reach what an open sheet covers.
+  const hasOpenSheet = (await page.getByRole('dialog').count()) > 0;
   const { violations } = await new AxeBuilder({ page })
+    .include(hasOpenSheet ? '[role="dialog"]' : 'body')
     // These rules are about web documents and keyboard scrolling, not about a phone app.
     .disableRules(['document-title', 'html-has-lang', 'scrollable-region-focusable'])
     .analyze();
