@@ -318,3 +318,143 @@
   members: [ibuprofen, diclofenac, naproxen, celecoxib, meloxicam, aceclofenac, ketoprofen, dexketoprofen,
     flurbiprofen, loxoprofen, mefenamic-acid, indometacin, ketorolac, piroxicam, tenoxicam, lornoxicam,
     etoricoxib, parecoxib]
+
+- code: serotonin-reuptake-inhibitors
+  nameEn: SSRI and SNRI antidepressants
+  nameAr: مثبطات استرداد السيروتونين ومثبطات استرداد السيروتونين والنورإبينفرين
+  members: [sertraline, escitalopram, citalopram, fluoxetine, paroxetine, fluvoxamine, dapoxetine, venlafaxine,
+    duloxetine]
+
+- code: direct-oral-anticoagulants
+  nameEn: Direct oral anticoagulants
+  nameAr: مضادات التخثر الفموية المباشرة
+  members: [apixaban, rivaroxaban, dabigatran]
+
+- code: renin-angiotensin-blockers
+  nameEn: ACE inhibitors and angiotensin receptor blockers
+  nameAr: مثبطات نظام الرينين والأنجيوتنسين
+  members: [lisinopril, enalapril, ramipril, captopril, perindopril, fosinopril, imidapril, losartan,
+    valsartan, irbesartan, olmesartan, candesartan, telmisartan, azilsartan, eprosartan]
+
+- code: potassium-wasting-diuretics
+  nameEn: Loop and thiazide diuretics
+  nameAr: مدرات البول العروية والثيازيدية
+  members: [furosemide, hydrochlorothiazide, indapamide, chlortalidone, metolazone]
+
+- code: non-dihydropyridines
+  nameEn: Rate-slowing calcium channel blockers
+  nameAr: حاصرات قنوات الكالسيوم المبطئة للقلب
+  members: [diltiazem, verapamil]
+
+- code: nonselective-beta-blockers
+  nameEn: Nonselective beta blockers
+  nameAr: حاصرات بيتا غير الانتقائية
+  members: [propranolol, carvedilol, labetalol, timolol, sotalol]
+
+- code: antihypertensives
+  nameEn: Blood pressure medicines
+  nameAr: أدوية خفض ضغط الدم
+  members: [lisinopril, enalapril, ramipril, captopril, perindopril, fosinopril, imidapril, losartan,
+    valsartan, irbesartan, olmesartan, candesartan, telmisartan, azilsartan, eprosartan, bisoprolol, atenolol,
+    metoprolol, carvedilol, propranolol, nebivolol, labetalol, timolol, betaxolol, sotalol, amlodipine,
+    nifedipine, felodipine, lercanidipine, nimodipine, diltiazem, verapamil, furosemide, hydrochlorothiazide,
+    indapamide, chlortalidone, metolazone, spironolactone]
+
+- code: calcineurin-inhibitors
+  nameEn: Calcineurin inhibitors
+  nameAr: مثبطات الكالسينيورين
+  members: [ciclosporin, tacrolimus]
+
+- code: sglt2-inhibitors
+  nameEn: SGLT2 inhibitors
+  nameAr: مثبطات SGLT2
+  members: [empagliflozin, dapagliflozin]
+
+- code: insulins-and-sulfonylureas
+  nameEn: Insulins and sulfonylureas
+  nameAr: الإنسولينات وأدوية السلفونيل يوريا
+  members: [insulin-glargine, insulin-aspart, insulin-human, insulin-isophane, insulin-lispro, insulin-glulisine,
+    insulin-detemir, insulin-degludec, glimepiride, glibenclamide, gliclazide, glipizide]
+
+- code: antidiabetics
+  nameEn: Diabetes medicines
+  nameAr: أدوية السكري
+  members: [insulin-glargine, insulin-aspart, insulin-human, insulin-isophane, insulin-lispro, insulin-glulisine,
+    insulin-detemir, insulin-degludec, glimepiride, glibenclamide, gliclazide, glipizide, metformin, sitagliptin,
+    empagliflozin, dapagliflozin, pioglitazone, semaglutide]
+
+- code: antipsychotics
+  nameEn: Antipsychotics
+  nameAr: مضادات الذهان
+  members: [haloperidol, quetiapine, olanzapine, risperidone, aripiprazole]
+
+- code: mao-inhibitors
+  nameEn: Monoamine oxidase inhibitors
+  nameAr: مثبطات أكسيداز أحادي الأمين
+  members: [selegiline, linezolid]
+
+- code: gabapentinoids
+  nameEn: Gabapentinoids
+  nameAr: الجابابنتينويدات
+  members: [gabapentin, pregabalin]
+
+- code: sedatives
+  nameEn: Sedatives, sleep medicines and muscle relaxants
+  nameAr: المهدئات والمنومات ومرخيات العضلات
+  members: [alprazolam, diazepam, clonazepam, lorazepam, bromazepam, midazolam, clobazam, chlordiazepoxide,
+    nitrazepam, zolpidem, baclofen, tizanidine, phenobarbital, primidone]
+
+- code: sedating-medicines
+  nameEn: Other medicines that cause marked drowsiness
+  nameAr: أدوية أخرى تسبب نعاسًا واضحًا
+  members: [gabapentin, pregabalin, haloperidol, quetiapine, olanzapine, risperidone, aripiprazole, amitriptyline,
+    nortriptyline, imipramine, clomipramine, mirtazapine, chlorphenamine, topiramate]
+
+- code: anticholinergics
+  nameEn: Medicines with anticholinergic effects
+  nameAr: الأدوية ذات التأثير المضاد للكولين
+  members: [amitriptyline, nortriptyline, imipramine, clomipramine, chlorphenamine, olanzapine, quetiapine]
+
+- code: antihistamines
+  nameEn: Antihistamines
+  nameAr: مضادات الهيستامين
+  members: [cetirizine, loratadine, desloratadine, chlorphenamine]
+
+- code: hormonal-contraceptives
+  nameEn: Contraceptive hormones
+  nameAr: هرمونات منع الحمل
+  members: [ethinylestradiol, levonorgestrel]
+
+- code: high-risk-qt-prolongers
+  nameEn: Medicines with an established risk of QT prolongation
+  nameAr: أدوية ثبت أنها تطيل فترة QT
+  members: [amiodarone, azithromycin, clarithromycin, erythromycin, citalopram, escitalopram, haloperidol,
+    moxifloxacin, ondansetron, levofloxacin, fluconazole, hydroxychloroquine, quetiapine, sotalol, methadone,
+    chloroquine]
+
+- code: lower-risk-qt-prolongers
+  nameEn: Medicines with a lower or conditional risk of QT prolongation
+  nameAr: أدوية قد تطيل فترة QT بدرجة أقل أو في ظروف معينة
+  members: [ciprofloxacin, amitriptyline, nortriptyline, imipramine, clomipramine, fluoxetine, sertraline,
+    venlafaxine, mirtazapine, risperidone, lithium, tacrolimus, itraconazole, metronidazole, tramadol,
+    donepezil]
+
+- code: strong-cyp3a-inhibitors
+  nameEn: Strong CYP3A inhibitors
+  nameAr: مثبطات CYP3A القوية
+  members: [clarithromycin, itraconazole, ketoconazole, voriconazole, posaconazole]
+
+- code: moderate-cyp3a-inhibitors
+  nameEn: Moderate CYP3A inhibitors
+  nameAr: مثبطات CYP3A المتوسطة
+  members: [erythromycin, fluconazole, diltiazem, verapamil]
+
+- code: strong-cyp3a-inducers
+  nameEn: Strong enzyme inducers
+  nameAr: محفزات الإنزيمات القوية
+  members: [rifampicin, carbamazepine, phenytoin, fosphenytoin, phenobarbital, primidone]
+
+- code: strong-cyp2d6-inhibitors
+  nameEn: Strong CYP2D6 inhibitors
+  nameAr: مثبطات CYP2D6 القوية
+  members: [fluoxetine, paroxetine]

@@ -1,0 +1,150 @@
+- code: nsaid-kidney-injury
+  sideA: [non-aspirin-nsaids]
+  sideB: [renin-angiotensin-blockers, potassium-wasting-diuretics, spironolactone]
+  severity: moderate
+  consequence:
+    en: Anti-inflammatory painkillers can weaken this heart or blood pressure medicine, and together they can harm the kidneys.
+    ar: قد تضعف المسكنات المضادة للالتهاب مفعول دواء القلب أو الضغط هذا، وقد يضر الجمع بينهما بالكلى.
+  precaution:
+    en: Keep NSAID use brief and check blood pressure, creatinine and potassium. The risk is highest with both a diuretic and a renin-angiotensin blocker.
+    ar: اجعل استخدام مضاد الالتهاب قصيرًا وافحص الضغط والكرياتينين والبوتاسيوم. يبلغ الخطر أقصاه مع مدر للبول ومثبط للرينين والأنجيوتنسين معًا.
+  monitoring:
+    en: Ask your doctor about kidney blood tests. Report swelling, passing less urine or a rise in blood pressure.
+    ar: اسأل طبيبك عن تحاليل وظائف الكلى. أبلغه بأي تورم أو نقص في البول أو ارتفاع في ضغط الدم.
+  source: US prescribing information for ibuprofen (2024-07-18), celecoxib (2024-11-22), lisinopril (2025-01-02), losartan (2026-01-20), furosemide (2025-09-30) and spironolactone (2026-11-18)
+
+- code: aspirin-antihypertensive
+  sideA: [aspirin]
+  sideB: [renin-angiotensin-blockers, furosemide, spironolactone]
+  severity: minor
+  consequence:
+    en: Low-dose aspirin is commonly taken with this medicine. Higher, pain-relieving doses can weaken it and strain the kidneys.
+    ar: يشيع تناول جرعة الأسبرين المنخفضة مع هذا الدواء، أما الجرعات المسكنة الأعلى فقد تضعف مفعوله وتجهد الكلى.
+  precaution:
+    en: Check blood pressure and renal function if aspirin is used regularly at analgesic doses.
+    ar: افحص ضغط الدم ووظائف الكلى إن استُخدم الأسبرين بانتظام بجرعات مسكنة.
+  monitoring:
+    en: Ask a pharmacist before using aspirin for pain.
+    ar: اسأل الصيدلي قبل استخدام الأسبرين لتسكين الألم.
+  source: US prescribing information for furosemide (2025-09-30), spironolactone (2026-11-18) and lisinopril (2025-01-02)
+
+- code: calcineurin-inhibitor-nephrotoxin
+  sideA: [calcineurin-inhibitors]
+  sideB: [non-aspirin-nsaids]
+  severity: major
+  consequence:
+    en: Both medicines can harm the kidneys, and together the damage can be serious.
+    ar: كلا الدواءين قد يضر بالكلى، وقد يكون الضرر شديدًا عند الجمع بينهما.
+  precaution:
+    en: Avoid where possible. Otherwise monitor creatinine, electrolytes and relevant drug levels closely.
+    ar: يُتجنب الجمع إن أمكن. وإلا فراقب الكرياتينين والأملاح ومستويات الأدوية المعنية بدقة.
+  monitoring:
+    en: Ask your doctor about kidney blood tests. Report swelling, passing less urine or a rise in blood pressure.
+    ar: اسأل طبيبك عن تحاليل وظائف الكلى. أبلغه بأي تورم أو نقص في البول أو ارتفاع في ضغط الدم.
+  source: US prescribing information for ciclosporin (2026-08-10), tacrolimus (2023-08-25) and celecoxib (2024-11-22)
+
+- code: aminoglycoside-nephrotoxin
+  sideA: [aminoglycosides]
+  sideB: [calcineurin-inhibitors, furosemide]
+  routesA: [injection]
+  severity: major
+  consequence:
+    en: Both medicines can harm the kidneys, and together the damage can be serious.
+    ar: كلا الدواءين قد يضر بالكلى، وقد يكون الضرر شديدًا عند الجمع بينهما.
+  precaution:
+    en: Avoid where possible. Otherwise monitor creatinine, electrolytes and relevant drug levels closely.
+    ar: يُتجنب الجمع إن أمكن. وإلا فراقب الكرياتينين والأملاح ومستويات الأدوية المعنية بدقة.
+  monitoring:
+    en: Ask your doctor about kidney blood tests. Report swelling, passing less urine or a rise in blood pressure.
+    ar: اسأل طبيبك عن تحاليل وظائف الكلى. أبلغه بأي تورم أو نقص في البول أو ارتفاع في ضغط الدم.
+  source: US prescribing information for ciclosporin (2026-08-10), tacrolimus (2023-08-25) and furosemide (2025-09-30)
+
+- code: calcineurin-inhibitor-duplication
+  sideA: [ciclosporin]
+  sideB: [tacrolimus]
+  severity: major
+  consequence:
+    en: Both medicines can harm the kidneys, and together the damage can be serious.
+    ar: كلا الدواءين قد يضر بالكلى، وقد يكون الضرر شديدًا عند الجمع بينهما.
+  precaution:
+    en: Do not use together. Leave at least 24 hours between them when switching, and longer if levels are high.
+    ar: لا يُستخدمان معًا. اترك 24 ساعة على الأقل بينهما عند التحويل، وأكثر إن كانت المستويات مرتفعة.
+  monitoring:
+    en: Ask your doctor about kidney blood tests. Report swelling, passing less urine or a rise in blood pressure.
+    ar: اسأل طبيبك عن تحاليل وظائف الكلى. أبلغه بأي تورم أو نقص في البول أو ارتفاع في ضغط الدم.
+  source: US prescribing information for tacrolimus (2023-08-25) and ciclosporin (2026-08-10)
+
+- code: calcineurin-inhibitor-renal-stress
+  sideA: [calcineurin-inhibitors]
+  sideB: [sulfamethoxazole, trimethoprim, aciclovir, ciprofloxacin, levofloxacin, fenofibrate, aspirin, furosemide]
+  severity: moderate
+  consequence:
+    en: This combination can put extra strain on the kidneys.
+    ar: قد يزيد هذا الجمع إجهاد الكلى.
+  precaution:
+    en: Monitor creatinine, potassium and the immunosuppressant trough level, and maintain hydration.
+    ar: راقب الكرياتينين والبوتاسيوم والمستوى القاعي لمثبط المناعة، وحافظ على الإماهة.
+  monitoring:
+    en: Ask your doctor about kidney blood tests. Report swelling, passing less urine or a rise in blood pressure.
+    ar: اسأل طبيبك عن تحاليل وظائف الكلى. أبلغه بأي تورم أو نقص في البول أو ارتفاع في ضغط الدم.
+  source: US prescribing information for ciclosporin (2026-08-10), tacrolimus (2023-08-25), aciclovir (2025-11-20), fenofibrate (2026-11-03) and furosemide (2025-09-30)
+
+- code: sglt2-diuretic-depletion
+  sideA: [sglt2-inhibitors]
+  sideB: [potassium-wasting-diuretics]
+  severity: moderate
+  consequence:
+    en: Both medicines make you pass more urine, which can cause dehydration and low blood pressure.
+    ar: كلا الدواءين يزيد التبول، مما قد يسبب الجفاف وانخفاض ضغط الدم.
+  precaution:
+    en: Assess volume status and renal function before and after starting. The diuretic dose may need to be lowered.
+    ar: قيّم حالة السوائل ووظائف الكلى قبل البدء وبعده. قد يلزم خفض جرعة مدر البول.
+  monitoring:
+    en: Tell your doctor about strong thirst, dizziness on standing, cramps or passing much less urine.
+    ar: أخبر طبيبك بأي عطش شديد أو دوخة عند الوقوف أو تشنجات عضلية أو نقص واضح في البول.
+  source: US prescribing information for empagliflozin (2026-11-10) and dapagliflozin (2026-06-03)
+
+- code: furosemide-renin-angiotensin
+  sideA: [furosemide]
+  sideB: [renin-angiotensin-blockers]
+  severity: moderate
+  consequence:
+    en: These medicines are often prescribed together, but blood pressure and kidney function can drop, mainly at the start or with dehydration.
+    ar: كثيرًا ما يوصف الدواءان معًا، لكن قد ينخفض ضغط الدم وتتراجع وظائف الكلى، وخاصة في البداية أو مع الجفاف.
+  precaution:
+    en: Correct volume depletion and start low. Check blood pressure, creatinine and potassium after dose changes.
+    ar: صحح نقص السوائل وابدأ بجرعة منخفضة. افحص الضغط والكرياتينين والبوتاسيوم بعد تغيير الجرعات.
+  monitoring:
+    en: Tell your doctor about strong thirst, dizziness on standing, cramps or passing much less urine.
+    ar: أخبر طبيبك بأي عطش شديد أو دوخة عند الوقوف أو تشنجات عضلية أو نقص واضح في البول.
+  source: US prescribing information for furosemide (2025-09-30) and lisinopril (2025-01-02)
+
+- code: furosemide-cephalosporin
+  sideA: [furosemide]
+  sideB: [cephalosporins]
+  severity: minor
+  consequence:
+    en: This combination can strain the kidneys if they are already weak.
+    ar: قد يجهد هذا الجمع الكلى إن كانت ضعيفة أصلًا.
+  precaution:
+    en: Check creatinine with high antibiotic doses or renal impairment.
+    ar: افحص الكرياتينين مع جرعات المضاد الحيوي العالية أو القصور الكلوي.
+  monitoring:
+    en: Tell your doctor if you pass much less urine.
+    ar: أخبر طبيبك إن قل البول بوضوح.
+  source: US prescribing information for furosemide (2025-09-30)
+
+- code: furosemide-risperidone
+  sideA: [furosemide]
+  sideB: [risperidone]
+  severity: moderate
+  consequence:
+    en: In older people with dementia, this combination was linked to more deaths. It can also cause dizziness on standing.
+    ar: ارتبط هذا الجمع بزيادة الوفيات لدى كبار السن المصابين بالخرف، وقد يسبب أيضًا دوخة عند الوقوف.
+  precaution:
+    en: Weigh the benefit in older patients with dementia, and prevent dehydration.
+    ar: وازن الفائدة لدى كبار السن المصابين بالخرف، واحرص على منع الجفاف.
+  monitoring:
+    en: Tell your doctor about strong thirst, dizziness on standing, cramps or passing much less urine.
+    ar: أخبر طبيبك بأي عطش شديد أو دوخة عند الوقوف أو تشنجات عضلية أو نقص واضح في البول.
+  source: US prescribing information for risperidone (2026-11-23)
