@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { useLanguage } from '@/i18n';
+import { isolateText, useLanguage } from '@/i18n';
+import { getLanguageDirection } from '@/models/language';
 import {
   colors,
   fontFamilies,
@@ -18,15 +19,23 @@ export interface TextProps extends NativeTextProps {
   align?: 'start' | 'center';
 }
 
+/** Right to left, Latin text with a number or punctuation at an edge is reordered: "mg 625". */
+function needsIsolation(text: string): boolean {
+  const isLatinOnly = /[a-z]/i.test(text) && !/[\u0600-\u06ff]/.test(text);
+  return isLatinOnly && /^[^a-z]|[^a-z0-9]$/i.test(text);
+}
+
 export function Text({
   variant = 'body',
   weight,
   color = colors.text,
   align = 'start',
   style,
+  children,
   ...props
 }: TextProps): ReactElement {
-  const { language, direction } = useLanguage();
+  const { language } = useLanguage();
+  const direction = getLanguageDirection(language);
   const { fontSize, weight: variantWeight } = textVariants[variant];
 
   return (
@@ -46,6 +55,10 @@ export function Text({
         align === 'center' && { textAlign: 'center' },
         style,
       ]}
-    />
+    >
+      {direction === 'rtl' && typeof children === 'string' && needsIsolation(children)
+        ? isolateText(children)
+        : children}
+    </NativeText>
   );
 }
