@@ -34,7 +34,7 @@ sections:
   - type: warning
     en: Serious bleeding is more likely if you already bleed easily, as with a bleeding disorder, low platelets or a stomach ulcer. Make sure your doctor knows.
     ar: يزداد احتمال النزيف الخطير إذا كنت معرضًا للنزف أصلًا، كما في اضطرابات النزف أو نقص الصفائح أو قرحة المعدة. تأكد من أن طبيبك على علم بذلك.
-    conditionCodes: [D68, D69.6, K27]
+    conditionCodes: [D68.9, D69.6, K27]
   - type: warning
     en: Poor CYP2C19 metabolizers activate less of this medicine, so it may not protect them. Ask your doctor about an alternative.
     ar: من لديه ضعف في إنزيم CYP2C19 لا يُفعّل جسمه الدواء بما يكفي، فقد لا يحميه. اسأل طبيبك عن بديل.

@@ -35,7 +35,7 @@ sections:
   - type: warning
     en: It can interfere with clotting and cause bleeding. Report unusual bruising or bleeding right away.
     ar: قد يعيق تخثر الدم ويسبب النزيف. أبلغ طبيبك فورًا عن أي كدمات أو نزيف غير معتاد.
-    conditionCodes: [D68]
+    conditionCodes: [D68.9]
   - type: warning
     en: Get urgent help if you have trouble breathing, swelling of the face or throat, or a rash with blisters, peeling or fever.
     ar: اطلب المساعدة الطبية فورًا عند صعوبة التنفس، أو تورم الوجه أو الحلق، أو ظهور طفح مصحوب بفقاعات أو تقشر أو حمى.

@@ -43,7 +43,7 @@ sections:
   - type: warning
     en: Serious bleeding is more likely if you already bleed easily, as with a bleeding disorder, low platelets or a stomach ulcer. Make sure your doctor knows.
     ar: يزداد احتمال النزيف الخطير إذا كنت معرضًا للنزف أصلًا، كما في اضطرابات النزف أو نقص الصفائح أو قرحة المعدة. تأكد من أن طبيبك على علم بذلك.
-    conditionCodes: [D68, D69.6, K27]
+    conditionCodes: [D68.9, D69.6, K27]
   - type: warning
     en: Liver disease raises the risk of bleeding, and this medicine is avoided when it is severe. Ask your doctor.
     ar: مرض الكبد يزيد خطر النزيف، ويُتجنب هذا الدواء إذا كان المرض شديدًا. استشر طبيبك.

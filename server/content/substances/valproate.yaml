@@ -61,7 +61,7 @@ sections:
   - type: warning
     en: It can lower platelets and affect clotting, so blood tests are needed during treatment and before surgery. Tell your doctor about bruising or bleeding.
     ar: قد يخفض الصفائح الدموية ويؤثر في التخثر، لذا تلزم تحاليل الدم أثناء العلاج وقبل الجراحة. أخبر طبيبك عند حدوث كدمات أو نزيف.
-    conditionCodes: [D69.6, D68, R58]
+    conditionCodes: [D69.6, D68.9, R58]
     riskFactorTags: [upcoming-surgery]
   - type: warning
     en: It can raise blood ammonia, especially with topiramate. Get urgent help for unexplained drowsiness, vomiting or confusion.

@@ -309,9 +309,10 @@
   nameEn: Hemophilia
   nameAr: الهيموفيليا
   synonyms: [haemophilia, hemophilia A, haemophilia A, الناعور, نزف الدم الوراثي]
-  impliedCodes: [D68]
+  impliedCodes: [D68.9]
 
-- code: D68
+# Not D68, whose descendants D68.5 and D68.6 are clotting disorders.
+- code: D68.9
   kinds: [condition, history]
   nameEn: Bleeding disorder
   nameAr: اضطراب نزفي (سيولة الدم)
@@ -322,6 +323,7 @@
   nameEn: Von Willebrand disease
   nameAr: مرض فون ويلبراند
   synonyms: [von Willebrand, VWD, فون ويلبراند]
+  impliedCodes: [D68.9]
 
 - code: D68.5
   kinds: [condition, history]
@@ -983,56 +985,56 @@
   nameEn: Heart block
   nameAr: إحصار القلب (ضعف التوصيل الكهربائي)
   synonyms: [AV block, atrioventricular block, إحصار القلب, حصار القلب, الإحصار الأذيني البطيني]
-  impliedCodes: [I49]
+  impliedCodes: [I49.8]
 
 - code: I44.1
   kinds: [condition, history]
   nameEn: Second-degree heart block
   nameAr: إحصار القلب من الدرجة الثانية
   synonyms: [2nd degree heart block, second-degree AV block, Mobitz, Wenckebach]
-  impliedCodes: [I49]
+  impliedCodes: [I49.8]
 
 - code: I44.2
   kinds: [condition, history]
   nameEn: Complete heart block
   nameAr: إحصار القلب التام
   synonyms: [third-degree heart block, 3rd degree heart block, third-degree AV block, إحصار القلب من الدرجة الثالثة]
-  impliedCodes: [R00.1, I49]
+  impliedCodes: [R00.1, I49.8]
 
 - code: I45.6
   kinds: [condition, history]
   nameEn: Wolff-Parkinson-White syndrome
   nameAr: متلازمة وولف باركنسون وايت
   synonyms: [WPW, WPW syndrome, Wolff-Parkinson-White, وولف باركنسون وايت]
-  impliedCodes: [I49]
+  impliedCodes: [I49.8]
 
 - code: I45.8
   kinds: [condition, history]
   nameEn: Long QT syndrome
   nameAr: متلازمة QT الطويلة
   synonyms: [long QT, LQTS, prolonged QT, QT prolongation, استطالة QT, إطالة فترة QT, متلازمة كيو تي الطويلة]
-  impliedCodes: [I49]
+  impliedCodes: [I49.8]
 
 - code: I47.1
   kinds: [condition, history]
   nameEn: Supraventricular tachycardia
   nameAr: تسارع القلب فوق البطيني
   synonyms: [SVT, PSVT, التسرع فوق البطيني]
-  impliedCodes: [I49]
+  impliedCodes: [I49.8]
 
 - code: I47.2
   kinds: [condition, history]
   nameEn: Ventricular tachycardia
   nameAr: تسارع القلب البطيني
   synonyms: [VT, V-tach, التسرع البطيني, التسارع البطيني]
-  impliedCodes: [I49]
+  impliedCodes: [I49.8]
 
 - code: I48
   kinds: [condition, history]
   nameEn: Atrial fibrillation or flutter
   nameAr: الرجفان الأذيني أو الرفرفة الأذينية
   synonyms: [atrial fibrillation, atrial flutter, AF, afib, a-fib, الرجفان الأذيني, الذبذبة الأذينية, الارتجاف الأذيني, الرفرفة الأذينية]
-  impliedCodes: [I49]
+  impliedCodes: [I49.8]
 
 - code: I49
   kinds: [condition, history]
@@ -1051,7 +1053,7 @@
   nameEn: Sick sinus syndrome
   nameAr: متلازمة العقدة الجيبية المريضة
   synonyms: [sick sinus, sinus node dysfunction, ضعف العقدة الجيبية]
-  impliedCodes: [R00.1, I49]
+  impliedCodes: [R00.1, I49.8]
 
 - code: I50
   kinds: [condition, history]
@@ -1612,7 +1614,7 @@
   nameEn: Slow heartbeat
   nameAr: بطء ضربات القلب
   synonyms: [bradycardia, slow heart rate, slow pulse, بطء القلب, بطء النبض, بطء دقات القلب]
-  impliedCodes: [I49]
+  impliedCodes: [I49.8]
 
 - code: R17
   kinds: [condition, history]
@@ -1746,7 +1748,7 @@
   nameEn: Pacemaker
   nameAr: جهاز تنظيم ضربات القلب
   synonyms: [heart pacemaker, منظم ضربات القلب, بطارية القلب]
-  impliedCodes: [I49]
+  impliedCodes: [I49.8]
 
 - code: Z95.1
   kinds: [condition, history]
@@ -1780,3 +1782,124 @@
   nameAr: غسيل الكلى
   synonyms: [on dialysis, kidney dialysis, hemodialysis, haemodialysis, peritoneal dialysis, الغسيل الكلوي, الغسيل البريتوني, الديلزة]
   impliedCodes: [N18.5]
+
+- code: J46
+  kinds: [condition, history]
+  nameEn: Severe asthma attack
+  nameAr: نوبة ربو شديدة
+  synonyms: [status asthmaticus, acute severe asthma]
+  impliedCodes: [J45]
+
+- code: K57
+  kinds: [condition, history]
+  nameEn: Diverticular disease
+  nameAr: داء الرتوج
+  synonyms: [diverticulitis, diverticulosis, التهاب الرتوج]
+
+- code: I40
+  kinds: [condition, history]
+  nameEn: Inflamed heart muscle
+  nameAr: التهاب عضلة القلب
+  synonyms: [myocarditis]
+
+- code: I42.5
+  kinds: [condition, history]
+  nameEn: Restrictive cardiomyopathy
+  nameAr: اعتلال عضلة القلب المقيِّد
+
+- code: I42.2
+  kinds: [condition, history]
+  nameEn: Hypertrophic cardiomyopathy without obstruction
+  nameAr: اعتلال عضلة القلب الضخامي غير الانسدادي
+
+- code: I33
+  kinds: [condition, history]
+  nameEn: Heart valve infection
+  nameAr: التهاب شغاف القلب
+  synonyms: [endocarditis]
+
+- code: D13.4
+  kinds: [condition, history]
+  nameEn: Benign liver tumor
+  nameAr: ورم كبدي حميد
+  synonyms: [liver adenoma, hepatic adenoma]
+  impliedCodes: [K76.9]
+
+- code: O26.6
+  kinds: [condition, history]
+  nameEn: Jaundice of pregnancy
+  nameAr: يرقان الحمل
+  synonyms: [cholestasis of pregnancy, ركود صفراوي حملي]
+
+- code: B16
+  kinds: [condition, history]
+  nameEn: Acute hepatitis B
+  nameAr: التهاب الكبد ب الحاد
+  impliedCodes: [K76.9]
+
+- code: B17
+  kinds: [condition, history]
+  nameEn: Acute viral hepatitis
+  nameAr: التهاب الكبد الفيروسي الحاد
+  synonyms: [acute hepatitis]
+  impliedCodes: [K76.9]
+
+- code: I31.1
+  kinds: [condition, history]
+  nameEn: Constrictive pericarditis
+  nameAr: التهاب التامور المضيِّق
+
+- code: I30
+  kinds: [condition, history]
+  nameEn: Pericarditis
+  nameAr: التهاب التامور
+  synonyms: [التهاب غشاء القلب]
+
+- code: I31.3
+  kinds: [condition, history]
+  nameEn: Fluid around the heart
+  nameAr: ارتشاح حول القلب
+  synonyms: [pericardial effusion, انصباب التامور]
+
+- code: K63.1
+  kinds: [condition, history]
+  nameEn: Perforated bowel
+  nameAr: انثقاب الأمعاء
+  synonyms: [bowel perforation]
+
+- code: Q87.1
+  kinds: [condition, history]
+  nameEn: Cockayne syndrome
+  nameAr: متلازمة كوكاين
+
+- code: K55
+  kinds: [condition, history]
+  nameEn: Poor blood supply to the bowel
+  nameAr: نقص تروية الأمعاء
+  synonyms: [ischemic bowel disease, ischemic colitis]
+
+- code: I67.1
+  kinds: [condition, history]
+  nameEn: Brain aneurysm
+  nameAr: تمدد الأوعية الدموية في الدماغ
+  synonyms: [cerebral aneurysm]
+
+- code: O15
+  kinds: [condition]
+  nameEn: Eclampsia
+  nameAr: تشنج الحمل
+  synonyms: [الارتعاج]
+  impliedCodes: [Z33]
+
+- code: O20.0
+  kinds: [condition]
+  nameEn: Threatened miscarriage
+  nameAr: إجهاض منذر
+  synonyms: [threatened abortion]
+  impliedCodes: [Z33]
+
+# Specific rhythms imply this rather than I49, which would leave their type open.
+- code: I49.8
+  kinds: [condition, history]
+  nameEn: Another specified heart rhythm problem
+  nameAr: اضطراب محدد آخر في نظم القلب
