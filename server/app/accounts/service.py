@@ -1,0 +1,45 @@
+from sqlalchemy.exc import IntegrityError
+from sqlmodel import Session, select
+
+from app.accounts.models import AccountStatus, Role, User
+from app.accounts.passwords import hash_password, verify_password
+from app.accounts.schemas import LoginRequest, SignupRequest, normalize_licence_no
+from app.core.errors import ApiError, ErrorCode
+
+
+def register_user(session: Session, request: SignupRequest) -> User:
+    is_patient = request.role == Role.PATIENT
+    licence_no = None if is_patient else request.licence_no
+    user = User(
+        email=request.email,
+        password_hash=hash_password(request.password),
+        display_name=request.display_name,
+        role=request.role,
+        status=AccountStatus.ACTIVE if is_patient else AccountStatus.PENDING,
+        locale=request.locale,
+        time_zone=request.time_zone,
+        licence_no=licence_no,
+        normalized_licence_no=licence_no and normalize_licence_no(licence_no),
+    )
+    insert_user(session, user)
+    return user
+
+
+def insert_user(session: Session, user: User) -> None:
+    session.add(user)
+    try:
+        session.flush()
+    except IntegrityError as error:
+        raise ApiError(ErrorCode.EMAIL_TAKEN, "email already belongs to an account") from error
+
+
+def find_user_by_email(session: Session, email: str) -> User | None:
+    return session.exec(select(User).where(User.email == email)).first()
+
+
+def authenticate_user(session: Session, request: LoginRequest) -> User:
+    user = find_user_by_email(session, request.email)
+    is_valid = verify_password(request.password, user.password_hash if user else None)
+    if user is None or not is_valid:
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+    return user
