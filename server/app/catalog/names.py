@@ -1,0 +1,71 @@
+"""The name index behind search and the resolution of typed profile labels.
+
+Typo tolerance stores each name with one character deleted: two strings one edit apart always share
+such a variant. Unlike pg_trgm, this works for Arabic in every database locale.
+"""
+
+from collections.abc import Iterable, Sequence
+from typing import Any
+
+from rapidfuzz.distance import OSA
+from sqlmodel import Session, delete, insert
+
+from app.catalog.models import CatalogName, Product, Substance, VocabularyTerm
+from app.core.database import match_any
+from app.core.text import list_name_variants
+
+NamedRecord = VocabularyTerm | Substance | Product
+
+TYPO_TOLERANT_LENGTHS = range(4, 31)
+
+
+def list_deletion_variants(name: str) -> list[str]:
+    if len(name) not in TYPO_TOLERANT_LENGTHS:
+        return []
+    return sorted({name, *(name[:index] + name[index + 1 :] for index in range(len(name)))})
+
+
+def is_one_typo_apart(first_name: str, second_name: str) -> bool:
+    return OSA.distance(first_name, second_name, score_cutoff=1) == 1
+
+
+def index_names(session: Session, records: Sequence[NamedRecord]) -> None:
+    """Replace the indexed names of `records`."""
+    owner_ids = [record.id for record in records]
+    session.exec(delete(CatalogName).where(match_any(CatalogName.owner_id, owner_ids)))
+    if rows := [row for record in records for row in _create_name_rows(record)]:
+        session.connection().execute(insert(CatalogName), rows)
+
+
+def normalize_names(names: Iterable[str]) -> set[str]:
+    return {variant for name in names for variant in list_name_variants(name)}
+
+
+def _list_names(record: NamedRecord) -> list[str]:
+    if isinstance(record, Product):
+        return [record.trade_name, record.name_ar or ""]
+    if isinstance(record, Substance):
+        return [record.name_en, record.name_ar, *record.aliases]
+    return [record.name_en, record.name_ar, *record.synonyms] if record.kinds else []
+
+
+def _create_name_rows(record: NamedRecord) -> list[dict[str, Any]]:
+    full_names = normalize_names(_list_names(record))
+    # Indexing from each later word lets "extra" find "Panadol Extra".
+    later_words = {
+        name[index + 1 :]
+        for name in full_names
+        for index, character in enumerate(name)
+        if character == " " and name[index + 1].isalpha()
+    }
+    names = full_names if isinstance(record, VocabularyTerm) else full_names | later_words
+    return [
+        {
+            "name": name,
+            "owner_id": record.id,
+            "owner_table": record.__tablename__,
+            "is_full_name": name in full_names,
+            "deletion_variants": list_deletion_variants(name) if name in full_names else [],
+        }
+        for name in names
+    ]

@@ -1,0 +1,61 @@
+from collections.abc import Callable
+from datetime import timedelta
+from typing import TypeVar
+from uuid import UUID
+
+from sqlmodel import Session, col, func, select
+from sqlmodel.sql.expression import SelectOfScalar
+
+from app.accounts.models import User
+from app.core.clock import get_current_time
+from app.core.errors import ApiError, ErrorCode
+from app.core.events import EventType, publish_event
+from app.records.models import PatientRecord
+
+RecordT = TypeVar("RecordT", bound=PatientRecord)
+
+
+def select_records(model: type[RecordT], patient_id: UUID) -> SelectOfScalar[RecordT]:
+    """Select the patient's records, without tombstones."""
+    return select(model).where(model.patient_id == patient_id, col(model.deleted_at).is_(None))
+
+
+def save_record(
+    session: Session,
+    record: RecordT,
+    *,
+    record_limit: int | None = None,
+    can_replace: Callable[[RecordT, RecordT], bool] = lambda record, stored_record: True,
+) -> RecordT:
+    """Store `record` unless the stored version supersedes it, and return the stored version.
+
+    The later `updated_at` wins, and a deletion wins over every edit.
+    """
+    model = type(record)
+    # The lock serializes one patient's writes, including two inserts of the same ID.
+    session.exec(
+        select(User.id).where(User.id == record.patient_id).with_for_update(key_share=True)
+    )
+    stored_record = session.get(model, {"patient_id": record.patient_id, "id": record.id})
+    latest_allowed_time = get_current_time()
+
+    if stored_record is not None:
+        is_later = record.updated_at > stored_record.updated_at
+        is_winner = record.deleted_at or (is_later and can_replace(record, stored_record))
+        if stored_record.deleted_at or not is_winner:
+            return stored_record
+        next_version_time = stored_record.updated_at + timedelta(milliseconds=1)
+        latest_allowed_time = max(latest_allowed_time, next_version_time)
+    elif record_limit is not None and record.deleted_at is None:
+        _check_record_limit(session, record, record_limit)
+
+    record.updated_at = min(record.updated_at, latest_allowed_time)
+    publish_event(session, EventType.RECORDS, [record.patient_id])
+    return session.merge(record)
+
+
+def _check_record_limit(session: Session, record: PatientRecord, record_limit: int) -> None:
+    records = select_records(type(record), record.patient_id).subquery()
+    if session.exec(select(func.count()).select_from(records)).one() >= record_limit:
+        message = f"A patient can have at most {record_limit} {record.__tablename__}"
+        raise ApiError(ErrorCode.LIMIT_EXCEEDED, message)
