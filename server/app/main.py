@@ -1,0 +1,26 @@
+"""The production entry point: `uvicorn app.main:application`."""
+
+from limits.storage import RedisStorage
+
+from app.application import create_application
+from app.core.config import Settings
+from app.core.database import create_database_engine, create_session_factory
+from app.core.rate_limits import RateLimiter
+from app.core.services import Services
+
+REDIS_TIMEOUT_SECONDS = 0.5
+
+settings = Settings()
+rate_limit_storage = RedisStorage(
+    settings.redis_url,
+    wrap_exceptions=True,
+    socket_timeout=REDIS_TIMEOUT_SECONDS,
+    socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+)
+application = create_application(
+    Services(
+        settings=settings,
+        create_session=create_session_factory(create_database_engine(settings)),
+        rate_limiter=RateLimiter(rate_limit_storage),
+    )
+)
