@@ -3,7 +3,7 @@ nameEn: Ibuprofen
 nameAr: إيبوبروفين
 aliases: [ibuprofen sodium, ibuprofen lysine, ibuprofen arginine, آيبوبروفين, إيبوبروفن]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for ibuprofen, DailyMed set 57cdd1df-a303-4265-a2d6-1d0b87105a28
+sourceRef: US prescribing information for ibuprofen, DailyMed set 57cdd1df-a303-4265-a2d6-1d0b87105a28; US prescribing information for naproxen (NSAID class warning), DailyMed set 8bff5df5-d856-4237-b6a8-ae445b454844; US prescribing information for Caldolor, DailyMed set 1eaa7790-f1a1-4f51-b10a-cbbaf033f684
 sourceVersion: '2024-07-18'
 sections:
   - type: indication
@@ -78,6 +78,14 @@ sections:
   - type: precaution
     en: The dosing given here is for adults. Ask a doctor or pharmacist for the right product and dose for a child.
     ar: الجرعات المذكورة هنا للبالغين. اسأل الطبيب أو الصيدلي عن المستحضر والجرعة المناسبين للطفل.
+  - type: precaution
+    en: Painkillers of this kind can make Crohn's disease or ulcerative colitis flare up. Ask your doctor before taking it.
+    ar: قد تثير مسكنات هذه الفئة نوبة من داء كرون أو التهاب القولون التقرحي. استشر طبيبك قبل تناوله.
+    conditionCodes: [K50, K51]
+  - type: precaution
+    en: It can delay ovulation for as long as it is used. Tell your doctor if you are trying to become pregnant.
+    ar: قد يؤخر الإباضة طوال مدة استخدامه. أخبري طبيبك إن كنتِ تحاولين الحمل.
+    riskFactorTags: [planning-pregnancy]
   - type: interaction
     en: Bleeding is more likely with blood thinners, aspirin, steroids and some antidepressants. It also interacts with blood pressure medicines, diuretics, lithium and methotrexate.
     ar: يزداد خطر النزيف مع مميعات الدم والأسبرين والكورتيزون وبعض مضادات الاكتئاب. ويتداخل أيضًا مع أدوية الضغط ومدرات البول والليثيوم والميثوتريكسات.
@@ -88,6 +96,10 @@ sections:
     en: It can lower hemoglobin and worsen anemia. Long-term use needs blood counts, along with kidney and liver tests.
     ar: قد يخفض الهيموغلوبين ويزيد فقر الدم. ويحتاج استخدامه الطويل إلى فحص تعداد الدم ووظائف الكلى والكبد.
     conditionCodes: [D64.9]
+  - type: labEffect
+    en: It can raise blood potassium, even when the kidneys are healthy.
+    ar: قد يرفع البوتاسيوم في الدم حتى مع سلامة الكلى.
+    conditionCodes: [E87.5]
   - type: storage
     en: Keep at room temperature, around 25°C, out of the reach of children.
     ar: يُحفظ في درجة حرارة الغرفة، نحو 25 درجة مئوية، بعيدًا عن متناول الأطفال.

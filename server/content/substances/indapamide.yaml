@@ -26,7 +26,7 @@ sections:
     conditionCodes: [N18.4, N18.5, Z99.2]
   - type: contraindication
     en: Not for people with severe liver disease, or confusion caused by liver disease.
-    ar: لا يناسب المصابين بمرض كبدي شديد أو باعتلال دماغي كبدي.
+    ar: لا يناسب المصابين بمرض كبدي شديد أو بتشوش ذهني ناتج عن مرض الكبد.
     conditionCodes: [K72, K74]
   - type: contraindication
     en: Not for people with low blood potassium, because it lowers potassium further.

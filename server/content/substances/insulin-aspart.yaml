@@ -3,7 +3,7 @@ nameEn: Insulin aspart
 nameAr: إنسولين أسبارت
 aliases: [aspart, insulin aspart protamine, biphasic insulin aspart, أسبارت]
 assessedAdministrationRoutes: [injection]
-sourceRef: US prescribing information for insulin aspart, DailyMed set 3a1e73a2-3009-40d0-876c-b4cb2be56fc5; US prescribing information for NovoLog Mix 70/30, DailyMed set 1861fcee-7673-4afe-a206-08fa05c0add2
+sourceRef: US prescribing information for insulin aspart, DailyMed set 3a1e73a2-3009-40d0-876c-b4cb2be56fc5; US prescribing information for NovoLog Mix 70/30, DailyMed set 1861fcee-7673-4afe-a206-08fa05c0add2; US prescribing information for Fiasp, DailyMed set 834e7efc-393f-4c55-9125-628562a8a5cf
 sourceVersion: '2023-02-28'
 sections:
   - type: indication
@@ -80,6 +80,9 @@ sections:
   - type: administration
     en: Inject under the skin, changing the spot each time. The plain insulin must look clear; roll a premixed pen gently until evenly cloudy.
     ar: يُحقن تحت الجلد مع تغيير الموضع كل مرة. يجب أن يكون النوع السريع صافيًا، أما القلم المخلوط فيُدحرج برفق حتى يصبح عكرًا متجانسًا.
+  - type: missedDose
+    en: If you forget a mealtime dose, check your blood sugar, which shows whether a dose is still needed. Return to your usual schedule at the next meal; for premixed insulin, ask your doctor.
+    ar: إذا نسيت جرعة الوجبة فقِس سكر الدم لتعرف هل ما زلت تحتاج إلى جرعة. عُد إلى جدولك المعتاد مع الوجبة التالية، وللإنسولين المخلوط اسأل طبيبك.
 products:
   - { tradeName: NovoRapid FlexPen, nameAr: نوفورابيد فلكس بن, strength: '100 units/mL', doseForm: injection, route: injection, registerNumber: '47-100-04' }
   - { tradeName: NovoRapid Penfill, nameAr: نوفورابيد بنفل, strength: '100 units/mL', doseForm: injection, route: injection, registerNumber: '42-100-04' }

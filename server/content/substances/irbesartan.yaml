@@ -3,7 +3,7 @@ nameEn: Irbesartan
 nameAr: إربيسارتان
 aliases: [إيربيسارتان, إربسارتان]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for irbesartan, DailyMed set 7885b2a8-be4e-48ab-8113-4e6ab791eb98
+sourceRef: US prescribing information for irbesartan, DailyMed set 7885b2a8-be4e-48ab-8113-4e6ab791eb98; US prescribing information for losartan (angioedema), DailyMed set 9949448f-c3b9-44ee-94ed-c1aca8c90f39
 sourceVersion: '2026-08-24'
 sections:
   - type: indication
@@ -47,6 +47,10 @@ sections:
     en: It can cause angioedema (sudden deep swelling), so tell your doctor if you have had this before. Get emergency help if your face, tongue or throat swells.
     ar: قد يسبب وذمة وعائية (تورمًا عميقًا مفاجئًا)، فأخبر طبيبك إن أصبت بها من قبل. اطلب الطوارئ إذا تورم وجهك أو لسانك أو حلقك.
     conditionCodes: [T78.3]
+  - type: warning
+    en: Some people who had face or throat swelling with an ACE inhibitor have had it with a medicine of this group too. Tell your doctor about your reaction.
+    ar: بعض من أصيبوا بتورم الوجه أو الحلق من مثبطات الإنزيم المحوّل للأنجيوتنسين أصيبوا به أيضًا مع دواء من مجموعة هذا الدواء. أخبر طبيبك بما حدث لك.
+    allergenCodes: [ace-inhibitors]
   - type: precaution
     en: In severe heart failure, it can reduce kidney function. Your doctor may check your blood tests more often.
     ar: قد يضعف وظائف الكلى في حالات قصور القلب الشديد، لذا قد يطلب طبيبك تحاليل دم أكثر.

@@ -29,7 +29,7 @@ sections:
     ar: يجب منع الحمل أثناء العلاج ولمدة شهر بعده. تحتاجين إلى وسيلة موثوقة لمنع الحمل واختبارات حمل منتظمة.
     riskFactorTags: [planning-pregnancy, can-become-pregnant]
   - type: warning
-    en: Breastfeeding is not recommended during treatment or for at least 8 days after. Talk to your doctor.
+    en: Doctors advise against breastfeeding until at least 8 days after the last dose. Talk to your doctor.
     ar: لا يُنصح بالرضاعة أثناء العلاج ولمدة 8 أيام على الأقل بعده. تحدثي مع طبيبك.
     conditionCodes: [Z39.1]
   - type: warning
@@ -66,7 +66,7 @@ sections:
     riskFactorTags: [sun-exposure]
   - type: precaution
     en: Its safety has not been established in children under 12.
-    ar: لم تثبت مأمونيته للأطفال دون 12 عامًا.
+    ar: لم تثبت سلامته للأطفال دون 12 عامًا.
     riskFactorTags: [age-under-12]
   - type: precaution
     en: Do not share it, or give blood during treatment or for 1 month after, since it could reach a pregnant woman.

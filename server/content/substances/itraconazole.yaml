@@ -4,7 +4,7 @@ nameAr: إيتراكونازول
 aliases: [إتراكونازول]
 assessedAdministrationRoutes: [oral]
 washoutDays: 14
-sourceRef: US prescribing information for itraconazole, DailyMed set a4d555fa-787c-40fb-bb7d-b0d4f7318fd0
+sourceRef: US prescribing information for itraconazole, DailyMed set a4d555fa-787c-40fb-bb7d-b0d4f7318fd0; US prescribing information for Onmel, DailyMed set a136e22d-ad97-4f4d-b28b-347a3d2a994b
 sourceVersion: '2026-07-13'
 sections:
   - type: indication
@@ -60,7 +60,7 @@ sections:
     conditionCodes: [B24, D70, Z94]
   - type: precaution
     en: Its safety in children has not been established. Ask the doctor before giving it.
-    ar: لم تثبت مأمونيته لدى الأطفال. استشر الطبيب قبل إعطائه.
+    ar: لم تثبت سلامته لدى الأطفال. استشر الطبيب قبل إعطائه.
     riskFactorTags: [age-under-18]
   - type: precaution
     en: It passes into breast milk. Ask your doctor or pharmacist about breastfeeding while you use it.
@@ -85,6 +85,9 @@ sections:
   - type: storage
     en: Store at room temperature, 15 to 25°C.
     ar: يُحفظ في حرارة الغرفة، بين 15 و25 درجة مئوية.
+  - type: missedDose
+    en: If you miss a dose, take the next one at its usual time. Do not take extra to make up for it.
+    ar: إذا نسيت جرعة فتناول الجرعة التالية في موعدها المعتاد، ولا تتناول جرعة إضافية لتعويضها.
 products:
   - {tradeName: Sporanox, nameAr: سبورانوكس, strength: '100 mg', doseForm: capsule, route: oral, registerNumber: '53-6-92'}
   - {tradeName: Itrazol, nameAr: إترازول, strength: '100 mg', doseForm: capsule, route: oral, registerNumber: '23-370-06'}

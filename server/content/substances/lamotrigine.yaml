@@ -11,7 +11,7 @@ sections:
     ar: يعالج الصرع، ويُستعمل أيضًا للاضطراب ثنائي القطب لدى البالغين.
   - type: dosing
     en: It often starts at 25 mg a day and is raised over weeks, for epilepsy to between 100 and 500 mg a day. Your doctor sets the dose according to your other medicines.
-    ar: يبدأ غالبًا بجرعة 25 ملجم يوميًا وتُرفع خلال أسابيع، لتصل في الصرع إلى ما بين 100 و500 ملجم يوميًا. يحدد طبيبك الجرعة بحسب أدويتك الأخرى.
+    ar: يبدأ غالبًا بجرعة 25 ملغ يوميًا وتُرفع خلال أسابيع، لتصل في الصرع إلى ما بين 100 و500 ملغ يوميًا. يحدد طبيبك الجرعة بحسب أدويتك الأخرى.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.

@@ -3,7 +3,7 @@ nameEn: Levetiracetam
 nameAr: ليفيتيراسيتام
 aliases: [ليفيتراسيتام, ليفتيراسيتام]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for levetiracetam, DailyMed set 3ca9df05-a506-4ec8-a4fe-320f1219ab21
+sourceRef: US prescribing information for levetiracetam, DailyMed set 3ca9df05-a506-4ec8-a4fe-320f1219ab21; US prescribing information for levetiracetam tablets (Medication Guide), DailyMed set 1f3c04d9-cccb-06a3-a0f3-f7c9228ee743
 sourceVersion: '2026-11-23'
 sections:
   - type: indication
@@ -11,7 +11,7 @@ sections:
     ar: يعالج نوبات الصرع الجزئية، ويُضاف إلى أدوية أخرى لعلاج النوبات الرمعية العضلية والنوبات التوترية الرمعية المعممة.
   - type: dosing
     en: Adults usually start at 500 mg twice a day, up to 3000 mg a day. Your doctor decides the dose, by weight for children.
-    ar: يبدأ البالغون عادة بجرعة 500 ملجم مرتين يوميًا، وبحد أقصى 3000 ملجم يوميًا. يحدد طبيبك الجرعة، وتُحسب للأطفال بحسب الوزن.
+    ar: يبدأ البالغون عادة بجرعة 500 ملغ مرتين يوميًا، وبحد أقصى 3000 ملغ يوميًا. يحدد طبيبك الجرعة، وتُحسب للأطفال بحسب الوزن.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.
@@ -71,6 +71,9 @@ sections:
   - type: storage
     en: Keep at room temperature, 15 to 30°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 15 و30 درجة مئوية.
+  - type: missedDose
+    en: Take a missed dose when you remember; if the next one is almost due, take only that one at its usual time. Never take two doses together.
+    ar: تناول الجرعة الفائتة عندما تتذكرها، وإذا اقترب موعد التالية فاكتفِ بها في وقتها المعتاد. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Keppra, nameAr: كيبرا, strength: '250 mg', doseForm: tablet, route: oral, registerNumber: '130-276-17' }
   - { tradeName: Keppra, nameAr: كيبرا, strength: '500 mg', doseForm: tablet, route: oral, registerNumber: '132-276-17' }

@@ -2,16 +2,17 @@ code: levofloxacin
 nameEn: Levofloxacin
 nameAr: ليفوفلوكساسين
 aliases: [levofloxacin hemihydrate, levofloxacin (as hemihydrate), ليفوفلوكساسن]
-assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for levofloxacin, DailyMed set 4be13bd5-0c39-43c3-9232-b1226ccd4dbc
+assessedAdministrationRoutes: [oral, injection]
+sourceRef: US prescribing information for levofloxacin, DailyMed set 4be13bd5-0c39-43c3-9232-b1226ccd4dbc; US prescribing information for levofloxacin injection, DailyMed set 699fbdb8-a6fd-476a-9b80-08197d869534
 sourceVersion: '2024-07-10'
 sections:
   - type: indication
     en: A quinolone antibiotic for pneumonia and certain other bacterial infections. For simple infections it is kept for when nothing else is suitable.
     ar: مضاد حيوي من الكينولونات لعلاج الالتهاب الرئوي وأنواع أخرى من العدوى البكتيرية. ولا يُستخدم للعدوى البسيطة إلا عند غياب بديل مناسب.
   - type: dosing
-    en: Adults usually take 250 to 750 mg once a day. Your doctor sets the dose and length of treatment.
+    en: The usual adult dose is 250 to 750 mg once a day. Your doctor sets the dose and length of treatment.
     ar: جرعة البالغين المعتادة 250 إلى 750 ملغ مرة يوميًا. يحدد الطبيب الجرعة ومدة العلاج.
+    routes: [oral, injection]
   - type: contraindication
     en: Not for people who are allergic to any quinolone antibiotic.
     ar: لا يناسب من لديه حساسية من أي مضاد حيوي من الكينولونات.
@@ -106,15 +107,27 @@ sections:
   - type: food
     en: You can take it with or without food.
     ar: يمكن تناوله مع الطعام أو بدونه.
+    routes: [oral]
   - type: administration
     en: Take it at least 2 hours before or after antacids, sucralfate, iron or zinc. Drink plenty of fluids.
     ar: اترك ساعتين على الأقل بينه وبين مضادات الحموضة أو سوكرالفات أو الحديد أو الزنك. وأكثر من السوائل.
+    routes: [oral]
+  - type: administration
+    en: It is given as a slow drip into a vein, over 60 to 90 minutes.
+    ar: يُعطى بالتنقيط البطيء في الوريد على مدى 60 إلى 90 دقيقة.
+    routes: [injection]
   - type: missedDose
     en: Take a missed dose if the next one is at least 8 hours away; otherwise wait for the next one. Never take two doses together.
     ar: تناول الجرعة المنسية إذا بقيت 8 ساعات أو أكثر على التالية، وإلا فانتظر موعد التالية. لا تتناول جرعتين معًا.
+    routes: [oral]
   - type: storage
     en: Store at room temperature, 15 to 30°C.
     ar: يُحفظ في حرارة الغرفة، بين 15 و30 درجة مئوية.
+    routes: [oral]
+  - type: storage
+    en: Keep at up to 25°C, away from light, and do not freeze it.
+    ar: يُحفظ في حرارة لا تتجاوز 25 درجة مئوية بعيدًا عن الضوء، ولا يُجمّد.
+    routes: [injection]
 products:
   - {tradeName: Tavanic, nameAr: تافانيك, strength: '500 mg', doseForm: tablet, route: oral, registerNumber: '44-23-02'}
   - {tradeName: Tavanic, nameAr: تافانيك, strength: '250 mg', doseForm: tablet, route: oral, registerNumber: '43-23-02'}
@@ -122,3 +135,4 @@ products:
   - {tradeName: Levox, nameAr: ليفوكس, strength: '750 mg', doseForm: tablet, route: oral, registerNumber: '274-212-11'}
   - {tradeName: Tavacin, nameAr: تافاسين, strength: '500 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)'}
   - {tradeName: Unibiotic, nameAr: يونيبيوتك, strength: '500 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)'}
+  - {tradeName: Tavanic IV, nameAr: تافانيك وريدي, strength: '5 mg/mL', doseForm: injection, route: injection, registerNumber: '46-23-03'}

@@ -62,7 +62,7 @@ sections:
     conditionCodes: [K50, K90.0]
   - type: precaution
     en: St. John's wort can make it less effective. Ask a pharmacist right away about other options.
-    ar: قد تُضعف نبتة سانت جون مفعوله. اسألي الصيدلي من دون تأخير عن خيارات أخرى.
+    ar: قد تُضعف عشبة سانت جون مفعوله. اسألي الصيدلي من دون تأخير عن خيارات أخرى.
     riskFactorTags: [st-johns-wort]
   - type: precaution
     en: On its own it has generally not been found to affect breastfeeding or the baby's growth.

@@ -3,7 +3,7 @@ nameEn: Levothyroxine
 nameAr: ليفوثيروكسين
 aliases: [levothyroxine sodium, levothyroxine (thyroxine) sodium, thyroxine, thyroxine sodium, L-thyroxine, ثيروكسين]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for levothyroxine, DailyMed set 1e11ad30-1041-4520-10b0-8f9d30d30fcc
+sourceRef: US prescribing information for levothyroxine, DailyMed set 1e11ad30-1041-4520-10b0-8f9d30d30fcc; My Medicines patient leaflet on levothyroxine, mymedicines.nz
 sourceVersion: '2024-02-20'
 sections:
   - type: indication
@@ -64,6 +64,9 @@ sections:
   - type: administration
     en: Take once a day on an empty stomach, 30 to 60 minutes before breakfast.
     ar: يؤخذ مرة يوميًا على معدة فارغة، قبل الفطور بمدة 30 إلى 60 دقيقة.
+  - type: missedDose
+    en: Take a missed dose as soon as you can, then carry on with your usual schedule.
+    ar: تناول الجرعة الفائتة في أقرب وقت، ثم تابع جرعاتك في مواعيدها المعتادة.
 products:
   - { tradeName: Euthyrox, nameAr: يوثيروكس, strength: '25 mcg', doseForm: tablet, route: oral, registerNumber: '57-22-06' }
   - { tradeName: Euthyrox, nameAr: يوثيروكس, strength: '50 mcg', doseForm: tablet, route: oral, registerNumber: '56-22-06' }

@@ -72,6 +72,10 @@ sections:
     en: It has not been shown to be safe and effective under age 6. Older children need a dose set by their doctor.
     ar: لم تثبت سلامته وفعاليته لمن هم دون 6 سنوات. أما الأطفال الأكبر فيحدد الطبيب جرعتهم.
     riskFactorTags: [age-under-12]
+  - type: precaution
+    en: Rarely, medicines of this type cause serious liver damage. Tell your doctor about your liver condition, and report yellow skin or eyes right away.
+    ar: نادرًا ما تسبب أدوية هذه الفئة ضررًا خطيرًا في الكبد. أخبر طبيبك بحالة كبدك، وأبلغه فورًا عند اصفرار الجلد أو العينين.
+    conditionCodes: [K76.9]
   - type: interaction
     en: Check with your pharmacist before adding potassium, diuretics, lithium, painkillers such as ibuprofen, or a blood pressure medicine such as losartan.
     ar: استشر الصيدلي قبل إضافة البوتاسيوم أو مدرات البول أو الليثيوم أو مسكنات مثل إيبوبروفين أو دواء للضغط مثل لوسارتان.

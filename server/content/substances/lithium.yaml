@@ -11,7 +11,7 @@ sections:
     ar: يعالج نوبات الهوس والنوبات المختلطة في الاضطراب ثنائي القطب ويساعد على منع تكرارها.
   - type: dosing
     en: Adults often take 300 to 600 mg of lithium carbonate 2 or 3 times a day; other salts and slow-release tablets differ. Your doctor sets the dose from blood levels.
-    ar: يتناول البالغون غالبًا من 300 إلى 600 ملجم من كربونات الليثيوم مرتين أو 3 مرات يوميًا، وتختلف جرعات الأملاح الأخرى والأقراص ممتدة المفعول. يحدد طبيبك الجرعة وفق مستواه في الدم.
+    ar: يتناول البالغون غالبًا من 300 إلى 600 ملغ من كربونات الليثيوم مرتين أو 3 مرات يوميًا، وتختلف جرعات الأملاح الأخرى والأقراص ممتدة المفعول. يحدد طبيبك الجرعة وفق مستواه في الدم.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.

@@ -3,7 +3,7 @@ nameEn: Meloxicam
 nameAr: ميلوكسيكام
 aliases: [ملوكسيكام]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for meloxicam, DailyMed set 676e73fb-51d2-449a-8749-1a7bcc257b11
+sourceRef: US prescribing information for meloxicam, DailyMed set 676e73fb-51d2-449a-8749-1a7bcc257b11; US prescribing information for naproxen (NSAID class warning), DailyMed set 8bff5df5-d856-4237-b6a8-ae445b454844
 sourceVersion: '2024-12-05'
 sections:
   - type: indication
@@ -79,6 +79,10 @@ sections:
     en: The tablets are not for children who weigh less than 60 kg. Ask a doctor first.
     ar: لا تناسب الأقراص الأطفال الذين يقل وزنهم عن 60 كغ. استشر الطبيب أولًا.
     riskFactorTags: [age-under-18]
+  - type: precaution
+    en: Painkillers of this kind can make Crohn's disease or ulcerative colitis flare up. Ask your doctor before taking it.
+    ar: قد تثير مسكنات هذه الفئة نوبة من داء كرون أو التهاب القولون التقرحي. استشر طبيبك قبل تناوله.
+    conditionCodes: [K50, K51]
   - type: interaction
     en: Bleeding is more likely with blood thinners, aspirin, steroids and some antidepressants. It also interacts with blood pressure medicines, diuretics, lithium and methotrexate.
     ar: يزداد خطر النزيف مع مميعات الدم والأسبرين والكورتيزون وبعض مضادات الاكتئاب. ويتداخل أيضًا مع أدوية الضغط ومدرات البول والليثيوم والميثوتريكسات.

@@ -2,9 +2,9 @@ code: methotrexate
 nameEn: Methotrexate
 nameAr: ميثوتريكسات
 aliases: [methotrexate sodium, methotrexate disodium, MTX, ميثوتركسات, ميثوتريكسيت]
-assessedAdministrationRoutes: [oral]
+assessedAdministrationRoutes: [oral, injection]
 isUsuallyWeekly: true
-sourceRef: US prescribing information for methotrexate, DailyMed set 70c09984-2b36-424f-8b27-3fd0cd4e833d
+sourceRef: US prescribing information for methotrexate, DailyMed set 70c09984-2b36-424f-8b27-3fd0cd4e833d; US prescribing information for methotrexate injection, DailyMed set b585f621-f6c9-4735-ab61-bd1b401f3df0; US prescribing information for Rasuvo, DailyMed set d0075461-0e7e-4967-9c9b-d6440e912c0e; US prescribing information for Xatmep, DailyMed set aec9984e-34c5-481b-b6bf-9bb5caf1daf8
 sourceVersion: '2026-10-15'
 sections:
   - type: indication
@@ -13,6 +13,11 @@ sections:
   - type: dosing
     en: For arthritis or psoriasis, adults usually take 7.5 to 25 mg once a week, not daily. Your specialist sets the dose, and cancer schedules differ.
     ar: جرعة البالغين المعتادة لالتهاب المفاصل أو الصدفية 7.5 إلى 25 ملغ مرة واحدة في الأسبوع، وليس يوميًا. يحدد الطبيب المختص الجرعة، وتختلف مواعيد علاج السرطان.
+    routes: [oral]
+  - type: dosing
+    en: For arthritis or psoriasis it is injected once a week, not daily, usually 7.5 to 30 mg. Your specialist sets the dose, and cancer schedules differ.
+    ar: يُحقن لالتهاب المفاصل أو الصدفية مرة واحدة في الأسبوع وليس يوميًا، بجرعة 7.5 إلى 30 ملغ عادةً. يحدد الطبيب المختص الجرعة، وتختلف مواعيد علاج السرطان.
+    routes: [injection]
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء.
@@ -28,10 +33,22 @@ sections:
     en: It can seriously harm an unborn baby. Reliable contraception is needed during treatment and afterward, for 6 months in women and 3 months in men.
     ar: قد يلحق بالجنين ضررًا بالغًا. تلزم وسيلة موثوقة لمنع الحمل أثناء العلاج وبعده مدة 6 أشهر للنساء و3 أشهر للرجال.
     riskFactorTags: [planning-pregnancy, can-become-pregnant]
-  - type: warning
+  - type: contraindication
     en: It passes into breast milk and can seriously harm a baby. Breastfeeding is ruled out during treatment and for 1 week after, so talk to your doctor.
     ar: ينتقل إلى حليب الأم وقد يضر الرضيع ضررًا بالغًا. تُمنع الرضاعة أثناء العلاج ولمدة أسبوع بعده، فتحدثي مع طبيبك.
     conditionCodes: [Z39.1]
+  - type: contraindication
+    en: Not used for arthritis or psoriasis in people with long-term liver disease or alcohol dependence, because it can scar the liver. Contact your doctor before your next dose.
+    ar: لا يُستخدم لالتهاب المفاصل أو الصدفية لدى المصابين بمرض كبدي مزمن أو بإدمان الكحول، لأنه قد يسبب تليف الكبد. تواصل مع طبيبك قبل جرعتك التالية.
+    conditionCodes: [K70, K72, K74, K75.4, B18, F10]
+  - type: contraindication
+    en: Not used for arthritis or psoriasis in people with bone marrow failure, low white blood cells or low platelets. Contact your doctor before your next dose.
+    ar: لا يُستخدم لالتهاب المفاصل أو الصدفية لدى المصابين بفشل نخاع العظم أو نقص كريات الدم البيضاء أو نقص الصفائح. تواصل مع طبيبك قبل جرعتك التالية.
+    conditionCodes: [D61, D70, D69.6]
+  - type: contraindication
+    en: Not used for arthritis or psoriasis in people with an immune deficiency, such as AIDS. Contact your doctor before your next dose.
+    ar: لا يُستخدم لالتهاب المفاصل أو الصدفية لدى المصابين بنقص المناعة، مثل الإيدز. تواصل مع طبيبك قبل جرعتك التالية.
+    conditionCodes: [B24]
   - type: warning
     en: It can dangerously lower blood counts. Get urgent help for fever, unusual bruising or bleeding.
     ar: قد يخفض خلايا الدم إلى حد خطير. اطلب المساعدة فورًا عند الحمى أو ظهور كدمات أو نزيف غير معتاد.
@@ -77,10 +94,26 @@ sections:
   - type: storage
     en: Keep at room temperature, around 25°C, away from light and out of the reach of children.
     ar: يُحفظ في درجة حرارة الغرفة، نحو 25 درجة مئوية، بعيدًا عن الضوء وعن متناول الأطفال.
+    routes: [oral]
+  - type: storage
+    en: Keep at 20 to 25°C, away from light.
+    ar: يُحفظ بين 20 و25 درجة مئوية بعيدًا عن الضوء.
+    routes: [injection]
   - type: administration
     en: Make sure you know which day of the week to take it and how many tablets. Ask your pharmacist if anything is unclear.
     ar: تأكد من يوم الجرعة في الأسبوع ومن عدد الأقراص. اسأل الصيدلي إن التبس عليك شيء.
+    routes: [oral]
+  - type: administration
+    en: The weekly injection goes under the skin of the belly or thigh. Make sure you know which day of the week it is due.
+    ar: تُعطى الحقنة الأسبوعية تحت جلد البطن أو الفخذ. تأكد من اليوم المحدد لها في الأسبوع.
+    routes: [injection]
+  - type: missedDose
+    en: If you miss a dose, call your doctor to ask when to take the next one.
+    ar: إذا نسيت جرعة فاتصل بطبيبك ليحدد لك موعد الجرعة التالية.
+    routes: [oral]
 products:
   - { tradeName: Methotrexate Ebewe, nameAr: ميثوتريكسات إيبيوي, strength: '2.5 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Methotrexate, nameAr: ميثوتريكسات, strength: '2.5 mg', doseForm: tablet, route: oral, registerNumber: '7-355-01' }
   - { tradeName: Methotrexate SPC, nameAr: ميثوتريكسات إس بي سي, strength: '2.5 mg', doseForm: tablet, route: oral, registerNumber: '1012200320' }
+  - { tradeName: Metoject, nameAr: ميتوجيكت, strength: '50 mg/mL', doseForm: injection, route: injection, registerNumber: '8-463-19' }
+  - { tradeName: Methotrexate, nameAr: ميثوتريكسات, strength: '25 mg/mL', doseForm: injection, route: injection, registerNumber: '7-5287-20' }

@@ -23,7 +23,7 @@ sections:
     conditionCodes: [G24.0]
     includesHistory: true
   - type: contraindication
-    en: Not for people with bleeding, a blockage or a tear in the stomach or bowel, because it makes the gut move more.
+    en: Not for people whose stomach or bowel is bleeding, blocked or torn, because it makes the gut move more.
     ar: لا يناسب من لديه نزيف أو انسداد أو انثقاب في المعدة أو الأمعاء، لأنه يزيد حركتها.
     conditionCodes: [K92.2, K56, K63.1]
   - type: contraindication

@@ -4,7 +4,7 @@ nameAr: ميرتازابين
 aliases: [mirtazapin, مرتازابين]
 assessedAdministrationRoutes: [oral]
 washoutDays: 14
-sourceRef: US prescribing information for mirtazapine, DailyMed set 98ad1917-a094-44f5-a28f-a64a8cfcd887
+sourceRef: US prescribing information for mirtazapine, DailyMed set 98ad1917-a094-44f5-a28f-a64a8cfcd887; US prescribing information for RemeronSolTab (Medication Guide), DailyMed set 31f48378-27db-424f-a4c5-82584a553c35
 sourceVersion: '2025-08-06'
 sections:
   - type: indication
@@ -12,7 +12,7 @@ sections:
     ar: يعالج الاكتئاب لدى البالغين.
   - type: dosing
     en: Adults usually start at 15 mg once a day, up to a maximum of 45 mg. Your doctor decides the dose.
-    ar: يبدأ البالغون عادة بجرعة 15 ملجم مرة يوميًا، والحد الأقصى 45 ملجم. يحدد طبيبك الجرعة المناسبة.
+    ar: يبدأ البالغون عادة بجرعة 15 ملغ مرة يوميًا، والحد الأقصى 45 ملغ. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.
@@ -113,6 +113,9 @@ sections:
   - type: storage
     en: Keep at 20 to 25°C, away from light and moisture.
     ar: يُحفظ بين 20 و25 درجة مئوية بعيدًا عن الضوء والرطوبة.
+  - type: missedDose
+    en: Take a missed dose when you remember; if the next one is almost due, take only that one at its usual time. Never take two doses together.
+    ar: تناول الجرعة الفائتة عندما تتذكرها، وإذا اقترب موعد التالية فاكتفِ بها في وقتها المعتاد. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Remeron, nameAr: ريميرون, strength: '30 mg', doseForm: tablet, route: oral, registerNumber: '1612200342' }
   - { tradeName: Mirzagen, nameAr: ميرزاجن, strength: '15 mg', doseForm: tablet, route: oral, registerNumber: '202-325-08' }

@@ -2,8 +2,8 @@ code: morphine
 nameEn: Morphine
 nameAr: مورفين
 aliases: [morphine sulfate, morphine sulphate, morphine hydrochloride, كبريتات المورفين]
-assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for morphine, DailyMed set 3c847554-3b4b-4d24-a145-2ef7e9b83699; US label for morphine extended-release tablets, DailyMed set c354b3bf-86c0-4bb8-8b1f-be2164942698 (2026-08-19)
+assessedAdministrationRoutes: [oral, injection]
+sourceRef: US prescribing information for morphine, DailyMed set 3c847554-3b4b-4d24-a145-2ef7e9b83699; US label for morphine extended-release tablets, DailyMed set c354b3bf-86c0-4bb8-8b1f-be2164942698 (2026-08-19); US prescribing information for morphine injection, DailyMed set 582f42e5-444e-4246-af8c-e7e28097c69a
 sourceVersion: '2026-02-03'
 sections:
   - type: indication
@@ -12,6 +12,11 @@ sections:
   - type: dosing
     en: Adults usually start regular tablets at 15 to 30 mg every 4 hours as needed. Liquids and slow-release forms are dosed differently, so follow your prescription exactly.
     ar: يبدأ البالغون عادةً بجرعة 15 إلى 30 ملغ من الأقراص العادية كل 4 ساعات عند الحاجة. وتختلف جرعات المحلول والأشكال ممتدة المفعول، فالتزم بوصفتك بدقة.
+    routes: [oral]
+  - type: dosing
+    en: Adults usually start at 10 mg into a muscle, or a dose set by weight into a vein, every 4 hours as needed. The doctor decides the dose.
+    ar: يبدأ البالغون عادةً بجرعة 10 ملغ في العضل، أو بجرعة تُحسب بالوزن في الوريد، كل 4 ساعات عند الحاجة. يحدد الطبيب الجرعة.
+    routes: [injection]
   - type: contraindication
     en: Not for people with seriously weakened breathing, or with acute or severe asthma outside monitored care. It can slow or stop breathing.
     ar: لا يناسب من لديه ضعف شديد في التنفس، أو ربو حاد أو شديد من دون مراقبة طبية، فقد يبطئ التنفس أو يوقفه.
@@ -100,16 +105,33 @@ sections:
   - type: storage
     en: Keep locked away at room temperature. A single dose taken by accident can kill a child.
     ar: يُحفظ في مكان مقفل في درجة حرارة الغرفة، فجرعة واحدة بالخطأ قد تودي بحياة طفل.
+    routes: [oral]
+  - type: storage
+    en: Keep at 20 to 25°C, away from light.
+    ar: يُحفظ بين 20 و25 درجة مئوية بعيدًا عن الضوء.
+    routes: [injection]
   - type: missedDose
     en: If you miss a dose, take the next one at its usual time.
     ar: إذا نسيت جرعة فتناول الجرعة التالية في موعدها المعتاد.
+    routes: [oral]
   - type: administration
     en: Take no more than prescribed. Stopping suddenly after regular use can cause withdrawal, so ask your doctor before any change.
     ar: لا تتجاوز الجرعة الموصوفة. التوقف المفاجئ بعد الاستخدام المنتظم قد يسبب أعراض انسحاب، فاستشر طبيبك قبل أي تغيير.
+    routes: [oral]
   - type: administration
     en: Swallow slow-release forms whole. Crushing, splitting or chewing them can release a fatal dose.
     ar: ابتلع الأشكال ممتدة المفعول كاملة، فسحقها أو تقسيمها أو مضغها قد يطلق جرعة مميتة.
+    routes: [oral]
+  - type: food
+    en: You can take it with or without food.
+    ar: يمكن تناوله مع الطعام أو بدونه.
+    routes: [oral]
+  - type: administration
+    en: A health professional gives it into a vein or muscle.
+    ar: يعطيه ممارس صحي في الوريد أو العضل.
+    routes: [injection]
 products:
   - { tradeName: Oramorph, nameAr: أورامورف, strength: '20 mg/ml', doseForm: liquid, route: oral, registerNumber: '2203210613' }
   - { tradeName: MST Continus, nameAr: إم إس تي كونتينس, strength: '30 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Morphine, nameAr: مورفين, strength: '15 mg', doseForm: tablet, route: oral, sourceRef: 'US prescribing information for morphine, DailyMed set 3c847554-3b4b-4d24-a145-2ef7e9b83699' }
+  - { tradeName: Vermor, nameAr: فيرمور, strength: '10 mg/mL', doseForm: injection, route: injection, registerNumber: '1-681-18' }

@@ -2,20 +2,30 @@ code: moxifloxacin
 nameEn: Moxifloxacin
 nameAr: موكسيفلوكساسين
 aliases: [moxifloxacin hydrochloride, موكسيفلوكساسن]
-assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for moxifloxacin, DailyMed set 656f582c-ecba-4ec8-9420-9562114d889b
+assessedAdministrationRoutes: [oral, injection, ophthalmic]
+sourceRef: US prescribing information for moxifloxacin, DailyMed set 656f582c-ecba-4ec8-9420-9562114d889b; US prescribing information for moxifloxacin injection, DailyMed set 6067b2ee-2171-49bb-aa07-1d401ebf4f2e; US prescribing information for Vigamox, DailyMed set 0e6ab6ba-5eeb-4faf-ba80-4bf21a74228a
 sourceVersion: '2026-08-17'
 sections:
   - type: indication
     en: A quinolone antibiotic for pneumonia and certain other bacterial infections in adults.
     ar: مضاد حيوي من الكينولونات لعلاج الالتهاب الرئوي وأنواع أخرى من العدوى البكتيرية لدى البالغين.
+  - type: indication
+    en: The eye drops treat conjunctivitis (pink eye) caused by bacteria.
+    ar: تعالج القطرة التهاب ملتحمة العين الناتج عن البكتيريا.
+    routes: [ophthalmic]
   - type: dosing
-    en: Adults take 400 mg once a day. Your doctor sets the length of treatment.
+    en: The adult dose is 400 mg once a day. Your doctor sets the length of treatment.
     ar: جرعة البالغين 400 ملغ مرة يوميًا. يحدد الطبيب مدة العلاج.
+    routes: [oral, injection]
+  - type: dosing
+    en: The usual course lasts 7 days, with 1 drop in the infected eye 3 times daily.
+    ar: الجرعة المعتادة قطرة واحدة في العين المصابة 3 مرات يوميًا لمدة 7 أيام.
+    routes: [ophthalmic]
   - type: contraindication
     en: Not for people who are allergic to any quinolone antibiotic.
     ar: لا يناسب من لديه حساسية من أي مضاد حيوي من الكينولونات.
     allergenCodes: [fluoroquinolones]
+    routes: [oral, injection, ophthalmic]
   - type: contraindication
     en: It can dangerously worsen the muscle weakness of myasthenia gravis and is avoided in anyone who has had it. Contact your doctor before taking it.
     ar: قد يزيد ضعف العضلات إلى حد خطير في الوهن العضلي الوبيل، لذا يُتجنب لدى كل من أصيب به. تواصل مع طبيبك قبل تناوله.
@@ -62,6 +72,7 @@ sections:
   - type: warning
     en: Get urgent help if you have trouble breathing, swelling of the face or throat, or a rash with blisters, peeling or fever.
     ar: اطلب المساعدة الطبية فورًا عند صعوبة التنفس، أو تورم الوجه أو الحلق، أو ظهور طفح مصحوب بفقاعات أو تقشر أو حمى.
+    routes: [oral, injection, ophthalmic]
   - type: warning
     en: Antibiotics can cause a serious bowel infection (C. difficile), even 2 months or more later. Tell your doctor if you have had it, and call promptly about watery or bloody diarrhea.
     ar: قد تسبب المضادات الحيوية عدوى معوية خطيرة (المطثية العسيرة)، حتى بعد شهرين أو أكثر. أخبر طبيبك إن سبق أن أصبت بها، واتصل به سريعًا عند حدوث إسهال مائي أو دموي.
@@ -78,6 +89,12 @@ sections:
     en: Animal studies suggest it may harm an unborn baby. Ask your doctor before taking it.
     ar: تشير الدراسات على الحيوانات إلى أنه قد يضر بالجنين. استشيري طبيبك قبل تناوله.
     conditionCodes: [Z33]
+  - type: warning
+    en: The drip can contain a lot of sodium, so it may be avoided in heart failure, in older adults and on a low-salt diet. Tell the team treating you.
+    ar: قد يحتوي المحلول الوريدي على كمية كبيرة من الصوديوم، لذا قد يُتجنب مع قصور القلب ولدى كبار السن ومن يتبع حمية قليلة الملح. أخبر الفريق المعالج بحالتك.
+    conditionCodes: [I50]
+    riskFactorTags: [age-65-plus, low-salt-diet]
+    routes: [injection]
   - type: precaution
     en: It may harm growing joints, so it is not a routine choice under age 18. Ask the doctor before giving it.
     ar: قد يضر بالمفاصل في طور النمو، لذا لا يُعد خيارًا معتادًا لمن هم دون 18 عامًا. استشر الطبيب قبل إعطائه.
@@ -98,26 +115,63 @@ sections:
     en: It probably passes into breast milk. Ask your doctor about breastfeeding while you take it.
     ar: يُرجح أنه ينتقل إلى حليب الأم. اسألي طبيبك عن الرضاعة أثناء تناوله.
     conditionCodes: [Z39.1]
+  - type: precaution
+    en: Leave contact lenses out while your eye shows signs of infection.
+    ar: لا تضع العدسات اللاصقة ما دامت علامات العدوى ظاهرة في عينك.
+    riskFactorTags: [contact-lenses]
+    routes: [ophthalmic]
+  - type: precaution
+    en: Little of the drops reaches the blood, but they have not been well studied in pregnancy or breastfeeding. Ask your doctor.
+    ar: لا يصل من القطرة إلى الدم إلا القليل، لكنها لم تُدرس جيدًا في الحمل والرضاعة. استشيري طبيبك.
+    conditionCodes: [Z33, Z39.1]
+    routes: [ophthalmic]
   - type: interaction
     en: It interacts with warfarin, diabetes medicines and medicines that affect the heart rhythm. Steroids add to the risk of tendon damage.
     ar: يتداخل مع وارفارين وأدوية السكري والأدوية التي تؤثر في نظم القلب. ويزيد الكورتيزون خطر تضرر الأوتار معه.
   - type: adverseReaction
     en: Side effects include nausea, diarrhea, dizziness and vomiting.
     ar: من آثاره الجانبية الغثيان والإسهال والدوخة والقيء.
+  - type: adverseReaction
+    en: The drops can make the eye dry, red, itchy, sore or watery, and can blur vision.
+    ar: قد تسبب القطرة جفاف العين أو احمرارها أو الحكة أو الألم أو الدمع أو تشوش الرؤية.
+    routes: [ophthalmic]
   - type: food
     en: You can take it with or without food.
     ar: يمكن تناوله مع الطعام أو بدونه.
+    routes: [oral]
   - type: administration
-    en: Take it at least 4 hours before or 8 hours after antacids, sucralfate, iron or zinc. Drink plenty of fluids.
-    ar: تناوله قبل مضادات الحموضة أو سوكرالفات أو الحديد أو الزنك بأربع ساعات على الأقل، أو بعدها بثماني ساعات. وأكثر من السوائل.
+    en: Antacids, sucralfate, iron and zinc block its absorption, so keep them out of the 8 hours before a dose and the 4 hours after. Drink plenty of fluids.
+    ar: تعيق مضادات الحموضة وسوكرالفات والحديد والزنك امتصاصه، فلا تتناولها في الساعات الثماني التي تسبق الجرعة ولا في الساعات الأربع التي تليها. وأكثر من السوائل.
+    routes: [oral]
+  - type: administration
+    en: It is given as a drip into a vein over 1 hour.
+    ar: يُعطى بالتنقيط في الوريد على مدى ساعة.
+    routes: [injection]
+  - type: administration
+    en: Keep the tip of the bottle from touching anything.
+    ar: لا تدع طرف العبوة يلمس أي شيء.
+    routes: [ophthalmic]
   - type: missedDose
     en: Take a missed dose if the next one is at least 8 hours away; otherwise wait for the next one. Never take two doses together.
     ar: تناول الجرعة المنسية إذا بقيت 8 ساعات أو أكثر على التالية، وإلا فانتظر موعد التالية. لا تتناول جرعتين معًا.
+    routes: [oral]
   - type: storage
     en: Store at room temperature, 15 to 30°C.
     ar: يُحفظ في حرارة الغرفة، بين 15 و30 درجة مئوية.
+    routes: [oral]
+  - type: storage
+    en: Keep at 20 to 25°C, away from light and out of the refrigerator.
+    ar: يُحفظ بين 20 و25 درجة مئوية بعيدًا عن الضوء، ولا يوضع في الثلاجة.
+    routes: [injection]
+  - type: storage
+    en: Keep the drops between 2 and 25°C.
+    ar: تُحفظ القطرة بين 2 و25 درجة مئوية.
+    routes: [ophthalmic]
 products:
   - {tradeName: Avalox, nameAr: أفالوكس, strength: '400 mg', doseForm: tablet, route: oral, registerNumber: '42-4-01'}
   - {tradeName: Maxim, nameAr: ماكسيم, strength: '400 mg', doseForm: tablet, route: oral, registerNumber: '119-368-09'}
   - {tradeName: Moxiflox, nameAr: موكسيفلوكس, strength: '400 mg', doseForm: tablet, route: oral, registerNumber: '11-968-15'}
   - {tradeName: Moxavidex, nameAr: موكسافيدكس, strength: '400 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)'}
+  - {tradeName: Avalox IV, nameAr: أفالوكس وريدي, strength: '400 mg', doseForm: injection, route: injection, registerNumber: '49-4-06'}
+  - {tradeName: Vigamox, nameAr: فيجاموكس, strength: '0.5%', doseForm: drops, route: ophthalmic, registerNumber: '155-9-18'}
+  - {tradeName: Arox, nameAr: أروكس, strength: '0.5%', doseForm: drops, route: ophthalmic, registerNumber: '185-368-19'}

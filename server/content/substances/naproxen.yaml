@@ -3,7 +3,7 @@ nameEn: Naproxen
 nameAr: نابروكسين
 aliases: [naproxen sodium, نابروكسين الصوديوم, نابروكسن]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for naproxen, DailyMed set 8bff5df5-d856-4237-b6a8-ae445b454844
+sourceRef: US prescribing information for naproxen, DailyMed set 8bff5df5-d856-4237-b6a8-ae445b454844; US prescribing information for naproxen tablets, DailyMed set 1fdb4cbd-e9e8-47bb-b3d8-1f1ec8f411c8; SingHealth patient leaflet on oral NSAIDs, singhealth.com.sg
 sourceVersion: '2025-09-22'
 sections:
   - type: indication
@@ -73,8 +73,16 @@ sections:
     conditionCodes: [Z39.1]
   - type: precaution
     en: Children need a dose set by a doctor, and its safety is not established under age 2.
-    ar: يحتاج الأطفال إلى جرعة يحددها الطبيب، ولم تثبت مأمونيته لمن هم دون عامين.
+    ar: يحتاج الأطفال إلى جرعة يحددها الطبيب، ولم تثبت سلامته لمن هم دون عامين.
     riskFactorTags: [age-under-12]
+  - type: precaution
+    en: Painkillers of this kind can make Crohn's disease or ulcerative colitis flare up. Ask your doctor before taking it.
+    ar: قد تثير مسكنات هذه الفئة نوبة من داء كرون أو التهاب القولون التقرحي. استشر طبيبك قبل تناوله.
+    conditionCodes: [K50, K51]
+  - type: precaution
+    en: It can delay ovulation for as long as it is used. Tell your doctor if you are trying to become pregnant.
+    ar: قد يؤخر الإباضة طوال مدة استخدامه. أخبري طبيبك إن كنتِ تحاولين الحمل.
+    riskFactorTags: [planning-pregnancy]
   - type: interaction
     en: Bleeding is more likely with blood thinners, aspirin, steroids and some antidepressants. It also interacts with blood pressure medicines, diuretics, lithium and methotrexate.
     ar: يزداد خطر النزيف مع مميعات الدم والأسبرين والكورتيزون وبعض مضادات الاكتئاب. ويتداخل أيضًا مع أدوية الضغط ومدرات البول والليثيوم والميثوتريكسات.
@@ -88,6 +96,10 @@ sections:
   - type: labEffect
     en: It can distort some urine hormone tests. Tell the lab that you take it.
     ar: قد يؤثر في نتائج بعض تحاليل الهرمونات في البول. أخبر المختبر أنك تتناوله.
+  - type: labEffect
+    en: It can raise blood potassium, even when the kidneys are healthy.
+    ar: قد يرفع البوتاسيوم في الدم حتى مع سلامة الكلى.
+    conditionCodes: [E87.5]
   - type: storage
     en: Keep at room temperature, around 25°C, away from light and out of the reach of children.
     ar: يُحفظ في درجة حرارة الغرفة، نحو 25 درجة مئوية، بعيدًا عن الضوء وعن متناول الأطفال.
@@ -97,6 +109,9 @@ sections:
   - type: administration
     en: Swallow enteric-coated tablets whole, without breaking or chewing them.
     ar: ابتلع الأقراص ذات الغلاف المعوي كاملة من دون كسر أو مضغ.
+  - type: food
+    en: Taking it with a meal is easier on the stomach.
+    ar: تناوله مع الطعام أخف على المعدة.
 products:
   - { tradeName: Proxen, nameAr: بروكسين, strength: '250 mg', doseForm: tablet, route: oral, registerNumber: '4-328-19' }
   - { tradeName: Proxen, nameAr: بروكسين, strength: '500 mg', doseForm: tablet, route: oral, registerNumber: '5-328-19' }

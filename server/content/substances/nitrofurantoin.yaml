@@ -31,9 +31,11 @@ sections:
     en: Not for people who had jaundice or liver injury from this medicine before. If any medicine has harmed your liver, ask your doctor before taking it.
     ar: لا يناسب من سبق أن سبب له هذا الدواء يرقانًا أو ضررًا في الكبد. إذا تضرر كبدك من أي دواء فاستشر طبيبك قبل تناوله.
     conditionCodes: [K71]
+    includesHistory: true
   - type: contraindication
-    en: Not for babies in the first months of life, because it can break down their red blood cells.
-    ar: لا يناسب الرضع في الأشهر الأولى من العمر، لأنه قد يسبب تكسر خلايا الدم الحمراء لديهم.
+    en: Not for babies in the first months of life, because it can break down their red blood cells. Older children need a dose set by their doctor.
+    ar: لا يناسب الرضع في الأشهر الأولى من العمر، لأنه قد يسبب تكسر خلايا الدم الحمراء لديهم. أما الأطفال الأكبر فيحدد الطبيب جرعتهم.
+    riskFactorTags: [age-under-12]
   - type: warning
     en: It must not be used from week 38 of pregnancy or close to labor, because it can cause anemia in the baby. Earlier in pregnancy, ask your doctor before taking it.
     ar: لا يجوز استخدامه من الأسبوع 38 من الحمل أو قرب الولادة، لأنه قد يسبب فقر الدم للمولود. وقبل ذلك استشيري طبيبك قبل تناوله.

@@ -11,7 +11,7 @@ sections:
     ar: يعالج الفصام والاضطراب ثنائي القطب، ويُستعمل مع فلوكسيتين للاكتئاب الذي لم يستجب لعلاجات أخرى.
   - type: dosing
     en: Adults usually take 5 to 15 mg once a day, up to a maximum of 20 mg. Your doctor decides the dose.
-    ar: الجرعة المعتادة للبالغين من 5 إلى 15 ملجم مرة يوميًا، والحد الأقصى 20 ملجم. يحدد طبيبك الجرعة المناسبة.
+    ar: الجرعة المعتادة للبالغين من 5 إلى 15 ملغ مرة يوميًا، والحد الأقصى 20 ملغ. يحدد طبيبك الجرعة المناسبة.
   - type: warning
     en: Antipsychotics raise the risk of death in older people with dementia, including from stroke, and this medicine is not approved for them. Ask the doctor to review the treatment.
     ar: تزيد مضادات الذهان خطر الوفاة لدى كبار السن المصابين بالخرف، بما في ذلك الوفاة بالسكتة الدماغية، وهذا الدواء غير معتمد لهم. اطلب من الطبيب مراجعة العلاج.

@@ -3,7 +3,7 @@ nameEn: Olmesartan
 nameAr: أولميسارتان
 aliases: [olmesartan medoxomil, أولميسارتان ميدوكسوميل, أولمسارتان]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for olmesartan, DailyMed set dc3f1fd4-5578-4c5d-be7b-12e3f8f3e7df
+sourceRef: US prescribing information for olmesartan, DailyMed set dc3f1fd4-5578-4c5d-be7b-12e3f8f3e7df; US prescribing information for losartan (angioedema), DailyMed set 9949448f-c3b9-44ee-94ed-c1aca8c90f39
 sourceVersion: '2025-09-23'
 sections:
   - type: indication
@@ -50,6 +50,10 @@ sections:
   - type: warning
     en: It can cause severe, lasting diarrhea with weight loss, even years after starting. Contact your doctor if this happens.
     ar: قد يسبب إسهالًا شديدًا مستمرًا مع نقص الوزن، ولو بعد سنوات من بدء العلاج. تواصل مع طبيبك إذا حدث ذلك.
+  - type: warning
+    en: Some people who had face or throat swelling with an ACE inhibitor have had it with a medicine of this group too. Tell your doctor about your reaction.
+    ar: بعض من أصيبوا بتورم الوجه أو الحلق من مثبطات الإنزيم المحوّل للأنجيوتنسين أصيبوا به أيضًا مع دواء من مجموعة هذا الدواء. أخبر طبيبك بما حدث لك.
+    allergenCodes: [ace-inhibitors]
   - type: precaution
     en: In severe heart failure, it can reduce kidney function. Your doctor may check your blood tests more often.
     ar: قد يضعف وظائف الكلى في حالات قصور القلب الشديد، لذا قد يطلب طبيبك تحاليل دم أكثر.

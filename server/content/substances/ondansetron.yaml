@@ -84,6 +84,10 @@ sections:
     en: A health professional gives it into a vein or muscle.
     ar: يعطيه ممارس صحي في الوريد أو العضل.
     routes: [injection]
+  - type: food
+    en: You can take it with or without food.
+    ar: يمكن تناوله مع الطعام أو بدونه.
+    routes: [oral]
 products:
   - { tradeName: Zofran, nameAr: زوفران, strength: '4 mg', doseForm: tablet, route: oral, registerNumber: '10-665-17' }
   - { tradeName: Zofran, nameAr: زوفران, strength: '8 mg', doseForm: tablet, route: oral, registerNumber: '16-665-17' }

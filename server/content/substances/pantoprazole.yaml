@@ -2,8 +2,8 @@ code: pantoprazole
 nameEn: Pantoprazole
 nameAr: بانتوبرازول
 aliases: [pantoprazole sodium, pantoprazole sodium sesquihydrate, بانتوبرازول الصوديوم سيسكويهايدرات]
-assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for pantoprazole, DailyMed set 08098cb2-c048-4640-f387-6beec4a38936
+assessedAdministrationRoutes: [oral, injection]
+sourceRef: US prescribing information for pantoprazole, DailyMed set 08098cb2-c048-4640-f387-6beec4a38936; US prescribing information for Protonix I.V., DailyMed set f39b3e7d-39d2-4c8a-9974-4ab885241880
 sourceVersion: '2024-07-17'
 sections:
   - type: indication
@@ -12,6 +12,11 @@ sections:
   - type: dosing
     en: Usually 40 mg once a day for up to 8 weeks. Your doctor decides the dose and duration.
     ar: الجرعة المعتادة 40 ملغ مرة يوميًا لمدة تصل إلى 8 أسابيع. يحدد طبيبك الجرعة والمدة.
+    routes: [oral]
+  - type: dosing
+    en: Adults usually receive 40 mg once a day, for up to 10 days, until they can take it by mouth.
+    ar: يُعطى البالغون عادةً 40 ملغ مرة يوميًا لمدة تصل إلى 10 أيام، حتى يتمكنوا من تناوله بالفم.
+    routes: [injection]
   - type: contraindication
     en: Not for people who are allergic to any proton pump inhibitor, such as omeprazole, esomeprazole or pantoprazole.
     ar: لا يناسب من لديه حساسية من أي من مثبطات مضخة البروتون، مثل أوميبرازول أو إيزوميبرازول أو بانتوبرازول.
@@ -68,15 +73,27 @@ sections:
   - type: storage
     en: Keep at room temperature, 20 to 25°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 20 و25 درجة مئوية.
+    routes: [oral]
+  - type: storage
+    en: Keep at 20 to 25°C, away from light.
+    ar: يُحفظ بين 20 و25 درجة مئوية بعيدًا عن الضوء.
+    routes: [injection]
   - type: food
     en: Can be taken with or without food.
     ar: يمكن تناوله مع الطعام أو بدونه.
+    routes: [oral]
   - type: missedDose
     en: Take it when you remember. If the next dose is nearly due, take only that one; never take two doses together.
     ar: تناول الجرعة حين تتذكرها. وإذا اقترب موعد الجرعة التالية فاكتفِ بها، ولا تجمع بين جرعتين.
+    routes: [oral]
   - type: administration
     en: Swallow the tablet whole, without splitting, chewing or crushing.
     ar: ابلع القرص كاملًا دون تقسيم أو مضغ أو سحق.
+    routes: [oral]
+  - type: administration
+    en: A health professional gives it into a vein. Report pain or redness at the needle site.
+    ar: يعطيه ممارس صحي في الوريد. أبلغه عن أي ألم أو احمرار في موضع الحقن.
+    routes: [injection]
 products:
   - { tradeName: Pantozol, nameAr: بانتوزول, strength: '20 mg', doseForm: tablet, route: oral, registerNumber: '28-5083-21' }
   - { tradeName: Pantozol, nameAr: بانتوزول, strength: '40 mg', doseForm: tablet, route: oral, registerNumber: '30-5083-21' }
@@ -86,3 +103,4 @@ products:
   - { tradeName: Controloc, nameAr: كونترولوك, strength: '20 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, github.com/karem505/egyptian-drug-database' }
   - { tradeName: Controloc, nameAr: كونترولوك, strength: '40 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, github.com/karem505/egyptian-drug-database' }
   - { tradeName: Zurcal, nameAr: زوركال, strength: '40 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, github.com/karem505/egyptian-drug-database' }
+  - { tradeName: Pantozol IV, nameAr: بانتوزول وريدي, strength: '40 mg', doseForm: injection, route: injection, registerNumber: '27-5083-21' }

@@ -1,9 +1,9 @@
 code: paracetamol
 nameEn: Paracetamol
 nameAr: باراسيتامول
-aliases: [acetaminophen, paracetamol (acetaminophen), APAP, أسيتامينوفين, بارسيتامول, باراسيتمول]
-assessedAdministrationRoutes: [oral, rectal]
-sourceRef: US Drug Facts label for acetaminophen, DailyMed set 00eb3e4b-1507-4c9a-83a5-ef50cb312753; UK Summary of Product Characteristics for Panadol 500 mg (2025-01-09), excerpt; Panadol safety information, panadol.com; US label for acetaminophen suppositories, DailyMed set 32bbe845-7f0e-c33d-adb2-659f18fedfa9 (2022-05-02); US label for acetaminophen injection, DailyMed set c5177abd-9465-40d8-861d-3904496d82b7 (2020-10-14)
+aliases: [acetaminophen, paracetamol (acetaminophen), APAP, أسيتامينوفين, بارسيتامول, باراسيتمول, براسيتامول]
+assessedAdministrationRoutes: [oral, rectal, injection]
+sourceRef: US Drug Facts label for acetaminophen, DailyMed set 00eb3e4b-1507-4c9a-83a5-ef50cb312753; UK Summary of Product Characteristics for Panadol 500 mg (2025-01-09), excerpt; Panadol safety information, panadol.com; US label for acetaminophen suppositories, DailyMed set 32bbe845-7f0e-c33d-adb2-659f18fedfa9 (2022-05-02); US label for acetaminophen injection, DailyMed set c5177abd-9465-40d8-861d-3904496d82b7 (2020-10-14); My Medicines patient leaflet on paracetamol (2023), mymedicines.nz
 sourceVersion: '2026-06-15'
 sections:
   - type: indication
@@ -17,10 +17,19 @@ sections:
     en: The suppository strength depends on the child's age, with at least 4 hours between doses. Follow the pack, and ask a doctor for a child under 3.
     ar: يعتمد تركيز التحميلة على عمر الطفل، مع فاصل 4 ساعات على الأقل بين الجرعات. اتبع تعليمات العبوة، واستشر الطبيب للطفل دون 3 أعوام.
     routes: [rectal]
+  - type: dosing
+    en: Adults of 50 kg or more usually receive 1000 mg every 6 hours, and no more than 4000 mg a day from all forms together. Lighter people and children are dosed by weight.
+    ar: يُعطى البالغون الذين يزنون 50 كغ فأكثر 1000 ملغ كل 6 ساعات عادةً، بحد أقصى 4000 ملغ يوميًا من جميع أشكاله معًا. وتُحسب الجرعة بالوزن للأطفال ولمن هم أخف وزنًا.
+    routes: [injection]
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء.
     allergenCodes: [paracetamol]
+  - type: contraindication
+    en: The drip is not for people with severe liver disease.
+    ar: لا يناسب المحلول الوريدي المصابين بمرض كبدي شديد.
+    conditionCodes: [K72, K74]
+    routes: [injection]
   - type: warning
     en: Too much can cause severe liver damage. After an overdose, get urgent help even if you feel well.
     ar: الجرعة الزائدة قد تسبب تلفًا شديدًا في الكبد. اطلب المساعدة فورًا بعد أي جرعة زائدة حتى لو شعرت أنك بخير.
@@ -50,6 +59,11 @@ sections:
   - type: precaution
     en: See a doctor if fever lasts more than 3 days, pain lasts more than 10 days, or symptoms get worse.
     ar: راجع الطبيب إن استمرت الحمى أكثر من 3 أيام أو الألم أكثر من 10 أيام، أو ساءت الأعراض.
+  - type: precaution
+    en: Severe dehydration raises the risk of liver damage from the drip. Tell the team treating you.
+    ar: يزيد الجفاف الشديد خطر تضرر الكبد من المحلول الوريدي. أخبر الفريق المعالج بحالتك.
+    conditionCodes: [E86]
+    routes: [injection]
   - type: interaction
     en: Many cold and pain remedies also contain paracetamol, and together they can add up to an overdose. Ask a pharmacist first if you take warfarin.
     ar: يحتوي كثير من أدوية الزكام والمسكنات على الباراسيتامول، وجمعها قد يؤدي إلى جرعة زائدة. استشر الصيدلي أولًا إن كنت تتناول الوارفارين.
@@ -64,6 +78,10 @@ sections:
     en: Keep between 8 and 25°C, out of the reach of children.
     ar: تُحفظ التحاميل بين 8 و25 درجة مئوية، بعيدًا عن متناول الأطفال.
     routes: [rectal]
+  - type: storage
+    en: Keep at 20 to 25°C, out of the refrigerator and freezer.
+    ar: يُحفظ بين 20 و25 درجة مئوية، ولا يوضع في الثلاجة ولا يُجمّد.
+    routes: [injection]
   - type: administration
     en: Take it with water. Swallow slow-release tablets whole, without crushing or splitting them.
     ar: تناوله مع الماء. ابتلع الأقراص ممتدة المفعول كاملة من دون سحق أو تقسيم.
@@ -72,6 +90,14 @@ sections:
     en: Remove the wrapper and insert the suppository well into the rectum. It is not for swallowing.
     ar: انزع الغلاف وأدخل التحميلة جيدًا في المستقيم. التحاميل لا تُبلع.
     routes: [rectal]
+  - type: administration
+    en: It is given as a drip into a vein over 15 minutes.
+    ar: يُعطى بالتنقيط في الوريد على مدى 15 دقيقة.
+    routes: [injection]
+  - type: missedDose
+    en: There is no need to make up for a missed dose.
+    ar: لا حاجة إلى تعويض الجرعة الفائتة.
+    routes: [oral, rectal]
 products:
   - { tradeName: Panadol, nameAr: بانادول, strength: '500 mg', doseForm: tablet, route: oral, registerNumber: '5-288-99' }
   - { tradeName: Panadol Advance, nameAr: بانادول أدفانس, strength: '500 mg', doseForm: tablet, route: oral, registerNumber: '1-836-12' }
@@ -97,3 +123,4 @@ products:
   - { tradeName: Solpadeine Soluble, nameAr: سولبادين فوار, strength: '500 mg/30 mg/8 mg', doseForm: tablet, route: oral, substances: [paracetamol, caffeine, codeine], registerNumber: '3-887-13' }
   - { tradeName: Fevadol Plus, nameAr: فيفادول بلس, strength: '500 mg/30 mg/8 mg', doseForm: tablet, route: oral, substances: [paracetamol, caffeine, codeine], registerNumber: '53-212-97' }
   - { tradeName: Zaldiar, nameAr: زالديار, strength: '37.5 mg/325 mg', doseForm: tablet, route: oral, substances: [tramadol, paracetamol], registerNumber: '6-328-19' }
+  - { tradeName: Paracetamol B. Braun, nameAr: باراسيتامول بي براون, strength: '10 mg/mL', doseForm: injection, route: injection, registerNumber: '69-188-15' }

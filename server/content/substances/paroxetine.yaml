@@ -4,7 +4,7 @@ nameAr: باروكسيتين
 aliases: [paroxetine hcl, paroxetine hydrochloride, paroxetine hydrochloride hemihydrate, باروكستين]
 assessedAdministrationRoutes: [oral]
 washoutDays: 14
-sourceRef: US prescribing information for paroxetine, DailyMed set ef3b5cbe-f9e1-c1ac-79da-cfe14e3a7e7e
+sourceRef: US prescribing information for paroxetine, DailyMed set ef3b5cbe-f9e1-c1ac-79da-cfe14e3a7e7e; US prescribing information for Paxil (Medication Guide), DailyMed set 65ee7ef8-cc68-41d1-cc8b-c01a056409a9
 sourceVersion: '2026-09-29'
 sections:
   - type: indication
@@ -12,7 +12,7 @@ sections:
     ar: يعالج لدى البالغين الاكتئاب والوسواس القهري واضطراب الهلع والقلق الاجتماعي والقلق العام واضطراب ما بعد الصدمة.
   - type: dosing
     en: With regular tablets, adults usually take 20 mg a day, up to 50 or 60 mg depending on the condition. Controlled-release doses differ, and your doctor decides yours.
-    ar: الجرعة المعتادة للبالغين من الأقراص العادية 20 ملجم يوميًا، وقد تصل إلى 50 أو 60 ملجم بحسب الحالة. تختلف جرعات الأقراص ممتدة المفعول، ويحدد طبيبك جرعتك.
+    ar: الجرعة المعتادة للبالغين من الأقراص العادية 20 ملغ يوميًا، وقد تصل إلى 50 أو 60 ملغ بحسب الحالة. تختلف جرعات الأقراص ممتدة المفعول، ويحدد طبيبك جرعتك.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.
@@ -76,6 +76,15 @@ sections:
     en: Liver disease can raise its level in the body, so your doctor may prescribe a lower dose.
     ar: قد يرفع مرض الكبد مستواه في الجسم، لذا قد يصف طبيبك جرعة أقل.
     conditionCodes: [K76.9]
+  - type: precaution
+    en: It can make you drowsy or slow your thinking and reactions. Wait until you know how it affects you before driving or using machines.
+    ar: قد يسبب النعاس أو يبطئ التفكير وردود الفعل. انتظر حتى تعرف تأثيره عليك قبل القيادة أو تشغيل الآلات.
+    riskFactorTags: [driving]
+  - type: precaution
+    en: Alcohol is best avoided during treatment with this medicine. Tell your doctor if you drink.
+    ar: يُنصح بتجنب الكحول أثناء العلاج بهذا الدواء. أخبر طبيبك إذا كنت تشربه.
+    conditionCodes: [F10]
+    riskFactorTags: [alcohol]
   - type: interaction
     en: It interacts with MAO inhibitors, other medicines that raise serotonin, blood thinners and tamoxifen, and raises the levels of several medicines. Ask your pharmacist before adding any.
     ar: يتداخل مع مثبطات أكسيداز أحادي الأمين والأدوية الأخرى التي ترفع السيروتونين ومميعات الدم وتاموكسيفين، ويرفع مستوى أدوية عديدة. اسأل الصيدلي قبل إضافة أي دواء.
@@ -96,6 +105,9 @@ sections:
   - type: storage
     en: Keep at room temperature, 15 to 30°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 15 و30 درجة مئوية.
+  - type: missedDose
+    en: Take a missed dose when you remember; if the next one is almost due, take only that one at its usual time. Never take two doses together.
+    ar: تناول الجرعة الفائتة عندما تتذكرها، وإذا اقترب موعد التالية فاكتفِ بها في وقتها المعتاد. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Seroxat, nameAr: سيروكسات, strength: '20 mg', doseForm: tablet, route: oral, registerNumber: '2306210824' }
   - { tradeName: Seroxat CR, nameAr: سيروكسات سي آر, strength: '12.5 mg', doseForm: tablet, route: oral, registerNumber: '2312200355' }

@@ -3,7 +3,7 @@ nameEn: Phenytoin
 nameAr: فينيتوين
 aliases: [phenytoin sodium, diphenylhydantoin, فنيتوين, فينيتوين الصوديوم]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for phenytoin, DailyMed set 3580e6a8-f7c3-44a0-a1eb-2a84ae589d21
+sourceRef: US prescribing information for phenytoin, DailyMed set 3580e6a8-f7c3-44a0-a1eb-2a84ae589d21; Singapore HealthHub patient leaflet on phenytoin, healthhub.sg
 sourceVersion: '2026-05-22'
 sections:
   - type: indication
@@ -11,7 +11,7 @@ sections:
     ar: يعالج نوبات الصرع الكبرى والنوبات الجزئية المعقدة، ويقي من النوبات أثناء جراحات المخ وبعدها.
   - type: dosing
     en: Adults usually take 300 to 400 mg a day in divided doses. Your doctor adjusts the dose using blood levels.
-    ar: الجرعة المعتادة للبالغين من 300 إلى 400 ملجم يوميًا على جرعات مقسمة. يضبط طبيبك الجرعة وفق مستواه في الدم.
+    ar: الجرعة المعتادة للبالغين من 300 إلى 400 ملغ يوميًا على جرعات مقسمة. يضبط طبيبك الجرعة وفق مستواه في الدم.
   - type: contraindication
     en: Not for people who are allergic to phenytoin, a related hydantoin medicine or any of its ingredients.
     ar: لا يناسب من لديه حساسية من فينيتوين أو من أدوية الهيدانتوين الأخرى أو من أحد مكوناته.
@@ -104,6 +104,9 @@ sections:
   - type: storage
     en: Keep at 20 to 25°C, away from moisture.
     ar: يُحفظ بين 20 و25 درجة مئوية بعيدًا عن الرطوبة.
+  - type: missedDose
+    en: Take a missed dose when you remember; if the next one is almost due, take only that one at its usual time. Never take two doses together.
+    ar: تناول الجرعة الفائتة عندما تتذكرها، وإذا اقترب موعد التالية فاكتفِ بها في وقتها المعتاد. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Epanutin, nameAr: إيبانوتين, strength: '100 mg', doseForm: capsule, route: oral, registerNumber: '11-211-97' }
   - { tradeName: Epanutin, nameAr: إيبانوتين, strength: '30 mg/5 ml', doseForm: liquid, route: oral, registerNumber: '15-110-16' }

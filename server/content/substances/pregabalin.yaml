@@ -11,7 +11,7 @@ sections:
     ar: يعالج ألم الأعصاب الناتج عن السكري أو الحزام الناري أو إصابة الحبل الشوكي، والألم العضلي الليفي. ويُضاف إلى أدوية أخرى لعلاج نوبات الصرع الجزئية.
   - type: dosing
     en: Adults usually start at 150 mg a day in 2 or 3 doses, up to 300 or 600 mg a day depending on the condition. Your doctor decides the dose.
-    ar: يبدأ البالغون عادة بجرعة 150 ملجم يوميًا على مرتين أو 3 مرات، وقد تصل إلى 300 أو 600 ملجم يوميًا بحسب الحالة. يحدد طبيبك الجرعة المناسبة.
+    ar: يبدأ البالغون عادة بجرعة 150 ملغ يوميًا على مرتين أو 3 مرات، وقد تصل إلى 300 أو 600 ملغ يوميًا بحسب الحالة. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.

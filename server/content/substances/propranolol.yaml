@@ -3,7 +3,7 @@ nameEn: Propranolol
 nameAr: بروبرانولول
 aliases: [propranolol hydrochloride, propranolol hcl, بروبانولول]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for propranolol, DailyMed set b94dcec7-7633-4a33-9cea-48161adeaf93
+sourceRef: US prescribing information for propranolol, DailyMed set b94dcec7-7633-4a33-9cea-48161adeaf93; Healthify New Zealand patient leaflet on propranolol, healthify.nz
 sourceVersion: '2026-01-15'
 sections:
   - type: indication
@@ -62,6 +62,10 @@ sections:
     en: In Wolff-Parkinson-White syndrome, it has caused a severely slow heartbeat. Ask your heart doctor first.
     ar: سبّب بطئًا شديدًا في ضربات القلب لدى بعض المصابين بمتلازمة وولف باركنسون وايت. استشر طبيب القلب أولًا.
     conditionCodes: [I45.6]
+  - type: warning
+    en: It lowers blood pressure, which is riskier if yours is already low. Ask your doctor before taking it.
+    ar: يخفض ضغط الدم، ويزداد خطر ذلك إن كان ضغطك منخفضًا أصلًا. استشر طبيبك قبل تناوله.
+    conditionCodes: [I95]
   - type: precaution
     en: It has not been shown to be safe and effective under age 18. Ask the child's doctor whether it is suitable.
     ar: لم تثبت سلامته وفعاليته لمن هم دون 18 عامًا. اسأل طبيب الطفل إن كان مناسبًا له.
@@ -112,6 +116,9 @@ sections:
   - type: storage
     en: Keep it at 20 to 25°C in a closed pack, away from light.
     ar: يُحفظ بين 20 و25 درجة مئوية في عبوة مغلقة بعيدًا عن الضوء.
+  - type: missedDose
+    en: Take a missed dose when you remember; if the next one is almost due, take only that one at its usual time. Never take two doses together.
+    ar: تناول الجرعة الفائتة عندما تتذكرها، وإذا اقترب موعد التالية فاكتفِ بها في وقتها المعتاد. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Inderal, nameAr: إنديرال, strength: '10 mg', doseForm: tablet, route: oral, registerNumber: '15-7-81' }
   - { tradeName: Inderal, nameAr: إنديرال, strength: '40 mg', doseForm: tablet, route: oral, registerNumber: '16-7-81' }

@@ -11,7 +11,7 @@ sections:
     ar: يعالج الفصام ونوبات الهوس والاكتئاب في الاضطراب ثنائي القطب.
   - type: dosing
     en: The dose starts low and is raised over several days, usually to between 150 and 800 mg a day depending on the condition. Your doctor decides the dose.
-    ar: تبدأ الجرعة منخفضة وتُرفع خلال أيام، لتصل عادة إلى ما بين 150 و800 ملجم يوميًا بحسب الحالة. يحدد طبيبك الجرعة المناسبة.
+    ar: تبدأ الجرعة منخفضة وتُرفع خلال أيام، لتصل عادة إلى ما بين 150 و800 ملغ يوميًا بحسب الحالة. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.
@@ -90,6 +90,10 @@ sections:
     en: St. John's wort can lower its level and weaken its effect. Tell your doctor if you take it.
     ar: قد تخفض عشبة سانت جون مستواه وتضعف مفعوله. أخبر طبيبك إذا كنت تتناولها.
     riskFactorTags: [st-johns-wort]
+  - type: precaution
+    en: Changes in the lens of the eye have been seen with long-term use. Ask your doctor about eye checks for cataracts.
+    ar: لوحظت تغيرات في عدسة العين مع استعماله الطويل. اسأل طبيبك عن فحص العينين للكشف عن الماء الأبيض.
+    conditionCodes: [H26]
   - type: interaction
     en: Some antifungals and antivirals raise its level, while carbamazepine, phenytoin and rifampicin lower it. It also adds to the effects of sedatives and medicines that lower blood pressure or affect heart rhythm.
     ar: ترفع مستواه بعض مضادات الفطريات والفيروسات، ويخفضه كاربامازيبين وفينيتوين وريفامبيسين. كما يزيد تأثير المهدئات والأدوية التي تخفض الضغط أو تؤثر في نظم القلب.

@@ -3,7 +3,7 @@ nameEn: Ramipril
 nameAr: راميبريل
 aliases: [رامبريل]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for ramipril, DailyMed set 45707435-4fc8-457e-9ff2-02d7be9b4a6e
+sourceRef: US prescribing information for ramipril, DailyMed set 45707435-4fc8-457e-9ff2-02d7be9b4a6e; US prescribing information for lisinopril (hypotension), DailyMed set 838c2d78-d2d8-4981-9ec9-e50ef9e1a5d8
 sourceVersion: '2026-09-04'
 sections:
   - type: indication
@@ -76,6 +76,10 @@ sections:
     en: Rarely, medicines of this type lower white blood cells, more often with conditions such as lupus. Report fever or a sore throat promptly.
     ar: نادرًا ما تخفض أدوية هذه الفئة كريات الدم البيضاء، ويزيد ذلك مع أمراض مثل الذئبة. أبلغ طبيبك سريعًا عن الحمى أو التهاب الحلق.
     conditionCodes: [D70, M32]
+  - type: precaution
+    en: Medicines of this type can lower blood pressure too far if a narrow aortic valve or thickened heart muscle restricts blood flow from the heart. Your doctor may monitor you closely.
+    ar: قد تخفض أدوية هذه الفئة ضغط الدم كثيرًا إذا كان تضيّق الصمام الأبهري أو تضخم عضلة القلب يعيق خروج الدم من القلب، لذا قد يتابعك طبيبك عن قرب.
+    conditionCodes: [I35.0, I42.1]
   - type: interaction
     en: Check with your pharmacist before adding potassium, diuretics, lithium, painkillers such as ibuprofen, or a blood pressure medicine such as losartan.
     ar: استشر الصيدلي قبل إضافة البوتاسيوم أو مدرات البول أو الليثيوم أو مسكنات مثل إيبوبروفين أو دواء للضغط مثل لوسارتان.

@@ -3,6 +3,7 @@ nameEn: Rifampicin
 nameAr: ريفامبيسين
 aliases: [rifampin, ريفامبين]
 assessedAdministrationRoutes: [oral]
+washoutDays: 28
 sourceRef: US prescribing information for Rifadin (rifampin) capsules and injection, DailyMed set 036ab68e-5085-4edc-bd83-784b43d64eab
 sourceVersion: '2026-05-27'
 sections:
@@ -55,8 +56,8 @@ sections:
     ar: قد يؤدي استخدامه في أسابيع الحمل الأخيرة إلى نزيف للأم والمولود بعد الولادة. أخبري طبيبك، فقد يلزم فيتامين ك.
     conditionCodes: [Z33]
   - type: precaution
-    en: Its label asks for the benefits and risks to be weighed while breastfeeding. Ask your doctor before changing anything.
-    ar: توصي نشرته بالموازنة بين الفائدة والخطر أثناء الرضاعة. استشيري طبيبك قبل أي تغيير.
+    en: Its benefits and risks need weighing while you breastfeed. Ask your doctor before changing anything.
+    ar: تلزم الموازنة بين فائدته وخطره أثناء الرضاعة. استشيري طبيبك قبل أي تغيير.
     conditionCodes: [Z39.1]
   - type: precaution
     en: It can make hormonal birth control fail. Ask your doctor about another method.
@@ -76,8 +77,8 @@ sections:
     en: It can make a urine screen wrongly show opiates, and can affect folate and vitamin B12 tests.
     ar: قد يجعل فحص البول يُظهر أفيونات على خلاف الحقيقة، وقد يؤثر في تحليلي الفولات وفيتامين ب12.
   - type: food
-    en: Take it with a full glass of water, 1 hour before or 2 hours after a meal.
-    ar: تناوله مع كوب كامل من الماء، قبل الطعام بساعة أو بعده بساعتين.
+    en: Take it on an empty stomach, an hour ahead of eating or 2 hours afterward, with a full glass of water.
+    ar: تناوله على معدة فارغة، قبل الطعام بساعة أو بعده بساعتين، مع كوب كامل من الماء.
   - type: administration
     en: Take it for as long as prescribed, even if you feel better sooner.
     ar: تناوله طوال المدة الموصوفة، حتى إن شعرت بتحسن قبل انتهائها.

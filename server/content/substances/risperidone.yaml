@@ -11,7 +11,7 @@ sections:
     ar: يعالج الفصام والهوس في الاضطراب ثنائي القطب والتهيج المصاحب للتوحد.
   - type: dosing
     en: Adults usually take 4 to 8 mg a day for schizophrenia and 1 to 6 mg a day for mania, starting lower. Your doctor decides the dose.
-    ar: الجرعة المعتادة للبالغين من 4 إلى 8 ملجم يوميًا للفصام ومن 1 إلى 6 ملجم يوميًا للهوس، مع البدء بجرعة أقل. يحدد طبيبك الجرعة المناسبة.
+    ar: الجرعة المعتادة للبالغين من 4 إلى 8 ملغ يوميًا للفصام ومن 1 إلى 6 ملغ يوميًا للهوس، مع البدء بجرعة أقل. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to risperidone, paliperidone or any ingredient of this medicine.
     ar: لا يناسب من سبق أن أصيب بحساسية من ريسبيريدون أو باليبيريدون أو أحد مكونات هذا الدواء.
@@ -84,6 +84,10 @@ sections:
     en: Tablets that dissolve in the mouth may contain phenylalanine. Ask your pharmacist which form suits you.
     ar: قد تحتوي الأقراص التي تذوب في الفم على الفينيل ألانين. اسأل الصيدلي عن الشكل المناسب لك.
     conditionCodes: [E70.0]
+  - type: precaution
+    en: Changes in heart rhythm, including QT prolongation, have been reported. Tell your doctor if you have a rhythm problem.
+    ar: سُجلت معه تغيرات في نظم القلب، منها إطالة فترة QT. أخبر طبيبك إذا كان لديك اضطراب في النظم.
+    conditionCodes: [I45.8, I47.2]
   - type: interaction
     en: Fluoxetine and paroxetine raise its level, and carbamazepine lowers it. It adds to the effects of sedatives and can work against levodopa.
     ar: يرفع فلوكسيتين وباروكسيتين مستواه، ويخفضه كاربامازيبين. يزيد تأثير المهدئات وقد يعاكس مفعول ليفودوبا.
@@ -107,8 +111,8 @@ sections:
     en: You can take it with or without food.
     ar: يمكن تناوله مع الطعام أو دونه.
   - type: administration
-    en: The liquid can be mixed with water, coffee, orange juice or low-fat milk, but not with tea or cola.
-    ar: يمكن خلط الشراب بالماء أو القهوة أو عصير البرتقال أو الحليب قليل الدسم، ولا يُخلط بالشاي أو الكولا.
+    en: Do not mix the liquid with tea or cola. Water, low-fat milk, orange juice and coffee are fine.
+    ar: لا تخلط الشراب بالشاي أو الكولا. ويمكن خلطه بالماء أو الحليب قليل الدسم أو عصير البرتقال أو القهوة.
   - type: storage
     en: Keep at 15 to 25°C, away from light and moisture.
     ar: يُحفظ بين 15 و25 درجة مئوية بعيدًا عن الضوء والرطوبة.

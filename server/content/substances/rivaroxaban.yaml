@@ -85,7 +85,7 @@ sections:
     en: Keep at room temperature, 20 to 25°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 20 و25 درجة مئوية.
   - type: food
-    en: Take 15 mg and 20 mg tablets with food. The 2.5 mg and 10 mg tablets can be taken with or without it.
+    en: The 15 mg and 20 mg tablets need to be taken with food. For 2.5 mg and 10 mg, meals make no difference.
     ar: تؤخذ أقراص 15 و20 ملغ مع الطعام. أما أقراص 2.5 و10 ملغ فتؤخذ معه أو بدونه.
   - type: missedDose
     en: If you take it once a day, take it when you remember, but not twice in one day. Twice-daily doses have different rules, so ask your pharmacist the same day.

@@ -11,7 +11,7 @@ sections:
     ar: يخفض الكوليسترول ويقلل خطر النوبة القلبية والسكتة الدماغية.
   - type: dosing
     en: Adults take 5 to 40 mg once a day; people of Asian ancestry or with severe kidney disease start at 5 mg. Your prescriber decides your dose.
-    ar: جرعة البالغين من 5 إلى 40 ملغ مرة يوميًا، ويبدأ ذوو الأصول الآسيوية ومرضى الكلى الشديد بجرعة 5 ملغ. طبيبك هو من يحدد جرعتك.
+    ar: جرعة البالغين من 5 إلى 40 ملغ مرة يوميًا، ويبدأ ذوو الأصول الآسيوية والمصابون بمرض كلوي شديد بجرعة 5 ملغ. طبيبك هو من يحدد جرعتك.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء.

@@ -12,7 +12,7 @@ sections:
     ar: يُضاف إلى ليفودوبا وكاربيدوبا في مرض باركنسون عندما تبدأ فعاليتهما في التراجع.
   - type: dosing
     en: The usual dose is 5 mg twice a day, and your doctor decides yours. More than 10 mg a day adds risk without extra benefit.
-    ar: الجرعة المعتادة 5 ملجم مرتين يوميًا، ويحدد طبيبك جرعتك. تجاوز 10 ملجم يوميًا يزيد المخاطر دون فائدة إضافية.
+    ar: الجرعة المعتادة 5 ملغ مرتين يوميًا، ويحدد طبيبك جرعتك. تجاوز 10 ملغ يوميًا يزيد المخاطر دون فائدة إضافية.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.

@@ -12,7 +12,7 @@ sections:
     ar: يعالج الاكتئاب والوسواس القهري واضطراب الهلع واضطراب ما بعد الصدمة والقلق الاجتماعي والأعراض المزاجية الشديدة قبل الدورة الشهرية.
   - type: dosing
     en: Adults usually start at 25 or 50 mg a day, up to a maximum of 200 mg a day. Your doctor decides the dose.
-    ar: يبدأ البالغون عادة بجرعة 25 أو 50 ملجم يوميًا، والحد الأقصى 200 ملجم يوميًا. يحدد طبيبك الجرعة المناسبة.
+    ar: يبدأ البالغون عادة بجرعة 25 أو 50 ملغ يوميًا، والحد الأقصى 200 ملغ يوميًا. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.

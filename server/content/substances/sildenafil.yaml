@@ -41,7 +41,7 @@ sections:
     ar: سُجلت حالات فقدان مفاجئ للسمع، يصحبه أحيانًا طنين أو دوخة. اطلب المساعدة الطبية سريعًا إن حدث ذلك.
   - type: precaution
     en: Its safety is not known in people with a bleeding disorder or an active stomach ulcer. Ask your doctor first.
-    ar: لا تُعرف مأمونيته لدى من لديه اضطراب نزفي أو قرحة نشطة في المعدة. استشر طبيبك أولًا.
+    ar: لا تُعرف سلامته لدى من لديه اضطراب نزفي أو قرحة نشطة في المعدة. استشر طبيبك أولًا.
     conditionCodes: [D68.9, K27]
   - type: precaution
     en: It is not approved for women for this use, and little is known about it in pregnancy or breastfeeding. Ask your doctor.

@@ -34,8 +34,12 @@ sections:
     ar: لا يناسب مرضى القصور الكلوي الشديد إلا إذا عدّل الطبيب الجرعة وتابع تحاليل الكلى. ولا يُنصح به في الفشل الكلوي.
     conditionCodes: [N18.4, N18.5]
   - type: contraindication
-    en: Not for babies under 2 months old, or for people who take dofetilide.
-    ar: لا يُعطى للرضع دون عمر شهرين، ولا لمن يتناول دوفيتيليد.
+    en: Not for babies under 2 months old. Older children need a dose set by their doctor.
+    ar: لا يُعطى للرضع دون عمر شهرين. أما الأطفال الأكبر فيحدد الطبيب جرعتهم.
+    riskFactorTags: [age-under-12]
+  - type: contraindication
+    en: Not for use with dofetilide, a heart rhythm medicine.
+    ar: لا يُستخدم مع دوفيتيليد، وهو دواء لاضطراب نظم القلب.
   - type: warning
     en: It can break down red blood cells in people with G6PD deficiency (favism). Contact your doctor before taking it.
     ar: قد يسبب تكسر خلايا الدم الحمراء لدى المصابين بنقص إنزيم G6PD (أنيميا الفول). تواصل مع طبيبك قبل تناوله.
@@ -69,8 +73,8 @@ sections:
     ar: قد يُضعف نشاط الغدة الدرقية، ويُفضل تجنبه في أمراضها. استشر طبيبك قبل تناوله.
     conditionCodes: [E03, E05]
   - type: precaution
-    en: Its label advises avoiding it in people with asthma or severe allergies. Ask your doctor before taking it.
-    ar: تنصح نشرته بتجنبه لدى المصابين بالربو أو الحساسية الشديدة. استشر طبيبك قبل تناوله.
+    en: It is usually avoided in people with asthma or severe allergies. Ask your doctor before taking it.
+    ar: يُتجنب عادةً لدى المصابين بالربو أو الحساسية الشديدة. استشر طبيبك قبل تناوله.
     conditionCodes: [J45]
   - type: precaution
     en: Low folate is more likely in older adults and with heavy drinking, and it raises the risk of blood problems with this medicine. Ask your doctor first.

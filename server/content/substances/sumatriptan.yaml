@@ -90,6 +90,9 @@ sections:
   - type: administration
     en: Using migraine medicines on 10 or more days a month can make headaches worse. Tell your doctor if you need it that often.
     ar: استخدام أدوية الصداع النصفي 10 أيام أو أكثر في الشهر قد يزيد الصداع. أخبر طبيبك إن احتجت إليه بهذا التكرار.
+  - type: food
+    en: You can take it with or without food.
+    ar: يمكن تناوله مع الطعام أو بدونه.
 products:
   - { tradeName: Imigran, nameAr: إيميجران, strength: '50 mg', doseForm: tablet, route: oral, registerNumber: '1309211043' }
   - { tradeName: Imigran, nameAr: إيميجران, strength: '100 mg', doseForm: tablet, route: oral, registerNumber: '1309211044' }

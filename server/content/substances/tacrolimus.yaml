@@ -3,7 +3,7 @@ nameEn: Tacrolimus
 nameAr: تاكروليموس
 aliases: [tacrolimus monohydrate, FK506, تاكروليمس]
 assessedAdministrationRoutes: [oral, topical]
-sourceRef: US prescribing information for tacrolimus, DailyMed set 7f667de1-9dfa-4bd6-8ba0-15ee2d78873b; US label for tacrolimus ointment, DailyMed set 51218de3-dabc-4972-9c5b-750c8b1d8083 (2022-06-14)
+sourceRef: US prescribing information for tacrolimus, DailyMed set 7f667de1-9dfa-4bd6-8ba0-15ee2d78873b; US label for tacrolimus ointment, DailyMed set 51218de3-dabc-4972-9c5b-750c8b1d8083 (2022-06-14); US prescribing information for extended-release tacrolimus, DailyMed set 550a5cd4-fbf2-4c09-b577-6bde8fcbdf6e
 sourceVersion: '2023-08-25'
 sections:
   - type: indication
@@ -27,7 +27,7 @@ sections:
     conditionCodes: [A15, B18, B24, B49, B00]
   - type: warning
     en: Grapefruit can raise it to toxic levels, and St. John's wort can lower it enough to risk rejection. Tell your specialist if you use either.
-    ar: قد يرفع الجريب فروت مستواه إلى حد السمية، وقد تخفضه نبتة سانت جون إلى حد يهدد برفض العضو. أخبر طبيبك المختص إن كنت تتناول أيًا منهما.
+    ar: قد يرفع الجريب فروت مستواه إلى حد السمية، وقد تخفضه عشبة سانت جون إلى حد يهدد برفض العضو. أخبر طبيبك المختص إن كنت تتناول أيًا منهما.
     riskFactorTags: [grapefruit, st-johns-wort]
   - type: warning
     en: Severe liver disease slows its removal, so blood levels need close checks and the dose may need to be lower.
@@ -107,7 +107,7 @@ sections:
     routes: [topical]
   - type: warning
     en: Its long-term safety is uncertain, and it should not go on skin that is or may become cancerous. Make sure your doctor knows your cancer history.
-    ar: مأمونيته على المدى الطويل غير مؤكدة، ولا يوضع على جلد مصاب بالسرطان أو بتغيرات قد تتحول إليه. تأكد من أن طبيبك يعرف تاريخك مع السرطان.
+    ar: سلامته على المدى الطويل غير مؤكدة، ولا يوضع على جلد مصاب بالسرطان أو بتغيرات قد تتحول إليه. تأكد من أن طبيبك يعرف تاريخك مع السرطان.
     conditionCodes: [C80]
     routes: [topical]
   - type: precaution
@@ -147,6 +147,10 @@ sections:
     en: Rub it in gently, and do not cover it with an airtight dressing.
     ar: ادهنه برفق، ولا تغطّه بضماد لا ينفذ منه الهواء.
     routes: [topical]
+  - type: missedDose
+    en: Never double the next dose. Ask your transplant team the same day how late a missed dose of your product can be taken.
+    ar: لا تضاعف الجرعة التالية أبدًا. اسأل فريق الزراعة في اليوم نفسه إلى متى يمكنك تناول الجرعة الفائتة من مستحضرك.
+    routes: [oral]
 products:
   - { tradeName: Prograf, nameAr: بروجراف, strength: '0.5 mg', doseForm: capsule, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Prograf, nameAr: بروجراف, strength: '1 mg', doseForm: capsule, route: oral, registerNumber: '126-172-00' }

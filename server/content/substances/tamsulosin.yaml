@@ -64,8 +64,8 @@ sections:
     en: Keep at room temperature, around 25°C, out of the reach of children.
     ar: يُحفظ في درجة حرارة الغرفة، نحو 25 درجة مئوية، بعيدًا عن متناول الأطفال.
   - type: food
-    en: Take capsules about 30 minutes after the same meal each day.
-    ar: تناول الكبسولة بعد الوجبة نفسها كل يوم بنحو 30 دقيقة.
+    en: Choose one daily meal, and take the capsule about half an hour after it.
+    ar: اختر وجبة ثابتة كل يوم، وتناول الكبسولة بعدها بنحو نصف ساعة.
   - type: missedDose
     en: Take a missed dose when you remember that day; after that, carry on at the usual time. If you miss several days, ask your doctor before restarting.
     ar: تناول الجرعة الفائتة حين تتذكرها في اليوم نفسه، وإلا فتابع في الموعد المعتاد. إن فاتتك عدة أيام فاستشر طبيبك قبل استئنافه.

@@ -3,7 +3,7 @@ nameEn: Telmisartan
 nameAr: تلميسارتان
 aliases: [تيلميسارتان, تيلميزارتان]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for telmisartan, DailyMed set c6eb489d-2946-4c14-839f-d4af761ead31
+sourceRef: US prescribing information for telmisartan, DailyMed set c6eb489d-2946-4c14-839f-d4af761ead31; US prescribing information for losartan (angioedema), DailyMed set 9949448f-c3b9-44ee-94ed-c1aca8c90f39
 sourceVersion: '2026-01-28'
 sections:
   - type: indication
@@ -51,6 +51,10 @@ sections:
     en: Liver disease or a blocked bile duct slows its removal from the body. Your doctor may start low and increase the dose slowly.
     ar: تبطئ أمراض الكبد أو انسداد القنوات الصفراوية تخلص الجسم منه، لذا قد يبدأ طبيبك بجرعة صغيرة ويرفعها ببطء.
     conditionCodes: [K76.9, K83.1]
+  - type: warning
+    en: Some people who had face or throat swelling with an ACE inhibitor have had it with a medicine of this group too. Tell your doctor about your reaction.
+    ar: بعض من أصيبوا بتورم الوجه أو الحلق من مثبطات الإنزيم المحوّل للأنجيوتنسين أصيبوا به أيضًا مع دواء من مجموعة هذا الدواء. أخبر طبيبك بما حدث لك.
+    allergenCodes: [ace-inhibitors]
   - type: precaution
     en: In severe heart failure, it can reduce kidney function. Your doctor may check your blood tests more often.
     ar: قد يضعف وظائف الكلى في حالات قصور القلب الشديد، لذا قد يطلب طبيبك تحاليل دم أكثر.

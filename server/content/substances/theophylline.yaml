@@ -48,7 +48,7 @@ sections:
     riskFactorTags: [smoking]
   - type: precaution
     en: St. John's wort lowers its level, which can rise again when the herb is stopped. Ask your doctor before changing either.
-    ar: تخفض نبتة سانت جون مستواه، وقد يرتفع عند التوقف عنها. استشر طبيبك قبل تغيير أي منهما.
+    ar: تخفض عشبة سانت جون مستواه، وقد يرتفع عند التوقف عنها. استشر طبيبك قبل تغيير أي منهما.
     riskFactorTags: [st-johns-wort]
   - type: precaution
     en: A large amount of alcohol can raise its level for up to a day.

@@ -50,7 +50,7 @@ sections:
     riskFactorTags: [age-65-plus]
   - type: precaution
     en: Its safety has not been established in children. Ask the child's doctor.
-    ar: لم تثبت مأمونيته للأطفال. استشر طبيب الطفل.
+    ar: لم تثبت سلامته للأطفال. استشر طبيب الطفل.
     riskFactorTags: [age-under-18]
   - type: interaction
     en: Birth control pills raise its level. Sedatives add to drowsiness, and blood pressure medicines add to low blood pressure.

@@ -11,7 +11,7 @@ sections:
     ar: يعالج عدة أنواع من الصرع ويقي من الصداع النصفي.
   - type: dosing
     en: After a gradual start, adults usually take 100 mg a day for migraine or 200 to 400 mg a day for epilepsy, in 2 doses. Your doctor decides the dose.
-    ar: بعد البدء التدريجي، يتناول البالغون عادة 100 ملجم يوميًا للصداع النصفي أو من 200 إلى 400 ملجم يوميًا للصرع، على جرعتين. يحدد طبيبك الجرعة المناسبة.
+    ar: بعد البدء التدريجي، يتناول البالغون عادة 100 ملغ يوميًا للصداع النصفي أو من 200 إلى 400 ملغ يوميًا للصرع، على جرعتين. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.

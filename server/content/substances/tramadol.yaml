@@ -130,6 +130,9 @@ sections:
   - type: administration
     en: Swallow slow-release forms whole. Crushing, splitting or chewing them can release a fatal dose.
     ar: ابتلع الأشكال ممتدة المفعول كاملة، فسحقها أو تقسيمها أو مضغها قد يطلق جرعة مميتة.
+  - type: food
+    en: You can take it with or without food.
+    ar: يمكن تناوله مع الطعام أو بدونه.
 products:
   - { tradeName: Tramal, nameAr: ترامال, strength: '50 mg', doseForm: capsule, route: oral, registerNumber: '7-328-19' }
   - { tradeName: Tramal Retard, nameAr: ترامال ريتارد, strength: '100 mg', doseForm: tablet, route: oral, registerNumber: '1-328-18' }

@@ -11,7 +11,7 @@ sections:
     ar: يعالج الصرع ونوبات الهوس في الاضطراب ثنائي القطب، ويقي من الصداع النصفي.
   - type: dosing
     en: For epilepsy it usually starts at 10 to 15 mg per kg a day, up to 60 mg per kg; for mania, at 750 mg a day. Your doctor decides the dose.
-    ar: يبدأ في الصرع عادة بجرعة من 10 إلى 15 ملجم لكل كجم يوميًا وبحد أقصى 60 ملجم لكل كجم، وفي الهوس بجرعة 750 ملجم يوميًا. يحدد طبيبك الجرعة المناسبة.
+    ar: يبدأ في الصرع عادة بجرعة من 10 إلى 15 ملغ لكل كغ يوميًا وبحد أقصى 60 ملغ لكل كغ، وفي الهوس بجرعة 750 ملغ يوميًا. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.

@@ -57,7 +57,7 @@ sections:
     riskFactorTags: [age-under-12]
   - type: precaution
     en: No dose has been established for severe liver disease. Ask your doctor whether it suits the condition of your liver.
-    ar: لم تُحدد له جرعة لمرضى الكبد الشديد. اسأل طبيبك إن كان يناسب حالة كبدك.
+    ar: لم تُحدد له جرعة للمصابين بمرض كبدي شديد. اسأل طبيبك إن كان يناسب حالة كبدك.
     conditionCodes: [K76.9]
   - type: interaction
     en: Check with your pharmacist before adding potassium, spironolactone, lithium, painkillers such as ibuprofen, or an ACE inhibitor such as lisinopril.

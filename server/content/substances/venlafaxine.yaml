@@ -12,7 +12,7 @@ sections:
     ar: يعالج الاكتئاب.
   - type: dosing
     en: Adults usually start at 75 mg a day, raised if needed to 225 mg a day. Your doctor decides the dose.
-    ar: يبدأ البالغون عادة بجرعة 75 ملجم يوميًا، وتُرفع عند الحاجة إلى 225 ملجم يوميًا. يحدد طبيبك الجرعة المناسبة.
+    ar: يبدأ البالغون عادة بجرعة 75 ملغ يوميًا، وتُرفع عند الحاجة إلى 225 ملغ يوميًا. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for use with an MAO inhibitor (such as selegiline or linezolid). Doctors leave 14 days after an MAO inhibitor before starting it, and 7 days after it before starting one.
     ar: لا يُستعمل مع مثبطات أكسيداز أحادي الأمين (مثل سيليجيلين ولينزوليد). ينتظر الطبيب 14 يومًا بعد هذه المثبطات قبل بدئه، و7 أيام بعده قبل بدئها.

@@ -24,7 +24,7 @@ sections:
   - type: contraindication
     en: Not for people with a blood disorder that makes them bleed easily, because bleeding could be life-threatening.
     ar: لا يناسب من لديه مرض في الدم يجعله سهل النزف، لأن النزيف قد يهدد الحياة.
-    conditionCodes: [D66, D68.0, D69.6, D61]
+    conditionCodes: [D68.9, D69.6, D61]
   - type: contraindication
     en: Not for people with a brain aneurysm or a tear in the aorta, because of the risk of major bleeding. Any aneurysm needs your doctor's review.
     ar: لا يناسب من لديه تمدد في شرايين الدماغ أو تسلخ في الشريان الأبهر، لخطر النزيف الشديد. وأي تمدد شرياني يستدعي مراجعة الطبيب.
@@ -58,7 +58,7 @@ sections:
     conditionCodes: [I10]
   - type: warning
     en: A past stroke, anemia, cancer or an injury raises the risk of bleeding. Your doctor may check your INR more often.
-    ar: السكتة الدماغية السابقة أو فقر الدم أو السرطان أو الإصابات تزيد خطر النزيف. قد يكثر طبيبك من فحص السيولة.
+    ar: السكتة الدماغية السابقة أو فقر الدم أو السرطان أو الإصابات تزيد خطر النزيف. قد يطلب طبيبك تحليل السيولة على فترات أقرب.
     conditionCodes: [I64, D64.9, C80, S06]
   - type: warning
     en: Liver disease strengthens its effect and raises the risk of bleeding, so closer monitoring is needed.
@@ -90,7 +90,7 @@ sections:
     riskFactorTags: [age-65-plus]
   - type: precaution
     en: A small study did not find it in breast milk. Still, tell your doctor if your baby bruises or bleeds.
-    ar: لم تجده دراسة صغيرة في حليب الأم. ومع ذلك أخبري طبيبك إذا ظهرت على طفلك كدمات أو نزف.
+    ar: لم ترصد دراسة صغيرة وجوده في حليب الأم. ومع ذلك أخبري طبيبك إذا ظهرت على طفلك كدمات أو نزف.
     conditionCodes: [Z39.1]
   - type: precaution
     en: The best dose for children is not established, so they need close INR monitoring.

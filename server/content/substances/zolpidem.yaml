@@ -11,7 +11,7 @@ sections:
     ar: يعالج الأرق لفترة قصيرة.
   - type: dosing
     en: With regular tablets, women start at 5 mg and men at 5 or 10 mg, once a night and never more than 10 mg. Your doctor decides the dose.
-    ar: جرعة البداية من الأقراص العادية 5 ملجم للنساء و5 أو 10 ملجم للرجال، مرة واحدة ليلًا ودون تجاوز 10 ملجم. يحدد طبيبك الجرعة المناسبة.
+    ar: جرعة البداية من الأقراص العادية 5 ملغ للنساء و5 أو 10 ملغ للرجال، مرة واحدة ليلًا ودون تجاوز 10 ملغ. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.
@@ -46,7 +46,7 @@ sections:
     conditionCodes: [J44, J96, G47.3, G70.0]
   - type: warning
     en: Liver disease slows its removal, so doctors lower the dose. They avoid it in severe liver disease, where it can cause serious confusion.
-    ar: يبطئ مرض الكبد تخلص الجسم منه، لذا يخفض الطبيب الجرعة. ويتجنبه في مرض الكبد الشديد لأنه قد يسبب اعتلالًا دماغيًا كبديًا.
+    ar: يبطئ مرض الكبد تخلص الجسم منه، لذا يخفض الطبيب الجرعة. ويتجنبه في مرض الكبد الشديد لأنه قد يسبب تشوشًا ذهنيًا خطيرًا.
     conditionCodes: [K76.9]
   - type: warning
     en: It can rarely cause swelling of the tongue or throat. Get urgent help for swelling or trouble breathing.
