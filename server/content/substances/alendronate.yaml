@@ -48,6 +48,10 @@ sections:
     en: It is not meant to be used in pregnancy. Contact your doctor as soon as you know you are pregnant.
     ar: ليس مخصصًا للاستخدام أثناء الحمل. تواصلي مع طبيبك فور علمك بالحمل.
     conditionCodes: [Z33]
+  - type: warning
+    en: It belongs to the bisphosphonate bone medicines. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى أدوية العظام المعروفة بالبيسفوسفونات. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [bisphosphonates]
   - type: precaution
     en: It is not approved for children. Check with the child's doctor.
     ar: غير معتمد للأطفال. راجع طبيب الطفل.

@@ -67,7 +67,7 @@ sections:
     ar: إذا نسيت جرعة فتناول التالية في موعدها من دون مضاعفتها.
   - type: administration
     en: Drink plenty of fluids through the day, unless your doctor has limited them.
-    ar: اشرب سوائل كثيرة خلال اليوم، ما لم يحددها لك طبيبك.
+    ar: اشرب سوائل كثيرة خلال اليوم، ما لم يطلب منك طبيبك تقليلها.
 products:
   - { tradeName: Zyloric, nameAr: زيلوريك, strength: '100 mg', doseForm: tablet, route: oral, registerNumber: '25-887-17' }
   - { tradeName: Zyloric, nameAr: زيلوريك, strength: '300 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }

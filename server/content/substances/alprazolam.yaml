@@ -3,7 +3,7 @@ nameEn: Alprazolam
 nameAr: ألبرازولام
 aliases: [البرازولم]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for alprazolam, DailyMed set bb5cf72e-3a41-41a8-9a38-80f974eca33f
+sourceRef: US prescribing information for alprazolam, DailyMed set bb5cf72e-3a41-41a8-9a38-80f974eca33f; Polish package leaflet and UK summary of product characteristics for Xanax (excerpts)
 sourceVersion: '2024-04-15'
 sections:
   - type: indication
@@ -11,14 +11,26 @@ sections:
     ar: يعالج لدى البالغين القلق العام لفترة قصيرة واضطراب الهلع.
   - type: dosing
     en: For anxiety, adults usually start at 0.25 to 0.5 mg 3 times a day, up to 4 mg a day. Your doctor decides the dose and how long you take it.
-    ar: يبدأ البالغون عادة في القلق بجرعة من 0.25 إلى 0.5 ملجم 3 مرات يوميًا، وبحد أقصى 4 ملجم يوميًا. يحدد طبيبك الجرعة ومدة العلاج.
+    ar: يبدأ البالغون عادة في القلق بجرعة من 0.25 إلى 0.5 ملغ 3 مرات يوميًا، وبحد أقصى 4 ملغ يوميًا. يحدد طبيبك الجرعة ومدة العلاج.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this or any other benzodiazepine.
     ar: لا يناسب من سبق أن أصيب بحساسية منه أو من أي دواء آخر من البنزوديازيبينات.
     allergenCodes: [benzodiazepines]
   - type: contraindication
     en: Not for use with medicines that strongly slow its breakdown, such as ketoconazole, itraconazole or clarithromycin.
-    ar: لا يُستعمل مع الأدوية التي تبطئ استقلابه بشدة، مثل كيتوكونازول وإيتراكونازول وكلاريثروميسين.
+    ar: لا يُستعمل مع الأدوية التي تبطئ استقلابه بشدة، مثل كيتوكونازول وإيتراكونازول وكلاريثرومايسين.
+  - type: contraindication
+    en: Not for people with myasthenia gravis, a disease that weakens the muscles.
+    ar: لا يناسب المصابين بالوهن العضلي الوبيل، وهو مرض يُضعف العضلات.
+    conditionCodes: [G70.0]
+  - type: contraindication
+    en: Not for people with severe breathing failure or sleep apnea, because it can weaken breathing further.
+    ar: لا يناسب المصابين بقصور تنفسي شديد أو انقطاع النفس أثناء النوم، لأنه قد يزيد ضعف التنفس.
+    conditionCodes: [J96, G47.3]
+  - type: contraindication
+    en: Not for people with severe liver disease.
+    ar: لا يناسب المصابين بمرض كبدي شديد.
+    conditionCodes: [K72, K74]
   - type: warning
     en: With alcohol, opioid painkillers or other sedatives it can cause deep sedation, slow breathing, coma or death. Get urgent help if someone is hard to wake or breathing slowly.
     ar: قد يسبب مع الكحول أو المسكنات الأفيونية أو المهدئات الأخرى نعاسًا عميقًا أو بطء التنفس أو الغيبوبة أو الوفاة. اطلب الإسعاف إذا صعب إيقاظ المريض أو تباطأ تنفسه.
@@ -33,7 +45,7 @@ sections:
   - type: warning
     en: It can dangerously slow breathing in people with lung disease or other breathing problems. Get urgent help for slow or shallow breathing or extreme sleepiness.
     ar: قد يبطئ التنفس بدرجة خطيرة لدى المصابين بأمراض الرئة أو مشكلات التنفس الأخرى. اطلب المساعدة فورًا عند بطء التنفس أو ضعفه أو النعاس الشديد.
-    conditionCodes: [J44, J96, G47.3]
+    conditionCodes: [J44]
   - type: warning
     en: It needs extra care in depression, where mood can worsen and suicidal thoughts can appear. Get urgent help if you think of harming yourself.
     ar: يلزم الحذر عند استعماله مع الاكتئاب، إذ قد تسوء الحالة المزاجية وتظهر أفكار انتحارية. اطلب المساعدة فورًا إذا فكرت في إيذاء نفسك.
@@ -66,6 +78,10 @@ sections:
     en: Episodes of mania have been reported with it. Tell your doctor about racing thoughts, unusual energy or little need for sleep.
     ar: سُجلت معه نوبات هوس. أخبر طبيبك إذا لاحظت تسارع الأفكار أو نشاطًا غير معتاد أو قلة الحاجة إلى النوم.
     conditionCodes: [F31]
+  - type: precaution
+    en: It needs extra care when the kidneys are weak. Ask your doctor whether your dose is suitable.
+    ar: يلزم الحذر عند استعماله مع ضعف الكلى. اسأل طبيبك هل تناسبك الجرعة.
+    conditionCodes: [N18]
   - type: interaction
     en: It interacts with opioids and other sedatives, some antifungals and antibiotics, carbamazepine and digoxin. Ask your pharmacist before adding any medicine.
     ar: يتداخل مع المسكنات الأفيونية والمهدئات الأخرى وبعض مضادات الفطريات والمضادات الحيوية وكاربامازيبين وديجوكسين. اسأل الصيدلي قبل إضافة أي دواء.

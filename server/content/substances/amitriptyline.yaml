@@ -4,15 +4,15 @@ nameAr: أميتريبتيلين
 aliases: [amitriptyline hydrochloride, amitriptyline hcl, أميتربتيلين, أميتريبتلين]
 assessedAdministrationRoutes: [oral]
 washoutDays: 14
-sourceRef: US prescribing information for amitriptyline, DailyMed set 4e520c63-1cf6-40f6-a51c-3f9b0e181342; UK and EU summaries of product characteristics for amitriptyline (Accord Healthcare, 2018, and Amitriptylin Abcur)
+sourceRef: US prescribing information for amitriptyline, DailyMed set 4e520c63-1cf6-40f6-a51c-3f9b0e181342; UK and EU summaries of product characteristics for amitriptyline (Accord Healthcare, 2018, and Amitriptylin Abcur); NHS medicines guide for amitriptyline, nhs.uk (excerpts)
 sourceVersion: '2026-09-08'
 sections:
   - type: indication
     en: Treats depression and nerve pain, and prevents migraine and chronic tension headache.
     ar: يعالج الاكتئاب وألم الأعصاب، ويقي من الصداع النصفي وصداع التوتر المزمن.
   - type: dosing
-    en: For depression, adults usually take 75 to 150 mg a day, and older adults less. Your doctor decides the dose.
-    ar: الجرعة المعتادة للبالغين في الاكتئاب من 75 إلى 150 ملجم يوميًا، وتكون أقل لكبار السن. يحدد طبيبك الجرعة المناسبة.
+    en: Adults usually take 10 to 75 mg a day for pain, or 50 to 150 mg a day for depression, and older adults less. Your doctor decides the dose.
+    ar: الجرعة المعتادة للبالغين من 10 إلى 75 ملغ يوميًا للألم، أو من 50 إلى 150 ملغ يوميًا للاكتئاب، وتكون أقل لكبار السن. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.
@@ -71,6 +71,10 @@ sections:
     en: It needs extra care when the liver is not working well. Ask your doctor whether your dose is suitable.
     ar: يلزم الحذر عند استعماله مع ضعف وظائف الكبد. اسأل طبيبك هل تناسبك الجرعة.
     conditionCodes: [K76.9]
+  - type: warning
+    en: It belongs to the tricyclic antidepressants. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى مضادات الاكتئاب ثلاثية الحلقات. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [tricyclic-antidepressants]
   - type: precaution
     en: Seizures can occur with this medicine, so it needs extra care if you have epilepsy or have had a seizure.
     ar: قد تحدث نوبات تشنج مع هذا الدواء، لذا يلزم مزيد من الحذر إذا كنت مصابًا بالصرع أو سبق أن أصبت بنوبة تشنج.
@@ -127,6 +131,12 @@ sections:
   - type: storage
     en: Keep at room temperature, 20 to 25°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 20 و25 درجة مئوية.
+  - type: food
+    en: You can take it with or without food.
+    ar: يمكن تناوله مع الطعام أو بدونه.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Tryptizol, nameAr: تريبتيزول, strength: '10 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Tryptizol, nameAr: تريبتيزول, strength: '25 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }

@@ -22,6 +22,10 @@ sections:
   - type: warning
     en: Rarely, chest pain worsens or a heart attack occurs after starting it or raising the dose. Get emergency help for new or worse chest pain.
     ar: نادرًا ما يشتد ألم الصدر أو تحدث نوبة قلبية بعد بدء العلاج أو زيادة الجرعة. اطلب الطوارئ عند ألم جديد أو متزايد في الصدر.
+  - type: warning
+    en: It belongs to the same family as nifedipine and felodipine. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى عائلة الأدوية التي تضم نيفيديبين وفيلوديبين. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [dihydropyridines]
   - type: precaution
     en: Liver disease can raise the level of this medicine in your blood. Your doctor may choose a lower dose and check you more often.
     ar: قد ترفع أمراض الكبد مستوى هذا الدواء في الدم، لذا قد يختار طبيبك جرعة أقل ويتابعك عن قرب.

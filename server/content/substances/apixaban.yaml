@@ -3,7 +3,7 @@ nameEn: Apixaban
 nameAr: أبيكسابان
 aliases: [ابكسابان]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for apixaban, DailyMed set e9481622-7cc6-418a-acb6-c5450daae9b0
+sourceRef: US prescribing information for apixaban, DailyMed set e9481622-7cc6-418a-acb6-c5450daae9b0; EU package leaflet for Eliquis, contraindications (third-party excerpts)
 sourceVersion: '2026-08-17'
 sections:
   - type: indication
@@ -20,13 +20,21 @@ sections:
     en: Not for people who are bleeding now, for example in the stomach, bowel or brain, because it makes bleeding harder to control.
     ar: لا يناسب من لديه نزيف حالي، كنزيف المعدة أو الأمعاء أو الدماغ، لأنه يجعل إيقاف النزيف أصعب.
     conditionCodes: [R58, K92.2, I61]
+  - type: contraindication
+    en: Not for people with severe liver disease, which adds to the risk of bleeding. Contact your doctor before changing anything.
+    ar: لا يناسب المصابين بمرض كبدي شديد، لأنه يزيد خطر النزيف. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K72, K74]
+  - type: contraindication
+    en: Not for people with a current or recent stomach or bowel ulcer, which could bleed heavily. Contact your doctor before changing anything.
+    ar: لا يناسب من لديه قرحة حالية أو حديثة في المعدة أو الأمعاء، فقد تنزف بشدة. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K27]
   - type: warning
     en: It can cause serious bleeding. Get urgent help for black stools, blood in vomit or urine, a sudden severe headache, or bleeding that will not stop.
     ar: قد يسبب نزيفًا خطيرًا. اطلب المساعدة الطبية فورًا عند ظهور براز أسود، أو دم في القيء أو البول، أو صداع شديد مفاجئ، أو نزيف لا يتوقف.
   - type: warning
-    en: Serious bleeding is more likely if you already bleed easily, as with a bleeding disorder, low platelets or a stomach ulcer. Make sure your doctor knows.
-    ar: يزداد احتمال النزيف الخطير إذا كنت معرضًا للنزف أصلًا، كما في اضطرابات النزف أو نقص الصفائح أو قرحة المعدة. تأكد من أن طبيبك على علم بذلك.
-    conditionCodes: [D68.9, D69.6, K27]
+    en: Serious bleeding is more likely if you have a bleeding disorder or low platelets. Make sure your doctor knows.
+    ar: يزداد احتمال النزيف الخطير إذا كان لديك اضطراب نزفي أو نقص في الصفائح. تأكد من أن طبيبك على علم بذلك.
+    conditionCodes: [D68.9, D69.6]
   - type: warning
     en: It increases bleeding during surgery and dental work. Tell the surgeon or dentist well ahead, so they can plan your doses with your doctor.
     ar: يزيد النزف أثناء العمليات وعلاج الأسنان. أخبر الجراح أو طبيب الأسنان مبكرًا ليرتب جرعاتك مع طبيبك.
@@ -63,6 +71,10 @@ sections:
     en: Liver disease can add to the risk of bleeding, and this medicine is not recommended when it is severe. Ask your doctor.
     ar: مرض الكبد قد يزيد خطر النزيف، ولا يُنصح بهذا الدواء إذا كان المرض شديدًا. استشر طبيبك.
     conditionCodes: [K76.9]
+  - type: warning
+    en: In atrial fibrillation, it is approved only when a heart valve problem is not the cause. With a narrowed mitral valve, contact your heart doctor promptly.
+    ar: لا يُعتمد للرجفان الأذيني إلا إذا لم يكن سببه مرضًا في صمامات القلب. إذا كان لديك تضيّق في الصمام التاجي فتواصل مع طبيب القلب سريعًا.
+    conditionCodes: [I05.0]
   - type: precaution
     en: Reduced kidney function can call for a lower dose, depending on your age and weight. Ask your doctor to check.
     ar: ضعف وظائف الكلى قد يستدعي جرعة أقل بحسب عمرك ووزنك. اطلب من طبيبك التحقق من ذلك.
@@ -84,8 +96,8 @@ sections:
     en: Can be taken with or without food.
     ar: يمكن تناوله مع الطعام أو بدونه.
   - type: missedDose
-    en: Take it as soon as you remember on the same day, then continue twice a day. Never double a dose.
-    ar: تناول الجرعة فور تذكرها في اليوم نفسه، ثم تابع مرتين يوميًا. لا تضاعف الجرعة.
+    en: If you remember the same day, take the missed dose then and keep to your twice-daily schedule. Never double a dose.
+    ar: إذا تذكرت الجرعة المنسية في اليوم نفسه فتناولها، ثم تابع مرتين يوميًا كالمعتاد. لا تضاعف الجرعة.
   - type: administration
     en: If swallowing is hard, the tablet can be crushed into water or apple juice and taken right away.
     ar: إذا صعب البلع فيمكن سحق القرص في الماء أو عصير التفاح وتناوله فورًا.

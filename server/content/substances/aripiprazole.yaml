@@ -1,7 +1,7 @@
 code: aripiprazole
 nameEn: Aripiprazole
 nameAr: أريبيبرازول
-aliases: [aripiprazol, اربابرازول]
+aliases: [airpiprazole, aripiprazol, اربابرازول]
 assessedAdministrationRoutes: [oral]
 sourceRef: US prescribing information for aripiprazole, DailyMed set c040bd1d-45b7-49f2-93ea-aed7220b30ac
 sourceVersion: '2025-01-29'
@@ -11,7 +11,7 @@ sections:
     ar: يعالج الفصام والهوس في الاضطراب ثنائي القطب والتهيج المصاحب للتوحد ومتلازمة توريت. ويُضاف أيضًا إلى مضادات الاكتئاب لعلاج الاكتئاب.
   - type: dosing
     en: Adults usually take 10 to 30 mg once a day for schizophrenia, or 2 to 15 mg when it is added for depression. Your doctor decides the dose.
-    ar: الجرعة المعتادة للبالغين من 10 إلى 30 ملجم مرة يوميًا للفصام، أو من 2 إلى 15 ملجم عند إضافته لعلاج الاكتئاب. يحدد طبيبك الجرعة المناسبة.
+    ar: الجرعة المعتادة للبالغين من 10 إلى 30 ملغ مرة يوميًا للفصام، أو من 2 إلى 15 ملغ عند إضافته لعلاج الاكتئاب. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.
@@ -69,7 +69,7 @@ sections:
     riskFactorTags: [cyp2d6-poor-metabolizer]
   - type: interaction
     en: Fluoxetine, paroxetine, clarithromycin and itraconazole raise its level, while carbamazepine and rifampicin lower it. It also adds to the effects of benzodiazepines and blood pressure medicines.
-    ar: يرفع مستواه فلوكسيتين وباروكسيتين وكلاريثروميسين وإيتراكونازول، ويخفضه كاربامازيبين وريفامبيسين. كما يزيد تأثير البنزوديازيبينات وأدوية الضغط.
+    ar: يرفع مستواه فلوكسيتين وباروكسيتين وكلاريثرومايسين وإيتراكونازول، ويخفضه كاربامازيبين وريفامبيسين. كما يزيد تأثير البنزوديازيبينات وأدوية الضغط.
   - type: adverseReaction
     en: Common effects are restlessness, nausea, vomiting, constipation, headache, dizziness, anxiety and trouble sleeping.
     ar: من آثاره الشائعة التململ والغثيان والقيء والإمساك والصداع والدوخة والقلق والأرق.

@@ -4,7 +4,7 @@ nameAr: أسبرين
 aliases: [acetylsalicylic acid, acetyl salicylic acid, ASA, حمض أسيتيل الساليسيليك, أسبيرين]
 assessedAdministrationRoutes: [oral]
 washoutDays: 8
-sourceRef: US Drug Facts label for aspirin, DailyMed set 024c5054-959f-4ea5-a71f-c0e16cc4b90c; UK summaries of product characteristics for aspirin 75 mg gastro-resistant tablets (Dexcel, 2018), 75 mg tablets (2018, 2019) and 300 mg tablets; Polish summary of product characteristics for Aspirin Pro (duration of bleeding risk); US prescribing information for aspirin and dipyridamole, DailyMed set 92222dd3-7802-2a03-7d30-58cf192cc33e
+sourceRef: US Drug Facts label for aspirin, DailyMed set 024c5054-959f-4ea5-a71f-c0e16cc4b90c; UK summaries of product characteristics for aspirin 75 mg gastro-resistant tablets (Dexcel, 2018), 75 mg tablets (2018, 2019) and 300 mg tablets; Polish summary of product characteristics for Aspirin Pro (duration of bleeding risk); US prescribing information for aspirin and dipyridamole, DailyMed set 92222dd3-7802-2a03-7d30-58cf192cc33e; NHS medicines guide for low-dose aspirin, nhs.uk (excerpts)
 sourceVersion: '2025-06-24'
 sections:
   - type: indication
@@ -24,7 +24,7 @@ sections:
   - type: contraindication
     en: Not for people who bleed easily because of a disorder such as hemophilia or low platelets.
     ar: لا يناسب من ينزف بسهولة بسبب مرض كالهيموفيليا أو نقص الصفائح.
-    conditionCodes: [D66, D68.0, D69.6]
+    conditionCodes: [D68.9, D69.6]
   - type: contraindication
     en: Not for people with severe liver disease.
     ar: لا يناسب المصابين بمرض كبدي شديد.
@@ -62,7 +62,7 @@ sections:
     conditionCodes: [K76.9]
   - type: warning
     en: Some labels advise against aspirin in gout. Ask your doctor whether its benefit outweighs the risk for you.
-    ar: بعض النشرات تمنع الأسبرين مع النقرس. اسأل طبيبك إن كانت فائدته لك تفوق خطره.
+    ar: تنصح بعض النشرات بتجنب الأسبرين مع النقرس. اسأل طبيبك إن كانت فائدته لك تفوق خطره.
     conditionCodes: [M10]
   - type: warning
     en: It increases bleeding during surgery and dental work. Tell the surgeon or dentist well ahead, so they can plan your doses with your doctor.
@@ -100,6 +100,12 @@ sections:
   - type: administration
     en: Take with a full glass of water. Swallow coated tablets whole.
     ar: تناوله مع كوب كامل من الماء، وابلع الأقراص المغلفة كاملة.
+  - type: food
+    en: It is easier on the stomach with food or just after it.
+    ar: تناوله مع الطعام أو بعده مباشرة ألطف على المعدة.
+  - type: missedDose
+    en: For daily low-dose aspirin, take a missed dose if you remember the same day; otherwise take only the next one. Never take two doses together.
+    ar: إذا نسيت جرعتك اليومية المنخفضة فتناولها إن تذكرتها في اليوم نفسه، وإلا فاكتفِ بالجرعة التالية. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Aspirin Protect, nameAr: أسبرين بروتكت, strength: '100 mg', doseForm: tablet, route: oral, registerNumber: '6-949-16' }
   - { tradeName: Jusprin, nameAr: جوسبرين, strength: '81 mg', doseForm: tablet, route: oral, registerNumber: '95-186-99' }

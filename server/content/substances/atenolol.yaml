@@ -3,7 +3,7 @@ nameEn: Atenolol
 nameAr: أتينولول
 aliases: [أتنولول]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for atenolol, DailyMed set 6e850b1e-28a4-4ff8-8ed7-bb0b29faa28a
+sourceRef: US prescribing information for atenolol, DailyMed set 6e850b1e-28a4-4ff8-8ed7-bb0b29faa28a; German package leaflet for Tenormin and UK package leaflets for atenolol (excerpts)
 sourceVersion: '2025-09-18'
 sections:
   - type: indication
@@ -31,6 +31,18 @@ sections:
     en: Not for people with an untreated pheochromocytoma, a tumor of the adrenal gland. Ask your specialist first.
     ar: لا يناسب المصابين بورم القواتم (ورم في الغدة الكظرية) ما لم يُعالج. استشر طبيبك المختص أولًا.
     conditionCodes: [D35.0]
+  - type: contraindication
+    en: Not for people with marked low blood pressure, because it lowers the pressure further.
+    ar: لا يناسب من يعاني انخفاضًا واضحًا في ضغط الدم، لأنه يزيده انخفاضًا.
+    conditionCodes: [I95]
+  - type: contraindication
+    en: Not for people with metabolic acidosis, a buildup of acid in the blood.
+    ar: لا يناسب المصابين بالحماض الأيضي، وهو تراكم الأحماض في الدم.
+    conditionCodes: [E87.2]
+  - type: contraindication
+    en: Not for people with sick sinus syndrome, as it can slow the heart dangerously. If you have a pacemaker, ask your heart doctor.
+    ar: لا يناسب المصابين بمتلازمة العقدة الجيبية المريضة، لأنه قد يبطئ القلب إلى حد خطير. إن كان لديك منظم لضربات القلب فاستشر طبيب القلب.
+    conditionCodes: [I49.5]
   - type: warning
     en: Stopping it suddenly can bring on chest pain or a heart attack. Talk to your doctor before any change, even if you feel well.
     ar: إيقافه فجأة قد يسبب ألمًا في الصدر أو نوبة قلبية. استشر طبيبك قبل أي تغيير حتى لو شعرت بتحسن.
@@ -63,6 +75,10 @@ sections:
     en: It builds up in breast milk and can cause a slow heartbeat or low blood sugar in the baby. Ask your doctor about your options.
     ar: يتركز في حليب الأم وقد يسبب للرضيع بطء ضربات القلب أو انخفاض السكر. اسألي طبيبك عن الخيارات المناسبة لكِ.
     conditionCodes: [Z39.1]
+  - type: warning
+    en: It belongs to the beta blockers. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى حاصرات بيتا. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [beta-blockers]
   - type: precaution
     en: It has not been shown to be safe and effective under age 18. Ask the child's doctor whether it is suitable.
     ar: لم تثبت سلامته وفعاليته لمن هم دون 18 عامًا. اسأل طبيب الطفل إن كان مناسبًا له.
@@ -95,6 +111,9 @@ sections:
   - type: storage
     en: Keep it at 20 to 25°C in a closed pack, away from light.
     ar: يُحفظ بين 20 و25 درجة مئوية في عبوة مغلقة بعيدًا عن الضوء.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Tenormin, nameAr: تينورمين, strength: '50 mg', doseForm: tablet, route: oral, registerNumber: '29-7-86' }
   - { tradeName: Tenormin, nameAr: تينورمين, strength: '100 mg', doseForm: tablet, route: oral, registerNumber: '22-7-81' }

@@ -45,6 +45,10 @@ sections:
     en: After a recent brain bleed, the 80 mg dose may raise the risk of another. Ask your doctor to weigh the benefits and risks.
     ar: قد تزيد جرعة 80 ملغ خطر تكرار نزيف الدماغ لدى من أصيب به حديثًا. استشر طبيبك ليوازن بين الفوائد والمخاطر.
     conditionCodes: [I61]
+  - type: warning
+    en: It belongs to the statins. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى الستاتينات. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [statins]
   - type: precaution
     en: It may harm an unborn baby. Talk to your doctor before trying to become pregnant.
     ar: قد يضر بالجنين. استشيري طبيبك قبل محاولة الحمل.

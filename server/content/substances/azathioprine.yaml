@@ -44,6 +44,10 @@ sections:
     en: It is not recommended while breastfeeding. Talk to your doctor about how to feed your baby.
     ar: لا يُنصح به أثناء الرضاعة. تحدثي مع طبيبك عن طريقة تغذية طفلك.
     conditionCodes: [Z39.1]
+  - type: warning
+    en: A rare, often fatal lymphoma has occurred with it, mostly in young men with Crohn's disease or ulcerative colitis. Ask your specialist about this risk.
+    ar: حدث معه نوع نادر من سرطان الغدد الليمفاوية كثيرًا ما يكون مميتًا، وأغلب حالاته لدى شبان مصابين بداء كرون أو التهاب القولون التقرحي. اسأل طبيبك المختص عن هذا الخطر.
+    conditionCodes: [K50, K51]
   - type: precaution
     en: It can harm an unborn baby. Discuss contraception and any pregnancy plans with your specialist.
     ar: قد يضر الجنين. ناقشي مع طبيبك المختص منع الحمل وأي خطط للإنجاب.
@@ -58,7 +62,7 @@ sections:
     conditionCodes: [K76.9]
   - type: precaution
     en: Its safety has not been established in children, so it needs a specialist's supervision.
-    ar: لم تثبت مأمونيته للأطفال، لذا يحتاج إلى إشراف طبيب مختص.
+    ar: لم تثبت سلامته للأطفال، لذا يحتاج إلى إشراف طبيب مختص.
     riskFactorTags: [age-under-18]
   - type: interaction
     en: Allopurinol and febuxostat can make it dangerously toxic. It can weaken warfarin.

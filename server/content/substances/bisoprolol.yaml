@@ -3,7 +3,7 @@ nameEn: Bisoprolol
 nameAr: بيسوبرولول
 aliases: [bisoprolol fumarate, bisoprolol hemifumarate, بيزوبرولول]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for bisoprolol, DailyMed set 6517d564-ea55-4084-a8ab-34fea548c24e; UK summary of product characteristics for Cardicor (2020) and Irish summary for Emcor (2020), excerpts at rxreasoner.com; EU core safety profile for bisoprolol (draft 2.0), excerpt at docest.com
+sourceRef: US prescribing information for bisoprolol, DailyMed set 6517d564-ea55-4084-a8ab-34fea548c24e; UK summary of product characteristics for Cardicor (2020) and Irish summary for Emcor (2020), excerpts at rxreasoner.com; EU core safety profile for bisoprolol (draft 2.0), excerpt at docest.com; NHS medicines guide for bisoprolol, nhs.uk (excerpts)
 sourceVersion: '2026-11-11'
 sections:
   - type: indication
@@ -65,6 +65,10 @@ sections:
     en: It can worsen poor circulation in the legs or hands. Tell your doctor if pain or coldness increases.
     ar: قد يزيد ضعف الدورة الدموية في الساقين أو اليدين. أخبر طبيبك إذا زاد الألم أو البرودة.
     conditionCodes: [I73]
+  - type: warning
+    en: It belongs to the beta blockers. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى حاصرات بيتا. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [beta-blockers]
   - type: precaution
     en: It has not been shown to be safe and effective under age 18. Ask the child's doctor whether it is suitable.
     ar: لم تثبت سلامته وفعاليته لمن هم دون 18 عامًا. اسأل طبيب الطفل إن كان مناسبًا له.
@@ -116,6 +120,9 @@ sections:
   - type: storage
     en: Keep it at 20 to 25°C, away from light and moisture.
     ar: يُحفظ بين 20 و25 درجة مئوية بعيدًا عن الضوء والرطوبة.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Concor, nameAr: كونكور, strength: '5 mg', doseForm: tablet, route: oral, registerNumber: '50-22-91' }
   - { tradeName: Concor, nameAr: كونكور, strength: '10 mg', doseForm: tablet, route: oral, registerNumber: '51-22-91' }

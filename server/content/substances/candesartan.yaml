@@ -39,6 +39,7 @@ sections:
     en: Blood pressure can fall too far if it is already low or you are short of fluid or salt. Tell your doctor if you feel faint.
     ar: قد يهبط ضغط الدم كثيرًا إذا كان منخفضًا أصلًا أو كان لديك نقص في السوائل أو الأملاح. أخبر طبيبك إذا شعرت بقرب الإغماء.
     conditionCodes: [I95, E86, E87.1]
+    riskFactorTags: [low-salt-diet]
   - type: warning
     en: It could harm a breastfed baby, so it is not recommended while breastfeeding. Ask your doctor about your options.
     ar: قد يضر بالرضيع، لذا لا يُنصح به أثناء الرضاعة. اسألي طبيبك عن الخيارات المناسبة لكِ.
@@ -47,6 +48,10 @@ sections:
     en: It can cause angioedema (sudden deep swelling), so tell your doctor if you have had this before. Get emergency help if your face, tongue or throat swells.
     ar: قد يسبب وذمة وعائية (تورمًا عميقًا مفاجئًا)، فأخبر طبيبك إن أصبت بها من قبل. اطلب الطوارئ إذا تورم وجهك أو لسانك أو حلقك.
     conditionCodes: [T78.3]
+  - type: warning
+    en: It belongs to the angiotensin receptor blockers, like losartan and valsartan. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى حاصرات مستقبلات الأنجيوتنسين، مثل لوسارتان وفالسارتان. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [angiotensin-receptor-blockers]
   - type: precaution
     en: Blood pressure can drop during anesthesia. Tell your surgeon and anesthetist that you take this medicine.
     ar: قد يهبط ضغط الدم أثناء التخدير. أخبر الجراح وطبيب التخدير بأنك تتناول هذا الدواء.

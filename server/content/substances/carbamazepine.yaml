@@ -3,7 +3,7 @@ nameEn: Carbamazepine
 nameAr: كاربامازيبين
 aliases: [carbamazepin, كاربامازبين, كربامازيبين]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for carbamazepine, DailyMed set 8d409411-aa9f-4f3a-a52c-fbcb0c3ec053
+sourceRef: US prescribing information for carbamazepine, DailyMed set 8d409411-aa9f-4f3a-a52c-fbcb0c3ec053; Tegretol contraindications as reproduced at fdlist.com, and Singapore prescribing information for Apo-Carbamazepine, MIMS
 sourceVersion: '2026-08-20'
 sections:
   - type: indication
@@ -11,7 +11,7 @@ sections:
     ar: يعالج بعض أنواع الصرع وألم العصب الخامس (ثلاثي التوائم).
   - type: dosing
     en: For epilepsy, adults usually start at 200 mg twice a day, raised gradually to 800 to 1200 mg a day. Your doctor decides the dose.
-    ar: يبدأ البالغون عادة في الصرع بجرعة 200 ملجم مرتين يوميًا، وتُرفع تدريجيًا إلى ما بين 800 و1200 ملجم يوميًا. يحدد طبيبك الجرعة المناسبة.
+    ar: يبدأ البالغون عادة في الصرع بجرعة 200 ملغ مرتين يوميًا، وتُرفع تدريجيًا إلى ما بين 800 و1200 ملغ يوميًا. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who are allergic to carbamazepine or to a tricyclic antidepressant such as amitriptyline.
     ar: لا يناسب من لديه حساسية من كاربامازيبين أو من مضادات الاكتئاب ثلاثية الحلقات مثل أميتريبتيلين.
@@ -24,6 +24,15 @@ sections:
   - type: contraindication
     en: Not for use with nefazodone, with an MAO inhibitor (such as selegiline), or within 14 days after an MAO inhibitor.
     ar: لا يُستعمل مع نيفازودون، ولا مع مثبطات أكسيداز أحادي الأمين (مثل سيليجيلين) أو خلال 14 يومًا بعدها.
+  - type: contraindication
+    en: Not for people with heart block, because it can slow the heart's signals further. Contact your doctor before changing anything.
+    ar: لا يناسب المصابين بإحصار القلب، لأنه قد يزيد بطء التوصيل الكهربائي فيه. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [I44]
+  - type: contraindication
+    en: Not for people who have had porphyria of the liver, because it can set off an attack. Contact your doctor before changing anything.
+    ar: لا يناسب من سبق أن أصيب بالبورفيريا الكبدية، لأنه قد يثير نوبة منها. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [E80.2]
+    includesHistory: true
   - type: warning
     en: It can cause life-threatening skin reactions, and doctors avoid it in people with the HLA-B*1502 gene. Get urgent help for a rash, blisters, mouth sores or fever.
     ar: قد يسبب تفاعلات جلدية مهددة للحياة، ويتجنبه الأطباء لدى حاملي الجين HLA-B*1502. اطلب المساعدة فورًا عند ظهور طفح أو فقاعات أو تقرحات في الفم أو حمى.
@@ -43,13 +52,9 @@ sections:
     conditionCodes: [Z33]
     riskFactorTags: [planning-pregnancy, can-become-pregnant]
   - type: warning
-    en: It can set off attacks of porphyria, so doctors avoid it in this condition. Contact your doctor about your treatment.
-    ar: قد يثير نوبات البورفيريا، لذا يتجنبه الأطباء مع هذا المرض. تواصل مع طبيبك بشأن علاجك.
-    conditionCodes: [E80.2]
-  - type: warning
     en: It can slow the heart's electrical signals and needs careful assessment if you have heart disease. Get urgent help for fainting or a very slow pulse.
     ar: قد يبطئ التوصيل الكهربائي في القلب، ويلزم تقييم دقيق إذا كان لديك مرض قلبي. اطلب المساعدة فورًا عند الإغماء أو بطء النبض الشديد.
-    conditionCodes: [I44, I49, I50, I25]
+    conditionCodes: [I49, I50, I25]
   - type: warning
     en: It can harm the liver, so liver disease needs careful assessment and regular tests. Call your doctor right away about yellow skin or eyes.
     ar: قد يضر بالكبد، لذا يستلزم مرض الكبد تقييمًا دقيقًا وتحاليل منتظمة. اتصل بطبيبك فورًا عند اصفرار الجلد أو العينين.

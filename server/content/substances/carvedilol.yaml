@@ -77,6 +77,10 @@ sections:
     en: Rarely, it worsens kidney function in people who have both heart failure and kidney disease. You may need blood tests as the dose rises.
     ar: نادرًا ما يضعف وظائف الكلى لدى المصابين بقصور القلب مع مرض كلوي، وقد تحتاج إلى تحاليل عند رفع الجرعة.
     conditionCodes: [N18, N17]
+  - type: warning
+    en: It belongs to the beta blockers. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى حاصرات بيتا. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [beta-blockers]
   - type: precaution
     en: It has not been shown to be safe and effective under age 18. Ask the child's doctor whether it is suitable.
     ar: لم تثبت سلامته وفعاليته لمن هم دون 18 عامًا. اسأل طبيب الطفل إن كان مناسبًا له.

@@ -18,7 +18,7 @@ sections:
     allergenCodes: [cephalosporins]
   - type: warning
     en: Some people who are allergic to penicillins or related antibiotics also react to this one. Contact your doctor or pharmacist before using it, and describe your reaction.
-    ar: بعض من لديهم حساسية من البنسلينات أو المضادات القريبة منها يتحسسون من هذا الدواء أيضًا. تواصل مع الطبيب أو الصيدلي قبل استخدامه، وصف له ما حدث لك.
+    ar: بعض من لديهم حساسية من البنسلينات أو المضادات القريبة منها يتحسسون من هذا الدواء أيضًا. تواصل مع الطبيب أو الصيدلي قبل استخدامه، واشرح له ما حدث لك.
     allergenCodes: [penicillins, carbapenems]
   - type: warning
     en: Get urgent help if you have trouble breathing, swelling of the face or throat, or a rash with blisters, peeling or fever.

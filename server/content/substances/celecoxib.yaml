@@ -3,7 +3,7 @@ nameEn: Celecoxib
 nameAr: سيليكوكسيب
 aliases: [سيلكوكسيب]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for celecoxib, DailyMed set 2d6675e4-5859-4be2-8037-a20ce9f707aa
+sourceRef: US prescribing information for celecoxib, DailyMed set 2d6675e4-5859-4be2-8037-a20ce9f707aa; Norwegian summary of product characteristics for Celebra (2019), contraindications
 sourceVersion: '2024-11-22'
 sections:
   - type: indication
@@ -24,30 +24,50 @@ sections:
     en: Not for people who have had an allergic reaction to a sulfa medicine.
     ar: لا يناسب من سبق أن أصيب بحساسية من أدوية السلفا.
     allergenCodes: [sulfonamide-antibiotics]
+  - type: contraindication
+    en: Not for people who have had a heart attack, stroke or mini-stroke, or who have narrowed heart or leg arteries. It raises the risk of heart attack and stroke.
+    ar: لا يناسب من سبق أن أصيب بنوبة قلبية أو سكتة دماغية أو نوبة نقص تروية عابرة، ولا من لديه تضيّق في شرايين القلب أو الساقين، لأنه يزيد خطر النوبة القلبية والسكتة الدماغية.
+    conditionCodes: [I25, I64, G45]
+    includesHistory: true
+  - type: contraindication
+    en: Not for people with heart failure, because it makes the body hold fluid and can worsen it.
+    ar: لا يناسب المصابين بقصور القلب، لأنه يحبس السوائل في الجسم وقد يزيد حالتهم سوءًا.
+    conditionCodes: [I50]
+  - type: contraindication
+    en: Not for people with an active ulcer or bleeding in the stomach or bowel. A past episode also raises the risk, so ask your doctor.
+    ar: لا يناسب من لديه قرحة نشطة أو نزيف في المعدة أو الأمعاء. والإصابة السابقة تزيد الخطر أيضًا، فاستشر طبيبك.
+    conditionCodes: [K27, K92.2]
+  - type: contraindication
+    en: Not for people with severe kidney disease, including those on dialysis.
+    ar: لا يناسب المصابين بمرض كلوي شديد، ومنهم من يخضعون لغسيل الكلى.
+    conditionCodes: [N18.4, N18.5]
+  - type: contraindication
+    en: Not for people with severe liver disease.
+    ar: لا يناسب المصابين بمرض كبدي شديد.
+    conditionCodes: [K72, K74]
+  - type: contraindication
+    en: Not for people with Crohn's disease or ulcerative colitis.
+    ar: لا يناسب المصابين بداء كرون أو التهاب القولون التقرحي.
+    conditionCodes: [K50, K51]
+  - type: contraindication
+    en: European labels rule it out throughout pregnancy, and from about week 20 it can harm the baby's kidneys and later the heart. Contact your doctor before taking it.
+    ar: تمنعه النشرات الأوروبية طوال الحمل، وقد يضر كليتي الجنين من الأسبوع 20 تقريبًا وقلبه بعد ذلك. تواصلي مع طبيبك قبل تناوله.
+    conditionCodes: [Z33]
   - type: warning
     en: It raises the risk of heart attack and stroke, more so with heart or blood vessel disease. Get urgent help for chest pain, weakness on one side or slurred speech.
     ar: يزيد خطر النوبة القلبية والسكتة الدماغية، خاصة مع أمراض القلب والأوعية الدموية. اطلب الإسعاف عند ألم الصدر أو ضعف أحد جانبي الجسم أو ثقل الكلام.
-    conditionCodes: [I25, I64, G45, I73]
+    conditionCodes: [I73]
   - type: warning
-    en: It can cause stomach or bowel ulcers and bleeding, and the risk is much higher if you have had either. Get urgent help for black stools or vomiting blood.
-    ar: قد يسبب قرحة ونزيفًا في المعدة أو الأمعاء، والخطر أكبر بكثير لمن سبقت إصابته بأحدهما. اطلب المساعدة فورًا عند اسوداد البراز أو تقيؤ الدم.
-    conditionCodes: [K27, K92.2]
+    en: It can cause stomach or bowel ulcers and bleeding. Get urgent help for black stools or vomiting blood.
+    ar: قد يسبب قرحة ونزيفًا في المعدة أو الأمعاء. اطلب المساعدة فورًا عند اسوداد البراز أو تقيؤ الدم.
   - type: warning
     en: It can harm the kidneys, especially with kidney disease or dehydration, and is usually avoided in advanced kidney disease. Ask your doctor about kidney tests.
     ar: قد يضر الكلى، خاصة مع أمراض الكلى أو الجفاف، ويُتجنب عادةً في مراحل المرض المتقدمة. اسأل طبيبك عن فحص وظائف الكلى.
     conditionCodes: [N18, N17, E86]
   - type: warning
-    en: It makes the body hold fluid and can worsen heart failure. Tell your doctor about swelling, sudden weight gain or breathlessness.
-    ar: يحبس السوائل في الجسم وقد يزيد قصور القلب سوءًا. أخبر طبيبك عند حدوث تورم أو زيادة مفاجئة في الوزن أو ضيق في التنفس.
-    conditionCodes: [I50]
-  - type: warning
     en: It can raise blood pressure and weaken blood pressure medicines. Check your blood pressure while you use it.
     ar: قد يرفع ضغط الدم ويُضعف مفعول أدوية الضغط. تابع قياس ضغطك خلال استخدامه.
     conditionCodes: [I10]
-  - type: warning
-    en: From about week 20 of pregnancy it can harm the baby's kidneys, and from week 30 it is avoided because it can also harm the baby's heart. Ask your doctor before taking it.
-    ar: قد يضر كليتي الجنين بدءًا من الأسبوع 20 من الحمل تقريبًا، ويُتجنب من الأسبوع 30 لأنه قد يضر قلبه أيضًا. استشيري طبيبك قبل تناوله.
-    conditionCodes: [Z33]
   - type: warning
     en: In some people with asthma it sets off a severe attack. Get urgent help if you wheeze or struggle to breathe.
     ar: قد يثير نوبة شديدة لدى بعض مرضى الربو. اطلب المساعدة فورًا عند حدوث صفير في الصدر أو صعوبة في التنفس.
@@ -63,10 +83,6 @@ sections:
   - type: warning
     en: Rarely, it causes a life-threatening skin or allergic reaction. Get urgent help for blisters, a rash with fever, or swelling of the face or throat.
     ar: يسبب في حالات نادرة تفاعلًا جلديًا أو تحسسيًا يهدد الحياة. اطلب المساعدة فورًا عند ظهور فقاعات جلدية أو طفح مع حمى أو تورم الوجه أو الحلق.
-  - type: warning
-    en: The dose is halved in moderate liver impairment, and it is not recommended when impairment is severe. Ask your doctor.
-    ar: تُخفض جرعته إلى النصف في قصور الكبد المتوسط، ولا يُنصح به في القصور الشديد. استشر طبيبك.
-    conditionCodes: [K72, K74]
   - type: precaution
     en: Older adults are more likely to have serious stomach bleeding or kidney problems with it. Ask your doctor whether it suits you.
     ar: كبار السن أكثر عرضة معه لنزيف المعدة الخطير ومشكلات الكلى. اسأل طبيبك إن كان يناسبك.
@@ -80,8 +96,8 @@ sections:
     ar: قد يؤخر الإباضة طوال مدة استخدامه. أخبري طبيبك إن كنتِ تحاولين الحمل.
     riskFactorTags: [planning-pregnancy]
   - type: precaution
-    en: It may pass into breast milk. Ask your doctor or pharmacist whether it suits you while breastfeeding.
-    ar: قد ينتقل إلى حليب الأم. اسألي الطبيب أو الصيدلي إن كان يناسبك أثناء الرضاعة.
+    en: It may pass into breast milk, and some labels rule it out while breastfeeding. Ask your doctor first.
+    ar: قد ينتقل إلى حليب الأم، وتمنعه بعض النشرات أثناء الرضاعة. استشيري طبيبك أولًا.
     conditionCodes: [Z39.1]
   - type: precaution
     en: In children it is approved only for juvenile arthritis, from age 2, at a dose based on weight.

@@ -3,7 +3,7 @@ nameEn: Cetirizine
 nameAr: سيتريزين
 aliases: [cetirizine hydrochloride, cetirizine dihydrochloride, سيتيريزين, سيترزين, سيترزين هيدروكلورايد]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for cetirizine, DailyMed set ecb84b38-ed22-48b0-861c-d09cf8f101c9
+sourceRef: US prescribing information for cetirizine, DailyMed set ecb84b38-ed22-48b0-861c-d09cf8f101c9; NHS medicines guide for cetirizine, nhs.uk (excerpts)
 sourceVersion: '2013-03-22'
 sections:
   - type: indication
@@ -42,6 +42,10 @@ sections:
   - type: precaution
     en: From age 77 a lower dose is usually advised. Ask your doctor or pharmacist.
     ar: يُنصح عادة بجرعة أقل من عمر 77 عامًا. استشر الطبيب أو الصيدلي.
+  - type: precaution
+    en: It may not suit people with epilepsy or a risk of seizures. Ask your doctor or pharmacist first.
+    ar: قد لا يناسب المصابين بالصرع أو المعرضين لنوبات التشنج. استشر الطبيب أو الصيدلي أولًا.
+    conditionCodes: [G40]
   - type: interaction
     en: Sleeping pills and other sedatives add to its drowsiness.
     ar: تزيد المنومات والمهدئات الأخرى النعاس الذي يسببه.

@@ -21,7 +21,7 @@ sections:
     ar: لا يُستخدم مع مثبطات أكسيداز أحادي الأمين، ولا خلال 14 يومًا من آخر جرعة منها.
   - type: warning
     en: It can worsen raised pressure in the eye. Ask a doctor before using it with glaucoma.
-    ar: قد يزيد ارتفاع ضغط العين. استشر الطبيب قبل استخدامه مع الماء الأزرق.
+    ar: قد يزيد ارتفاع ضغط العين. استشر الطبيب قبل استخدامه مع الجلوكوما (المياه الزرقاء).
     conditionCodes: [H40]
   - type: warning
     en: It can make passing urine harder. Ask a doctor first if you have an enlarged prostate or trouble emptying your bladder.
@@ -37,7 +37,7 @@ sections:
     conditionCodes: [K76.9]
   - type: precaution
     en: It often causes drowsiness, and alcohol makes this worse. Do not drive or use machines until you know how it affects you.
-    ar: يسبب النعاس كثيرًا، ويزيده الكحول. لا تقد السيارة ولا تشغّل الآلات حتى تعرف تأثيره فيك.
+    ar: كثيرًا ما يسبب النعاس، ويزيده الكحول. لا تقد السيارة ولا تشغّل الآلات حتى تعرف تأثيره فيك.
     riskFactorTags: [driving, alcohol]
   - type: precaution
     en: It needs caution with asthma, chronic bronchitis or emphysema. Ask a doctor first.

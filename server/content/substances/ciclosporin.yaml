@@ -18,10 +18,6 @@ sections:
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء.
     allergenCodes: [ciclosporin]
   - type: contraindication
-    en: It can harm the kidneys, and is not to be used for arthritis or psoriasis when they are weak. After a transplant it is given with close monitoring, so ask your team before changing anything.
-    ar: قد يضر الكلى، ولا يُستخدم لالتهاب المفاصل أو الصدفية مع ضعفها. أما بعد الزراعة فيُعطى مع متابعة دقيقة، فاسأل فريقك الطبي قبل أي تغيير.
-    conditionCodes: [N18, N17]
-  - type: contraindication
     en: It is not to be used for arthritis or psoriasis in people with cancer. After a transplant, ask your team before changing anything.
     ar: لا يُستخدم لالتهاب المفاصل أو الصدفية لدى المصابين بالسرطان. أما بعد الزراعة فاسأل فريقك الطبي قبل أي تغيير.
     conditionCodes: [C80]
@@ -38,7 +34,7 @@ sections:
     conditionCodes: [A15, B18, B24, B49, B00]
   - type: warning
     en: Grapefruit can raise it to toxic levels, and St. John's wort can lower it enough to risk rejection. Tell your specialist if you use either.
-    ar: قد يرفع الجريب فروت مستواه إلى حد السمية، وقد تخفضه نبتة سانت جون إلى حد يهدد برفض العضو. أخبر طبيبك المختص إن كنت تتناول أيًا منهما.
+    ar: قد يرفع الجريب فروت مستواه إلى حد السمية، وقد تخفضه عشبة سانت جون إلى حد يهدد برفض العضو. أخبر طبيبك المختص إن كنت تتناول أيًا منهما.
     riskFactorTags: [grapefruit, st-johns-wort]
   - type: warning
     en: Severe liver disease slows its removal, so blood levels need close checks and the dose may need to be lower.
@@ -50,12 +46,16 @@ sections:
     conditionCodes: [G40]
   - type: warning
     en: It often raises blood pressure, and must not be used for arthritis or psoriasis if yours is uncontrolled. Check it regularly.
-    ar: يرفع ضغط الدم كثيرًا، ويُمنع لالتهاب المفاصل أو الصدفية إن كان ضغطك غير منضبط. تابع قياسه بانتظام.
+    ar: كثيرًا ما يرفع ضغط الدم، ويُمنع لالتهاب المفاصل أو الصدفية إن كان ضغطك غير منضبط. تابع قياسه بانتظام.
     conditionCodes: [I10]
   - type: warning
     en: High blood pressure, early birth and low birth weight are more common with it. Contact your specialist before changing anything.
     ar: يكثر معه ارتفاع ضغط الحمل والولادة المبكرة ونقص وزن المولود. تواصلي مع طبيبك المختص قبل أي تغيير.
     conditionCodes: [Z33]
+  - type: warning
+    en: It can harm the kidneys, and is not to be used for arthritis or psoriasis when they are weak. After a transplant it is given with close monitoring, so ask your team before changing anything.
+    ar: قد يضر الكلى، ولا يُستخدم لالتهاب المفاصل أو الصدفية مع ضعفها. أما بعد الزراعة فيُعطى مع متابعة دقيقة، فاسأل فريقك الطبي قبل أي تغيير.
+    conditionCodes: [N18, N17]
   - type: precaution
     en: It can reach a breastfed baby, and the capsules and liquid contain alcohol. Ask your specialist about breastfeeding.
     ar: قد يصل إلى الرضيع عبر الحليب، وتحتوي الكبسولات والمحلول على كحول. اسألي طبيبك المختص عن الرضاعة.
@@ -109,7 +109,7 @@ sections:
     routes: [ophthalmic]
   - type: precaution
     en: The safety of the drops has not been established under age 16.
-    ar: لم تثبت مأمونية القطرة لمن هم دون 16 عامًا.
+    ar: لم تثبت سلامة القطرة لمن هم دون 16 عامًا.
     riskFactorTags: [age-under-18]
     routes: [ophthalmic]
   - type: precaution

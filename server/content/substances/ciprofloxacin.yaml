@@ -2,8 +2,8 @@ code: ciprofloxacin
 nameEn: Ciprofloxacin
 nameAr: سيبروفلوكساسين
 aliases: [ciprofloxacine, ciprofloxacin hydrochloride, ciprofloxacin lactate, سبروفلوكساسين]
-assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for ciprofloxacin, DailyMed set 888dc7f9-ad9c-4c00-8d50-8ddfd9bd27c0
+assessedAdministrationRoutes: [oral, ophthalmic]
+sourceRef: US prescribing information for ciprofloxacin, DailyMed set 888dc7f9-ad9c-4c00-8d50-8ddfd9bd27c0; US prescribing information for Ciloxan ophthalmic solution, DailyMed set 614af481-f9ef-44ac-9cb8-f421660d9cdd
 sourceVersion: '2026-03-02'
 sections:
   - type: indication
@@ -12,10 +12,12 @@ sections:
   - type: dosing
     en: Adults usually take 250 to 750 mg every 12 hours. Your doctor sets the dose and length of treatment.
     ar: جرعة البالغين المعتادة 250 إلى 750 ملغ كل 12 ساعة. يحدد الطبيب الجرعة ومدة العلاج.
+    routes: [oral]
   - type: contraindication
     en: Not for people who are allergic to any quinolone antibiotic.
     ar: لا يناسب من لديه حساسية من أي مضاد حيوي من الكينولونات.
     allergenCodes: [fluoroquinolones]
+    routes: [oral, ophthalmic]
   - type: contraindication
     en: It can dangerously worsen the muscle weakness of myasthenia gravis and is avoided in anyone who has had it. Contact your doctor before taking it.
     ar: قد يزيد ضعف العضلات إلى حد خطير في الوهن العضلي الوبيل، لذا يُتجنب لدى كل من أصيب به. تواصل مع طبيبك قبل تناوله.
@@ -65,6 +67,7 @@ sections:
   - type: warning
     en: Get urgent help if you have trouble breathing, swelling of the face or throat, or a rash with blisters, peeling or fever.
     ar: اطلب المساعدة الطبية فورًا عند صعوبة التنفس، أو تورم الوجه أو الحلق، أو ظهور طفح مصحوب بفقاعات أو تقشر أو حمى.
+    routes: [oral, ophthalmic]
   - type: warning
     en: Antibiotics can cause a serious bowel infection (C. difficile), even 2 months or more later. Tell your doctor if you have had it, and call promptly about watery or bloody diarrhea.
     ar: قد تسبب المضادات الحيوية عدوى معوية خطيرة (المطثية العسيرة)، حتى بعد شهرين أو أكثر. أخبر طبيبك إن سبق أن أصبت بها، واتصل به سريعًا عند حدوث إسهال مائي أو دموي.
@@ -108,17 +111,51 @@ sections:
     en: Common side effects are nausea, diarrhea, vomiting, rash and changes in liver tests.
     ar: من آثاره الجانبية الشائعة الغثيان والإسهال والقيء والطفح وتغير تحاليل الكبد.
   - type: food
-    en: Take it with or without food, but not with only milk, yogurt or calcium-fortified juice.
-    ar: يؤخذ مع الطعام أو بدونه، لكن لا تتناوله مع الحليب أو الزبادي أو العصير المدعم بالكالسيوم وحدها.
+    en: Take it with or without food. Avoid taking it with milk, yogurt or calcium-fortified juice, unless they are part of a meal.
+    ar: يؤخذ مع الطعام أو بدونه. لا تتناوله مع الحليب أو الزبادي أو العصير المدعم بالكالسيوم، إلا إذا كانت ضمن وجبة.
+    routes: [oral]
   - type: administration
-    en: Take it at least 2 hours before or 6 hours after antacids or calcium, iron or zinc products. Drink plenty of fluids.
-    ar: تناوله قبل مضادات الحموضة ومستحضرات الكالسيوم أو الحديد أو الزنك بساعتين على الأقل، أو بعدها بست ساعات. وأكثر من السوائل.
+    en: Antacids and calcium, iron or zinc products block it, so take them at least 6 hours before a dose or 2 hours after it. Drink plenty of fluids.
+    ar: تمنع مضادات الحموضة ومستحضرات الكالسيوم والحديد والزنك امتصاصه، فتناولها قبل الجرعة بست ساعات على الأقل أو بعدها بساعتين على الأقل. وأكثر من السوائل.
+    routes: [oral]
   - type: missedDose
     en: Take a missed dose if the next one is at least 6 hours away; otherwise wait for the next one. Never take two doses together.
     ar: تناول الجرعة المنسية إذا بقيت 6 ساعات أو أكثر على التالية، وإلا فانتظر موعد التالية. لا تتناول جرعتين معًا.
+    routes: [oral]
   - type: storage
     en: Store at room temperature, 20 to 25°C.
     ar: يُحفظ في حرارة الغرفة، بين 20 و25 درجة مئوية.
+    routes: [oral]
+  - type: indication
+    en: The eye drops treat bacterial conjunctivitis and ulcers of the cornea.
+    ar: تعالج القطرة التهاب الملتحمة البكتيري وقرحة القرنية.
+    routes: [ophthalmic]
+  - type: dosing
+    en: For conjunctivitis, the usual dose is 1 or 2 drops every 2 waking hours for 2 days, then every 4 waking hours for 5 days. An ulcer needs more frequent drops, as your doctor directs.
+    ar: 'لالتهاب الملتحمة: قطرة أو قطرتان كل ساعتين أثناء اليقظة لمدة يومين، ثم كل 4 ساعات أثناء اليقظة لمدة 5 أيام. وتحتاج القرحة إلى جرعات أكثر تقاربًا يحددها الطبيب.'
+    routes: [ophthalmic]
+  - type: precaution
+    en: Take out contact lenses before using the drops.
+    ar: انزع العدسات اللاصقة قبل وضع القطرة.
+    riskFactorTags: [contact-lenses]
+    routes: [ophthalmic]
+  - type: precaution
+    en: Little is known about the drops in pregnancy or breastfeeding. Ask your doctor first.
+    ar: المعلومات عن استخدام القطرة أثناء الحمل أو الرضاعة قليلة. استشيري طبيبك أولًا.
+    conditionCodes: [Z33, Z39.1]
+    routes: [ophthalmic]
+  - type: adverseReaction
+    en: The drops can cause burning, itching, crusty eyelids and a bad taste.
+    ar: قد تسبب القطرة حرقة وحكة وقشورًا على الجفنين وطعمًا غير مستساغ في الفم.
+    routes: [ophthalmic]
+  - type: administration
+    en: Keep the dropper tip from touching anything, so the drops stay clean.
+    ar: لا تدع طرف القطارة يلمس أي شيء حتى لا تتلوث القطرة.
+    routes: [ophthalmic]
+  - type: storage
+    en: Keep the drops at 2 to 25°C, away from light.
+    ar: تُحفظ القطرة بين درجتين و25 درجة مئوية بعيدًا عن الضوء.
+    routes: [ophthalmic]
 products:
   - {tradeName: Ciprobay, nameAr: سيبروباي, strength: '500 mg', doseForm: tablet, route: oral, registerNumber: '23-4-91'}
   - {tradeName: Ciprobay, nameAr: سيبروباي, strength: '250 mg', doseForm: tablet, route: oral, registerNumber: '22-4-91'}
@@ -127,3 +164,4 @@ products:
   - {tradeName: Cipromax, nameAr: سيبروماكس, strength: '500 mg', doseForm: tablet, route: oral, registerNumber: '122-212-00'}
   - {tradeName: Ciprofar, nameAr: سيبروفار, strength: '500 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)'}
   - {tradeName: Ciprocin, nameAr: سيبروسين, strength: '500 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)'}
+  - { tradeName: Opticin, nameAr: أوبتيسين, strength: '0.3%', doseForm: drops, route: ophthalmic, registerNumber: '3-368-00' }

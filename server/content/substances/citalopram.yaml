@@ -4,7 +4,7 @@ nameAr: سيتالوبرام
 aliases: [citalopram hydrobromide, citalopram hbr, ستالوبرام]
 assessedAdministrationRoutes: [oral]
 washoutDays: 14
-sourceRef: US prescribing information for citalopram, DailyMed set 4259d9b1-de34-43a4-85a8-41dd214e9177; EU core safety profile for citalopram, SE/H/PSUR/0015/002 (2012-12-19)
+sourceRef: US prescribing information for citalopram, DailyMed set 4259d9b1-de34-43a4-85a8-41dd214e9177; EU core safety profile for citalopram, SE/H/PSUR/0015/002 (2012-12-19); US Medication Guide for citalopram, DailyMed set 29408d84-7b00-4cee-969c-8095f8083ff5
 sourceVersion: '2023-10-09'
 sections:
   - type: indication
@@ -12,7 +12,7 @@ sections:
     ar: يعالج الاكتئاب لدى البالغين.
   - type: dosing
     en: Adults usually start at 20 mg once a day, up to a maximum of 40 mg. Your doctor decides the dose.
-    ar: يبدأ البالغون عادة بجرعة 20 ملجم مرة يوميًا، والحد الأقصى 40 ملجم. يحدد طبيبك الجرعة المناسبة.
+    ar: يبدأ البالغون عادة بجرعة 20 ملغ مرة يوميًا، والحد الأقصى 40 ملغ. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to citalopram, escitalopram or any ingredient of this medicine.
     ar: لا يناسب من سبق أن أصيب بحساسية من سيتالوبرام أو إسيتالوبرام أو أحد مكونات هذا الدواء.
@@ -56,9 +56,13 @@ sections:
     conditionCodes: [Z33]
   - type: warning
     en: Its level is higher over age 60, in liver disease and in CYP2C19 poor metabolizers, which adds to the heart rhythm risk. Ask your doctor to check your dose, as the limit is then 20 mg a day.
-    ar: يرتفع مستواه بعد سن 60 ومع مرض الكبد ولدى بطيئي الاستقلاب بإنزيم CYP2C19، فيزداد خطر اضطراب نظم القلب. اطلب من طبيبك مراجعة جرعتك، فالحد الأقصى حينها 20 ملجم يوميًا.
+    ar: يرتفع مستواه بعد سن 60 ومع مرض الكبد ولدى بطيئي الاستقلاب بإنزيم CYP2C19، فيزداد خطر اضطراب نظم القلب. اطلب من طبيبك مراجعة جرعتك، فالحد الأقصى حينها 20 ملغ يوميًا.
     conditionCodes: [K76.9]
     riskFactorTags: [age-65-plus, cyp2c19-poor-metabolizer]
+  - type: warning
+    en: It belongs to the SSRI antidepressants, like sertraline and paroxetine. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى مضادات الاكتئاب من فئة SSRI، مثل سيرترالين وباروكسيتين. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [ssris]
   - type: precaution
     en: Seizures can occur with this medicine, so it needs extra care if you have epilepsy or have had a seizure.
     ar: قد تحدث نوبات تشنج مع هذا الدواء، لذا يلزم مزيد من الحذر إذا كنت مصابًا بالصرع أو سبق أن أصبت بنوبة تشنج.
@@ -74,6 +78,15 @@ sections:
   - type: precaution
     en: Stopping suddenly can cause withdrawal symptoms such as dizziness, nausea, anxiety or tingling. Ask your doctor before any change, as the dose is usually lowered gradually.
     ar: قد يسبب التوقف المفاجئ أعراض انسحاب مثل الدوخة والغثيان والقلق والتنميل. استشر طبيبك قبل أي تغيير، فالجرعة تُخفض عادة بالتدريج.
+  - type: precaution
+    en: It can make you drowsy or slow your thinking and reactions. Wait until you know how it affects you before driving or using machines.
+    ar: قد يسبب النعاس أو يبطئ التفكير وردود الفعل. انتظر حتى تعرف تأثيره عليك قبل القيادة أو تشغيل الآلات.
+    riskFactorTags: [driving]
+  - type: precaution
+    en: Alcohol is best avoided during treatment with this medicine. Tell your doctor if you drink.
+    ar: يُنصح بتجنب الكحول أثناء العلاج بهذا الدواء. أخبر طبيبك إذا كنت تشربه.
+    conditionCodes: [F10]
+    riskFactorTags: [alcohol]
   - type: interaction
     en: It interacts with MAO inhibitors, medicines that raise serotonin or affect heart rhythm, blood thinners and medicines that slow its breakdown. Ask your pharmacist before adding any medicine.
     ar: يتداخل مع مثبطات أكسيداز أحادي الأمين والأدوية التي ترفع السيروتونين أو تؤثر في نظم القلب ومميعات الدم والأدوية التي تبطئ استقلابه. اسأل الصيدلي قبل إضافة أي دواء.
@@ -94,6 +107,9 @@ sections:
   - type: storage
     en: Keep at room temperature, 20 to 25°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 20 و25 درجة مئوية.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Cipram, nameAr: سيبرام, strength: '20 mg', doseForm: tablet, route: oral, registerNumber: '28-136-94' }
   - { tradeName: Citalogen, nameAr: سيتالوجن, strength: '20 mg', doseForm: tablet, route: oral, registerNumber: '161-325-05' }

@@ -3,7 +3,7 @@ nameEn: Clonazepam
 nameAr: كلونازيبام
 aliases: [كلونازبام]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for clonazepam, DailyMed set cfa0d79a-843c-4b88-95a1-e9511d649ca1
+sourceRef: US prescribing information for clonazepam, DailyMed set cfa0d79a-843c-4b88-95a1-e9511d649ca1; Austrian package leaflet for Rivotril (excerpt)
 sourceVersion: '2026-12-03'
 sections:
   - type: indication
@@ -11,19 +11,27 @@ sections:
     ar: يعالج بعض أنواع نوبات الصرع واضطراب الهلع.
   - type: dosing
     en: For panic disorder, adults usually take 1 mg a day, up to 4 mg; for seizures they start at up to 1.5 mg a day, raised gradually. Your doctor decides the dose.
-    ar: الجرعة المعتادة للبالغين في الهلع 1 ملجم يوميًا وقد تصل إلى 4 ملجم، وفي الصرع تبدأ بما لا يتجاوز 1.5 ملجم يوميًا وتُرفع تدريجيًا. يحدد طبيبك الجرعة.
+    ar: الجرعة المعتادة للبالغين في الهلع 1 ملغ يوميًا وقد تصل إلى 4 ملغ، وفي الصرع تبدأ بما لا يتجاوز 1.5 ملغ يوميًا وتُرفع تدريجيًا. يحدد طبيبك الجرعة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this or any other benzodiazepine.
     ar: لا يناسب من سبق أن أصيب بحساسية منه أو من أي دواء آخر من البنزوديازيبينات.
     allergenCodes: [benzodiazepines]
   - type: contraindication
     en: Not for people with significant liver disease.
-    ar: لا يناسب المصابين بمرض كبدي مؤثر.
+    ar: لا يناسب من لديه ضعف واضح في وظائف الكبد.
     conditionCodes: [K70, K72, K74]
   - type: contraindication
     en: Not for people with acute narrow-angle glaucoma.
     ar: لا يناسب المصابين بالجلوكوما الحادة ضيقة الزاوية.
     conditionCodes: [H40.2]
+  - type: contraindication
+    en: Not for people with myasthenia gravis, a disease that weakens the muscles.
+    ar: لا يناسب المصابين بالوهن العضلي الوبيل، وهو مرض يُضعف العضلات.
+    conditionCodes: [G70.0]
+  - type: contraindication
+    en: Not for people with severe long-term lung disease, because it can weaken breathing further.
+    ar: لا يناسب المصابين بمرض رئوي مزمن شديد، لأنه قد يزيد ضعف التنفس.
+    conditionCodes: [J96]
   - type: warning
     en: With alcohol, opioid painkillers or other sedatives it can cause deep sedation, slow breathing, coma or death. Get urgent help if someone is hard to wake or breathing slowly.
     ar: قد يسبب مع الكحول أو المسكنات الأفيونية أو المهدئات الأخرى نعاسًا عميقًا أو بطء التنفس أو الغيبوبة أو الوفاة. اطلب الإسعاف إذا صعب إيقاظ المريض أو تباطأ تنفسه.
@@ -38,7 +46,7 @@ sections:
   - type: warning
     en: It can dangerously slow breathing in people with lung disease or other breathing problems. Get urgent help for slow or shallow breathing or extreme sleepiness.
     ar: قد يبطئ التنفس بدرجة خطيرة لدى المصابين بأمراض الرئة أو مشكلات التنفس الأخرى. اطلب المساعدة فورًا عند بطء التنفس أو ضعفه أو النعاس الشديد.
-    conditionCodes: [J44, J96, G47.3]
+    conditionCodes: [J44, G47.3]
   - type: warning
     en: Like other seizure medicines, it can cause or worsen depression and suicidal thoughts in a small number of people. Get urgent help if you think of harming yourself.
     ar: قد يسبب الاكتئاب والأفكار الانتحارية أو يزيدها لدى قلة من المرضى، كغيره من أدوية الصرع. اطلب المساعدة فورًا إذا فكرت في إيذاء نفسك.
@@ -49,7 +57,7 @@ sections:
     conditionCodes: [Z33]
   - type: warning
     en: It must not be used if liver disease is significant. Ask your doctor whether it suits the condition of your liver.
-    ar: لا يجوز استعماله إذا كان مرض الكبد مؤثرًا. اسأل طبيبك هل يناسب حالة كبدك.
+    ar: لا يجوز استعماله مع الضعف الواضح في وظائف الكبد. اسأل طبيبك هل يناسب حالة كبدك.
     conditionCodes: [K76.9]
   - type: precaution
     en: It passes into breast milk and may make a baby sleepy or feed poorly. Talk to your doctor before breastfeeding.

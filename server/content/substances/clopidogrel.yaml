@@ -4,7 +4,7 @@ nameAr: كلوبيدوجريل
 aliases: [clopidogrel bisulfate, clopidogrel bisulphate, clopidogrel besylate, clopidogrel hydrogen sulphate, كلوبيدوغريل]
 assessedAdministrationRoutes: [oral]
 washoutDays: 5
-sourceRef: US prescribing information for clopidogrel, DailyMed set de8b0b67-eb25-4684-83b5-7ad785314227
+sourceRef: US prescribing information for clopidogrel, DailyMed set de8b0b67-eb25-4684-83b5-7ad785314227; Philippine prescribing information for clopidogrel (Platz and Valdon), MIMS excerpts
 sourceVersion: '2025-05-30'
 sections:
   - type: indication
@@ -21,6 +21,10 @@ sections:
     en: Not for people who are allergic to clopidogrel. Also tell your doctor about any reaction to prasugrel or ticlopidine.
     ar: لا يناسب من لديه حساسية من كلوبيدوجريل. وأخبر طبيبك أيضًا عن أي تفاعل سابق مع براسوجريل أو تيكلوبيدين.
     allergenCodes: [clopidogrel]
+  - type: contraindication
+    en: Not for people with severe liver disease, which adds to the risk of bleeding. Contact your doctor before changing anything.
+    ar: لا يناسب المصابين بمرض كبدي شديد، لأنه يزيد خطر النزيف. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K72, K74]
   - type: warning
     en: It can cause serious bleeding. Get urgent help for black stools, blood in vomit or urine, a sudden severe headache, or bleeding that will not stop.
     ar: قد يسبب نزيفًا خطيرًا. اطلب المساعدة الطبية فورًا عند ظهور براز أسود، أو دم في القيء أو البول، أو صداع شديد مفاجئ، أو نزيف لا يتوقف.
@@ -42,6 +46,10 @@ sections:
   - type: warning
     en: Rarely it causes a dangerous clotting disorder called TTP. Get urgent help for purple skin spots with fever, weakness or confusion.
     ar: نادرًا ما يسبب اضطراب تخثر خطيرًا يسمى فرفرية نقص الصفائح الخثارية. اطلب المساعدة فورًا عند ظهور بقع أرجوانية مع حمى أو ضعف أو تشوش.
+  - type: warning
+    en: Liver disease can add to the risk of bleeding, and this medicine is not used when it is severe. Ask your doctor.
+    ar: مرض الكبد قد يزيد خطر النزيف، ولا يُستخدم هذا الدواء إذا كان المرض شديدًا. استشر طبيبك.
+    conditionCodes: [K76.9]
   - type: precaution
     en: It is not known whether it passes into breast milk. Ask your doctor to weigh the benefits for you and your baby.
     ar: لا يُعرف إن كان ينتقل إلى حليب الأم. استشيري طبيبك لموازنة الفائدة لكِ ولطفلك.

@@ -76,6 +76,10 @@ sections:
     en: Liver disease can change how the body clears it. Your doctor may choose a lower dose and monitor you closely.
     ar: قد تغير أمراض الكبد طريقة تخلص الجسم منه. قد يختار طبيبك جرعة أقل مع متابعة دقيقة.
     conditionCodes: [K76.9]
+  - type: warning
+    en: The body turns codeine into morphine. If you have had an allergic reaction to morphine or another opioid, contact your doctor before taking it.
+    ar: يحوّل الجسم الكودايين إلى مورفين. إذا سبق أن أصبت بحساسية من المورفين أو مسكّن أفيوني آخر فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [opioids]
   - type: precaution
     en: It can cause spasm of the bile duct and worsen gallbladder or pancreas problems. Tell your doctor about new stomach pain.
     ar: قد يسبب تقلص القناة الصفراوية ويزيد مشكلات المرارة أو البنكرياس. أخبر طبيبك عن أي ألم جديد في البطن.

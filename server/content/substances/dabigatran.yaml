@@ -3,7 +3,7 @@ nameEn: Dabigatran
 nameAr: دابيجاتران
 aliases: [dabigatran etexilate, dabigatran etexilate (as mesilate), dabigatran etexilate mesylate, دابيغاتران]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for dabigatran, DailyMed set ba74e3cd-b06f-4145-b284-5fd6b84ff3c9
+sourceRef: US prescribing information for dabigatran, DailyMed set ba74e3cd-b06f-4145-b284-5fd6b84ff3c9; Pradaxa prescribing information for Malaysia, contraindications, MIMS
 sourceVersion: '2025-06-25'
 sections:
   - type: indication
@@ -24,13 +24,25 @@ sections:
     en: Not for people who are bleeding now, for example in the stomach, bowel or brain, because it makes bleeding harder to control.
     ar: لا يناسب من لديه نزيف حالي، كنزيف المعدة أو الأمعاء أو الدماغ، لأنه يجعل إيقاف النزيف أصعب.
     conditionCodes: [R58, K92.2, I61]
+  - type: contraindication
+    en: Not for people with severe liver disease, which adds to the risk of bleeding. Contact your doctor before changing anything.
+    ar: لا يناسب المصابين بمرض كبدي شديد، لأنه يزيد خطر النزيف. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K72, K74]
+  - type: contraindication
+    en: It builds up in severe kidney disease, and many labels rule it out there. Contact your doctor before changing anything.
+    ar: يتراكم في الجسم مع مرض الكلى الشديد، وتمنعه نشرات كثيرة في هذه الحالة. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [N18.4, N18.5]
+  - type: contraindication
+    en: Not for people at high risk of a major bleed from a current or recent ulcer, esophageal varices or an aneurysm. Contact your doctor before changing anything.
+    ar: لا يناسب المعرضين لنزيف شديد بسبب قرحة حالية أو حديثة، أو دوالي المريء، أو تمدد في أحد الشرايين. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K27, I85, I71, I67.1]
   - type: warning
     en: It can cause serious bleeding. Get urgent help for black stools, blood in vomit or urine, a sudden severe headache, or bleeding that will not stop.
     ar: قد يسبب نزيفًا خطيرًا. اطلب المساعدة الطبية فورًا عند ظهور براز أسود، أو دم في القيء أو البول، أو صداع شديد مفاجئ، أو نزيف لا يتوقف.
   - type: warning
-    en: Serious bleeding is more likely if you already bleed easily, as with a bleeding disorder, low platelets or a stomach ulcer. Make sure your doctor knows.
-    ar: يزداد احتمال النزيف الخطير إذا كنت معرضًا للنزف أصلًا، كما في اضطرابات النزف أو نقص الصفائح أو قرحة المعدة. تأكد من أن طبيبك على علم بذلك.
-    conditionCodes: [D68.9, D69.6, K27]
+    en: Serious bleeding is more likely if you have a bleeding disorder or low platelets. Make sure your doctor knows.
+    ar: يزداد احتمال النزيف الخطير إذا كان لديك اضطراب نزفي أو نقص في الصفائح. تأكد من أن طبيبك على علم بذلك.
+    conditionCodes: [D68.9, D69.6]
   - type: warning
     en: It increases bleeding during surgery and dental work. Tell the surgeon or dentist well ahead, so they can plan your doses with your doctor.
     ar: يزيد النزف أثناء العمليات وعلاج الأسنان. أخبر الجراح أو طبيب الأسنان مبكرًا ليرتب جرعاتك مع طبيبك.
@@ -56,9 +68,13 @@ sections:
     ar: لا يُنصح بالرضاعة الطبيعية مع هذا الدواء لأنه قد ينتقل إلى الحليب. اسألي طبيبك عن الخيارات المتاحة.
     conditionCodes: [Z39.1]
   - type: warning
-    en: Weak kidneys let it build up and raise the risk of bleeding. Severe kidney disease calls for a lower dose or another medicine, so ask your doctor.
-    ar: ضعف الكلى يؤدي إلى تراكمه ويزيد خطر النزيف. ويستدعي المرض الكلوي الشديد جرعة أقل أو دواءً آخر، فاستشر طبيبك.
+    en: Weak kidneys let it build up and raise the risk of bleeding. Ask your doctor whether it and its dose suit your kidney function.
+    ar: ضعف الكلى يؤدي إلى تراكمه ويزيد خطر النزيف. اسأل طبيبك إن كان الدواء وجرعته يناسبان وظائف كليتيك.
     conditionCodes: [N18, N17]
+  - type: warning
+    en: In atrial fibrillation, it is approved only when a heart valve problem is not the cause. With a narrowed mitral valve, contact your heart doctor promptly.
+    ar: لا يُعتمد للرجفان الأذيني إلا إذا لم يكن سببه مرضًا في صمامات القلب. إذا كان لديك تضيّق في الصمام التاجي فتواصل مع طبيب القلب سريعًا.
+    conditionCodes: [I05.0]
   - type: precaution
     en: Its level varies widely between people with moderate liver disease. Make sure your doctor knows about your liver condition.
     ar: يتفاوت مستواه كثيرًا بين المصابين بمرض كبدي متوسط. تأكد من أن طبيبك يعلم بحالة كبدك.

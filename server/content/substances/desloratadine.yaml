@@ -49,7 +49,7 @@ sections:
     ar: يمكن تناوله مع الطعام أو بدونه.
   - type: storage
     en: Store at about 25°C, away from light. It is sensitive to heat, so keep it below 30°C.
-    ar: يُحفظ في نحو 25 درجة مئوية بعيدًا عن الضوء. يتأثر بالحرارة، فلا تعرضه لثلاثين درجة أو أكثر.
+    ar: يُحفظ في نحو 25 درجة مئوية بعيدًا عن الضوء. يتأثر بالحرارة، فاحفظه في أقل من 30 درجة مئوية.
 products:
   - {tradeName: Aerius, nameAr: إيريوس, strength: '5 mg', doseForm: tablet, route: oral, registerNumber: '1108210927'}
   - {tradeName: Aerius, nameAr: إيريوس, strength: '2.5 mg/5 mL', doseForm: liquid, route: oral, registerNumber: '1108210928'}

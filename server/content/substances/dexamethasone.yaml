@@ -44,9 +44,9 @@ sections:
     ar: يحبس الملح والماء في الجسم، مما قد يفاقم ارتفاع الضغط أو قصور القلب أو مرض الكلى. أبلغ طبيبك عن أي تورم أو ضيق في التنفس.
     conditionCodes: [I10, I50, N18]
   - type: warning
-    en: With an ulcer or a weakened gut wall, it raises the risk of bleeding or a tear. Get urgent help for severe stomach pain or black stools.
-    ar: يزيد خطر النزيف أو الانثقاب عند وجود قرحة أو ضعف في جدار الأمعاء. اطلب المساعدة فورًا عند ألم شديد في البطن أو براز أسود.
-    conditionCodes: [K27, K92.2, K57]
+    en: With an ulcer, diverticular disease or ulcerative colitis, it raises the risk of bleeding or a tear in the gut. Get urgent help for severe stomach pain or black stools.
+    ar: يزيد خطر النزيف أو انثقاب الأمعاء مع القرحة أو داء الرتوج أو التهاب القولون التقرحي. اطلب المساعدة فورًا عند ألم شديد في البطن أو براز أسود.
+    conditionCodes: [K27, K92.2, K57, K51]
   - type: warning
     en: Long use thins the bones and raises the risk of fractures. Ask your doctor how to protect your bones.
     ar: الاستخدام الطويل يضعف العظام ويزيد خطر الكسور. اسأل طبيبك كيف تحمي عظامك.

@@ -11,7 +11,7 @@ sections:
     ar: يخفف القلق وأعراض انسحاب الكحول وتقلص العضلات، ويُضاف إلى علاجات أخرى للتشنجات.
   - type: dosing
     en: Adults usually take 2 to 10 mg, 2 to 4 times a day. Your doctor decides the dose and how long you take it.
-    ar: الجرعة المعتادة للبالغين من 2 إلى 10 ملجم، من مرتين إلى 4 مرات يوميًا. يحدد طبيبك الجرعة ومدة العلاج.
+    ar: الجرعة المعتادة للبالغين من 2 إلى 10 ملغ، من مرتين إلى 4 مرات يوميًا. يحدد طبيبك الجرعة ومدة العلاج.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.

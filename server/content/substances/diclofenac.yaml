@@ -2,8 +2,8 @@ code: diclofenac
 nameEn: Diclofenac
 nameAr: ديكلوفيناك
 aliases: [diclofenac sodium, diclofenac potassium, diclofenac diethylamine, diclofenac diethylammonium, diclofenac epolamine, ديكلوفيناك الصوديوم, ديكلوفيناك البوتاسيوم, دايكلوفيناك]
-assessedAdministrationRoutes: [oral, topical]
-sourceRef: US prescribing information for diclofenac, DailyMed set 363764a0-e0a8-3e3f-e063-6294a90ad672; US label for diclofenac potassium tablets, DailyMed set 1582c050-925a-4af8-a44f-948017946ae6 (2021-05-10); US label for diclofenac topical solution, DailyMed set d99ef8e0-1cb2-42ea-8b38-837ce8c8e672 (2014-11-12); UK, Spanish, Polish and Italian product information for Voltaren Emulgel 1.16%, excerpts
+assessedAdministrationRoutes: [oral, topical, rectal, injection]
+sourceRef: US prescribing information for diclofenac, DailyMed set 363764a0-e0a8-3e3f-e063-6294a90ad672; US label for diclofenac potassium tablets, DailyMed set 1582c050-925a-4af8-a44f-948017946ae6 (2021-05-10); US label for diclofenac topical solution, DailyMed set d99ef8e0-1cb2-42ea-8b38-837ce8c8e672 (2014-11-12); UK, Spanish, Polish and Italian product information for Voltaren Emulgel 1.16%, excerpts; Italian package leaflet for Voltaren tablets, Swedish product information for Voltaren injection (2023), New Zealand data sheet for Voltaren injection, and UK summaries of product characteristics for Voltarol suppositories and ampoules (2023), excerpts; Voltaren contraindications as reproduced at fdlist.com; Saudi FDA register, 2021 (storage)
 sourceVersion: '2025-06-01'
 sections:
   - type: indication
@@ -21,22 +21,42 @@ sections:
     en: Not for use just before or after heart bypass surgery, when it raises the risk of heart attack and stroke. If your surgery was long ago, ask your doctor.
     ar: لا يُستخدم قبيل جراحة مجازة الشرايين التاجية أو بُعيدها، لأنه يزيد خطر النوبة القلبية والسكتة الدماغية. إن كانت جراحتك قديمة فاستشر طبيبك.
     conditionCodes: [Z95.1]
+  - type: contraindication
+    en: Not for people who have had a heart attack, stroke or mini-stroke, or who have narrowed heart or leg arteries. It raises the risk of heart attack and stroke.
+    ar: لا يناسب من سبق أن أصيب بنوبة قلبية أو سكتة دماغية أو نوبة نقص تروية عابرة، ولا من لديه تضيّق في شرايين القلب أو الساقين، لأنه يزيد خطر النوبة القلبية والسكتة الدماغية.
+    conditionCodes: [I25, I64, G45]
+    includesHistory: true
+  - type: contraindication
+    en: Not for people with heart failure, because it makes the body hold fluid and can worsen it.
+    ar: لا يناسب المصابين بقصور القلب، لأنه يحبس السوائل في الجسم وقد يزيد حالتهم سوءًا.
+    conditionCodes: [I50]
+  - type: contraindication
+    en: Not for people with an active ulcer or bleeding in the stomach or bowel. A past episode also raises the risk, so ask your doctor.
+    ar: لا يناسب من لديه قرحة نشطة أو نزيف في المعدة أو الأمعاء. والإصابة السابقة تزيد الخطر أيضًا، فاستشر طبيبك.
+    conditionCodes: [K27, K92.2]
+  - type: contraindication
+    en: Not for people with severe kidney disease, including those on dialysis.
+    ar: لا يناسب المصابين بمرض كلوي شديد، ومنهم من يخضعون لغسيل الكلى.
+    conditionCodes: [N18.4, N18.5]
+  - type: contraindication
+    en: Not for people with severe liver disease.
+    ar: لا يناسب المصابين بمرض كبدي شديد.
+    conditionCodes: [K72, K74]
+  - type: contraindication
+    en: Not for people who are bleeding or who have a bleeding disorder, because it makes bleeding more likely.
+    ar: لا يناسب من لديه نزيف حالي أو اضطراب نزفي، لأنه يزيد احتمال النزيف.
+    conditionCodes: [D68.9, R58]
   - type: warning
     en: It raises the risk of heart attack and stroke, more so with heart or blood vessel disease. Get urgent help for chest pain, weakness on one side or slurred speech.
     ar: يزيد خطر النوبة القلبية والسكتة الدماغية، خاصة مع أمراض القلب والأوعية الدموية. اطلب الإسعاف عند ألم الصدر أو ضعف أحد جانبي الجسم أو ثقل الكلام.
-    conditionCodes: [I25, I64, G45, I73]
+    conditionCodes: [I73]
   - type: warning
-    en: It can cause stomach or bowel ulcers and bleeding, and the risk is much higher if you have had either. Get urgent help for black stools or vomiting blood.
-    ar: قد يسبب قرحة ونزيفًا في المعدة أو الأمعاء، والخطر أكبر بكثير لمن سبقت إصابته بأحدهما. اطلب المساعدة فورًا عند اسوداد البراز أو تقيؤ الدم.
-    conditionCodes: [K27, K92.2]
+    en: It can cause stomach or bowel ulcers and bleeding. Get urgent help for black stools or vomiting blood.
+    ar: قد يسبب قرحة ونزيفًا في المعدة أو الأمعاء. اطلب المساعدة فورًا عند اسوداد البراز أو تقيؤ الدم.
   - type: warning
     en: It can harm the kidneys, especially with kidney disease or dehydration, and is usually avoided in advanced kidney disease. Ask your doctor about kidney tests.
     ar: قد يضر الكلى، خاصة مع أمراض الكلى أو الجفاف، ويُتجنب عادةً في مراحل المرض المتقدمة. اسأل طبيبك عن فحص وظائف الكلى.
     conditionCodes: [N18, N17, E86]
-  - type: warning
-    en: It makes the body hold fluid and can worsen heart failure. Tell your doctor about swelling, sudden weight gain or breathlessness.
-    ar: يحبس السوائل في الجسم وقد يزيد قصور القلب سوءًا. أخبر طبيبك عند حدوث تورم أو زيادة مفاجئة في الوزن أو ضيق في التنفس.
-    conditionCodes: [I50]
   - type: warning
     en: It can raise blood pressure and weaken blood pressure medicines. Check your blood pressure while you use it.
     ar: قد يرفع ضغط الدم ويُضعف مفعول أدوية الضغط. تابع قياس ضغطك خلال استخدامه.
@@ -56,10 +76,18 @@ sections:
   - type: warning
     en: It can make bleeding more likely, so a bleeding problem needs closer monitoring. Tell your doctor about unusual bruising or bleeding.
     ar: قد يزيد احتمال النزيف، لذا تحتاج مشكلات النزف إلى متابعة أدق. أخبر طبيبك عن أي كدمات أو نزيف غير معتاد.
-    conditionCodes: [D68.9, D69.6, R58]
+    conditionCodes: [D69.6]
   - type: warning
     en: Rarely, it causes a life-threatening skin or allergic reaction. Get urgent help for blisters, a rash with fever, or swelling of the face or throat.
     ar: يسبب في حالات نادرة تفاعلًا جلديًا أو تحسسيًا يهدد الحياة. اطلب المساعدة فورًا عند ظهور فقاعات جلدية أو طفح مع حمى أو تورم الوجه أو الحلق.
+  - type: warning
+    en: Some labels rule it out with Crohn's disease or ulcerative colitis. Ask your doctor before using it.
+    ar: تمنعه بعض النشرات مع داء كرون أو التهاب القولون التقرحي. استشر طبيبك قبل استخدامه.
+    conditionCodes: [K50, K51]
+  - type: warning
+    en: Some labels rule it out with porphyria of the liver. Ask your doctor before using it.
+    ar: تمنعه بعض النشرات مع البورفيريا الكبدية. استشر طبيبك قبل استخدامه.
+    conditionCodes: [E80.2]
   - type: precaution
     en: Older adults are more likely to have serious stomach bleeding or kidney problems with it. Ask your doctor whether it suits you.
     ar: كبار السن أكثر عرضة معه لنزيف المعدة الخطير ومشكلات الكلى. اسأل طبيبك إن كان يناسبك.
@@ -78,8 +106,9 @@ sections:
     conditionCodes: [Z39.1]
   - type: precaution
     en: The safety of these tablets has not been established in children. Ask a doctor before giving them to anyone under 18.
-    ar: لم تثبت مأمونية هذه الأقراص للأطفال. استشر الطبيب قبل إعطائها لمن هم دون 18 عامًا.
+    ar: لم تثبت سلامة هذه الأقراص للأطفال. استشر الطبيب قبل إعطائها لمن هم دون 18 عامًا.
     riskFactorTags: [age-under-18]
+    routes: [oral]
   - type: interaction
     en: Bleeding is more likely with blood thinners, aspirin, steroids and some antidepressants. It also interacts with blood pressure medicines, diuretics, lithium and methotrexate.
     ar: يزداد خطر النزيف مع مميعات الدم والأسبرين والكورتيزون وبعض مضادات الاكتئاب. ويتداخل أيضًا مع أدوية الضغط ومدرات البول والليثيوم والميثوتريكسات.
@@ -171,6 +200,45 @@ sections:
     en: Rub it gently into unbroken skin, then wash your hands. Keep it away from the eyes and mouth, and do not cover it with an airtight dressing.
     ar: ادهنه برفق على جلد سليم ثم اغسل يديك. أبعده عن العينين والفم، ولا تغطّه بضماد لا ينفذ منه الهواء.
     routes: [topical]
+  - type: food
+    en: A meal can delay its effect, but does not reduce how much you absorb.
+    ar: قد يؤخر الطعام بدء مفعوله، لكنه لا يقلل الكمية التي يمتصها الجسم.
+    routes: [oral]
+  - type: dosing
+    en: Adults usually use 75 to 150 mg a day. The daily limit is 150 mg, counting any diclofenac tablets or injections.
+    ar: جرعة البالغين المعتادة 75 إلى 150 ملغ يوميًا. والحد الأقصى 150 ملغ في اليوم، ويشمل ذلك أقراص ديكلوفيناك وحقنه.
+    routes: [rectal]
+  - type: precaution
+    en: The 50 mg and 100 mg suppositories are not for children. A child needs a lower strength chosen by a doctor.
+    ar: تحاميل 50 ملغ و100 ملغ لا تناسب الأطفال. يحتاج الطفل إلى تركيز أقل يختاره الطبيب.
+    riskFactorTags: [age-under-18]
+    routes: [rectal]
+  - type: administration
+    en: Put the suppository well into the rectum, preferably after a bowel movement. Never swallow it.
+    ar: أدخل التحميلة جيدًا في الشرج، ويُفضل أن يكون ذلك بعد التبرز. لا تبلعها أبدًا.
+    routes: [rectal]
+  - type: dosing
+    en: Adults usually receive 75 mg once a day, or twice for severe pain, for no more than 2 days. The daily limit from all forms is 150 mg.
+    ar: جرعة البالغين المعتادة 75 ملغ مرة يوميًا، أو مرتين للألم الشديد، لمدة لا تتجاوز يومين. والحد الأقصى من كل أشكاله 150 ملغ في اليوم.
+    routes: [injection]
+  - type: contraindication
+    en: The injection contains a sulfite and is not for people who are allergic to sulfites.
+    ar: تحتوي الحقنة على مادة من الكبريتيت، ولا تناسب من لديه حساسية منها.
+    allergenCodes: [sulfites]
+    routes: [injection]
+  - type: precaution
+    en: The injection is too strong for children and teenagers. Ask the doctor about another form.
+    ar: جرعة الحقنة كبيرة على الأطفال والمراهقين. اسأل الطبيب عن شكل دوائي آخر.
+    riskFactorTags: [age-under-18]
+    routes: [injection]
+  - type: administration
+    en: A health professional injects it deep into the buttock muscle, or gives it as a drip in the hospital.
+    ar: يحقنه ممارس صحي عميقًا في عضلة الألية، أو يعطيه بالتسريب الوريدي في المستشفى.
+    routes: [injection]
+  - type: storage
+    en: Keep below 30°C.
+    ar: يُحفظ في درجة حرارة أقل من 30 درجة مئوية.
+    routes: [rectal, injection]
 products:
   - { tradeName: Voltaren, nameAr: فولتارين, strength: '50 mg', doseForm: tablet, route: oral, registerNumber: '126-9-16' }
   - { tradeName: Voltaren SR, nameAr: فولتارين إس آر, strength: '75 mg', doseForm: tablet, route: oral, registerNumber: '128-9-16' }
@@ -185,3 +253,7 @@ products:
   - { tradeName: Divido, nameAr: ديفيدو, strength: '75 mg', doseForm: capsule, route: oral, registerNumber: '141-277-02' }
   - { tradeName: Declophen, nameAr: ديكلوفين, strength: '50 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Divido Combo, nameAr: ديفيدو كومبو, strength: '75 mg/20 mg', doseForm: capsule, route: oral, substances: [diclofenac, omeprazole], registerNumber: '0208210900' }
+  - { tradeName: Voltaren, nameAr: فولتارين, strength: '12.5 mg', doseForm: suppository, route: rectal, registerNumber: '124-9-16' }
+  - { tradeName: Voltaren, nameAr: فولتارين, strength: '50 mg', doseForm: suppository, route: rectal, registerNumber: '127-9-16' }
+  - { tradeName: Voltaren, nameAr: فولتارين, strength: '100 mg', doseForm: suppository, route: rectal, registerNumber: '130-9-16' }
+  - { tradeName: Voltaren, nameAr: فولتارين, strength: '75 mg/3 ml', doseForm: injection, route: injection, registerNumber: '129-9-16' }

@@ -3,15 +3,15 @@ nameEn: Digoxin
 nameAr: ديجوكسين
 aliases: [digoxine, ديغوكسين]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for digoxin, DailyMed set d91e3646-4c63-4512-ab22-db39c085c4dc
+sourceRef: US prescribing information for digoxin, DailyMed set d91e3646-4c63-4512-ab22-db39c085c4dc; NHS medicines guide for digoxin, nhs.uk (excerpts)
 sourceVersion: '2024-12-05'
 sections:
   - type: indication
     en: Treats heart failure and controls the heart rate in atrial fibrillation.
     ar: يعالج قصور القلب ويضبط سرعة ضرباته في الرجفان الأذيني.
   - type: dosing
-    en: It is usually taken once a day by adults. Your prescriber sets the dose from your weight, age and kidney function, as even a little too much can be toxic.
-    ar: يتناوله البالغون عادةً مرة يوميًا. يحدد طبيبك الجرعة حسب وزنك وعمرك ووظائف الكلى، لأن الزيادة القليلة قد تسبب التسمم.
+    en: Adults usually take 0.125 to 0.25 mg once a day, and less with older age or weak kidneys. Your prescriber sets the dose, as even a little too much can be toxic.
+    ar: جرعة البالغين المعتادة من 0.125 إلى 0.25 ملغ مرة يوميًا، وتكون أقل مع تقدم العمر أو ضعف الكلى. يحدد طبيبك الجرعة، لأن الزيادة القليلة قد تسبب التسمم.
   - type: contraindication
     en: Not for people who have had an allergic reaction to digoxin or another digitalis medicine.
     ar: لا يناسب من سبق أن أصيب بحساسية من ديجوكسين أو غيره من أدوية الديجيتاليس.
@@ -47,9 +47,9 @@ sections:
     ar: لا يُنصح به أثناء النوبة القلبية لأنه قد يزيد حاجة القلب إلى الأكسجين. أخبر طبيبك إن كانت إصابتك حديثة.
     conditionCodes: [I21]
   - type: warning
-    en: It can make things worse when the heart muscle is stiff, inflamed or thickened enough to block blood flow. Ask your heart doctor.
-    ar: قد تسوء الحالة معه إذا كانت عضلة القلب متيبسة أو ملتهبة أو متضخمة بما يعيق تدفق الدم. استشر طبيب القلب.
-    conditionCodes: [I42.1, I42.5, I40]
+    en: It can make things worse when the heart muscle is stiff, inflamed or thickened, or the sac around it is tight. Ask your heart doctor.
+    ar: قد تسوء الحالة معه إذا كانت عضلة القلب متيبسة أو ملتهبة أو متضخمة، أو كان الغشاء المحيط بها متصلبًا. استشر طبيب القلب.
+    conditionCodes: [I42.1, I42.5, I40, I31.1]
   - type: precaution
     en: Thyroid disease changes how you respond to digoxin, so your doctor may adjust the dose.
     ar: تغيّر أمراض الغدة الدرقية استجابتك للديجوكسين، لذا قد يعدّل طبيبك الجرعة.
@@ -65,6 +65,10 @@ sections:
     en: A child's dose depends on weight and age, and must be measured exactly. Ask your pharmacist to check it with you.
     ar: تعتمد جرعة الطفل على وزنه وعمره، ويجب قياسها بدقة. اطلب من الصيدلي مراجعتها معك.
     riskFactorTags: [age-under-18]
+  - type: precaution
+    en: St. John's wort lowers the level of this medicine and can keep it from working. Ask your doctor or pharmacist before combining them.
+    ar: عشبة سانت جون تخفض مستوى هذا الدواء وقد تُفقده فعاليته. استشر الطبيب أو الصيدلي قبل الجمع بينهما.
+    riskFactorTags: [st-johns-wort]
   - type: interaction
     en: Many medicines change its level or its effect on the heart, including amiodarone and verapamil. Check every new medicine or supplement with your pharmacist.
     ar: تغيّر أدوية كثيرة مستواه في الدم أو تأثيره في القلب، منها أميودارون وفيراباميل. استشر الصيدلي قبل أي دواء أو مكمل جديد.
@@ -83,6 +87,9 @@ sections:
   - type: storage
     en: Keep it at 20 to 25°C, away from light and moisture.
     ar: يُحفظ بين 20 و25 درجة مئوية بعيدًا عن الضوء والرطوبة.
+  - type: missedDose
+    en: If you miss a dose, take the next one at its usual time. Do not take extra to make up for it.
+    ar: إذا نسيت جرعة فتناول الجرعة التالية في موعدها المعتاد، ولا تتناول جرعة إضافية لتعويضها.
 products:
   - { tradeName: Lanoxin, nameAr: لانوكسين, strength: '0.125 mg', doseForm: tablet, route: oral, registerNumber: '59-887-20' }
   - { tradeName: Lanoxin, nameAr: لانوكسين, strength: '0.25 mg', doseForm: tablet, route: oral, registerNumber: '60-887-20' }

@@ -3,7 +3,7 @@ nameEn: Diltiazem
 nameAr: ديلتيازيم
 aliases: [diltiazem hydrochloride, diltiazem hcl, ديلتيازم, دلتيازيم]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for diltiazem, DailyMed set 69ca7cae-fdf3-413a-900b-95cf6e9e7b63; US prescribing information for Cardizem CD, DailyMed set 1042fa13-e6af-46b9-8008-6c941f0978b1
+sourceRef: US prescribing information for diltiazem, DailyMed set 69ca7cae-fdf3-413a-900b-95cf6e9e7b63; US prescribing information for Cardizem CD, DailyMed set 1042fa13-e6af-46b9-8008-6c941f0978b1; MIMS patient medicine information for diltiazem
 sourceVersion: '2025-05-30'
 sections:
   - type: indication
@@ -78,6 +78,15 @@ sections:
   - type: storage
     en: Keep it at 20 to 25°C in a dry place.
     ar: يُحفظ بين 20 و25 درجة مئوية في مكان جاف.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
+  - type: food
+    en: Brands differ on whether to take it with food, so ask your pharmacist.
+    ar: تختلف مستحضراته في تناولها مع الطعام أو بدونه، فاسأل الصيدلي.
+  - type: administration
+    en: Swallow slow-release tablets and capsules whole, without splitting, crushing or chewing them.
+    ar: ابلع الأقراص والكبسولات ممتدة المفعول كاملة، دون تقسيم أو سحق أو مضغ.
 products:
   - { tradeName: Tildiem, nameAr: تيلديم, strength: '60 mg', doseForm: tablet, route: oral, registerNumber: '27-883-19' }
   - { tradeName: Bi-Tildiem, nameAr: باي تيلديم, strength: '90 mg', doseForm: tablet, route: oral, registerNumber: '21-76-95' }

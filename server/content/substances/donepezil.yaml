@@ -11,7 +11,7 @@ sections:
     ar: يعالج أعراض خرف ألزهايمر الخفيف والمتوسط والشديد.
   - type: dosing
     en: It usually starts at 5 mg once a day and may be raised to 10 mg after 4 to 6 weeks. The doctor decides the dose.
-    ar: يبدأ عادة بجرعة 5 ملجم مرة يوميًا، وقد تُرفع إلى 10 ملجم بعد 4 إلى 6 أسابيع. يحدد الطبيب الجرعة المناسبة.
+    ar: يبدأ عادة بجرعة 5 ملغ مرة يوميًا، وقد تُرفع إلى 10 ملغ بعد 4 إلى 6 أسابيع. يحدد الطبيب الجرعة المناسبة.
   - type: contraindication
     en: Not for people who are allergic to donepezil or to related medicines called piperidine derivatives.
     ar: لا يناسب من لديه حساسية من دونيبيزيل أو من الأدوية المشابهة المعروفة بمشتقات البيبيريدين.

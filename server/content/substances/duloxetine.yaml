@@ -12,7 +12,7 @@ sections:
     ar: يعالج الاكتئاب والقلق العام وألم الأعصاب السكري والألم العضلي الليفي وآلام العضلات والمفاصل المزمنة.
   - type: dosing
     en: Adults usually take 60 mg a day, sometimes after a first week at 30 mg. Your doctor decides the dose.
-    ar: الجرعة المعتادة للبالغين 60 ملجم يوميًا، وقد يبدأ العلاج بجرعة 30 ملجم لمدة أسبوع. يحدد طبيبك الجرعة المناسبة.
+    ar: الجرعة المعتادة للبالغين 60 ملغ يوميًا، وقد يبدأ العلاج بجرعة 30 ملغ لمدة أسبوع. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for use with an MAO inhibitor (such as selegiline or linezolid). Doctors leave 14 days after an MAO inhibitor before starting it, and 5 days after it before starting one.
     ar: لا يُستعمل مع مثبطات أكسيداز أحادي الأمين (مثل سيليجيلين ولينزوليد). ينتظر الطبيب 14 يومًا بعد هذه المثبطات قبل بدئه، و5 أيام بعده قبل بدئها.

@@ -33,7 +33,7 @@ sections:
     conditionCodes: [F10]
     riskFactorTags: [fasting, alcohol]
   - type: warning
-    en: Surgery raises the risk of ketoacidosis. Contact your doctor well over 3 days beforehand for a dosing plan.
+    en: Surgery raises the risk of ketoacidosis. Contact your doctor more than 3 days beforehand for a dosing plan.
     ar: الجراحة تزيد خطر الحماض الكيتوني. تواصل مع طبيبك قبلها بأكثر من 3 أيام لوضع خطة لجرعاتك.
     riskFactorTags: [upcoming-surgery]
   - type: warning

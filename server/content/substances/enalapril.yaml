@@ -3,7 +3,7 @@ nameEn: Enalapril
 nameAr: إنالابريل
 aliases: [enalapril maleate, إينالابريل]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for enalapril, DailyMed set f103b9f9-e081-419d-a2d8-b86acda834dd
+sourceRef: US prescribing information for enalapril, DailyMed set f103b9f9-e081-419d-a2d8-b86acda834dd; UK package leaflet for enalapril 5 mg tablets (excerpt)
 sourceVersion: '2026-07-14'
 sections:
   - type: indication
@@ -45,6 +45,7 @@ sections:
     en: Blood pressure can fall too far if it is already low or you are short of fluid or salt. Tell your doctor if you feel faint.
     ar: قد يهبط ضغط الدم كثيرًا إذا كان منخفضًا أصلًا أو كان لديك نقص في السوائل أو الأملاح. أخبر طبيبك إذا شعرت بقرب الإغماء.
     conditionCodes: [I95, E86, E87.1]
+    riskFactorTags: [low-salt-diet]
   - type: warning
     en: It could harm a breastfed baby, so it is not recommended while breastfeeding. Ask your doctor about your options.
     ar: قد يضر بالرضيع، لذا لا يُنصح به أثناء الرضاعة. اسألي طبيبك عن الخيارات المناسبة لكِ.
@@ -56,6 +57,10 @@ sections:
     en: Some dialysis filters can cause a severe allergic-type reaction with this medicine. Tell your dialysis team that you take it.
     ar: قد تسبب بعض مرشحات غسيل الكلى تفاعلًا تحسسيًا شديدًا مع هذا الدواء. أخبر فريق الغسيل بأنك تتناوله.
     conditionCodes: [Z99.2]
+  - type: warning
+    en: Some leaflets rule it out if a relative has had angioedema (sudden swelling of the face or throat). Tell your doctor before taking it.
+    ar: تمنعه بعض النشرات إذا سبق أن أصيب أحد أقاربك بوذمة وعائية (تورم مفاجئ في الوجه أو الحلق). أخبر طبيبك قبل تناوله.
+    riskFactorTags: [family-angioedema]
   - type: precaution
     en: Blood pressure can drop during anesthesia. Tell your surgeon and anesthetist that you take this medicine.
     ar: قد يهبط ضغط الدم أثناء التخدير. أخبر الجراح وطبيب التخدير بأنك تتناول هذا الدواء.

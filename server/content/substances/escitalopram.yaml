@@ -4,7 +4,7 @@ nameAr: إسيتالوبرام
 aliases: [escitalopram oxalate, إسكيتالوبرام, إيسيتالوبرام]
 assessedAdministrationRoutes: [oral]
 washoutDays: 14
-sourceRef: US prescribing information for escitalopram, DailyMed set 13bb8267-1cab-43e5-acae-55a4d957630a; EU product information wording on escitalopram and QT prolongation, CMDh/PhVWP/044/2012
+sourceRef: US prescribing information for escitalopram, DailyMed set 13bb8267-1cab-43e5-acae-55a4d957630a; EU product information wording on escitalopram and QT prolongation, CMDh/PhVWP/044/2012; NHS medicines guide for escitalopram, nhs.uk (excerpts)
 sourceVersion: '2023-10-01'
 sections:
   - type: indication
@@ -12,7 +12,7 @@ sections:
     ar: يعالج الاكتئاب واضطراب القلق العام.
   - type: dosing
     en: Adults usually take 10 mg once a day, up to 20 mg; the usual dose in older adults is 10 mg. Your doctor decides the dose.
-    ar: الجرعة المعتادة للبالغين 10 ملجم مرة يوميًا وقد تصل إلى 20 ملجم، ولكبار السن 10 ملجم عادة. يحدد طبيبك الجرعة المناسبة.
+    ar: الجرعة المعتادة للبالغين 10 ملغ مرة يوميًا وقد تصل إلى 20 ملغ، ولكبار السن 10 ملغ عادة. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to citalopram, escitalopram or any ingredient of this medicine.
     ar: لا يناسب من سبق أن أصيب بحساسية من سيتالوبرام أو إسيتالوبرام أو أحد مكونات هذا الدواء.
@@ -54,6 +54,10 @@ sections:
     en: Use late in pregnancy can cause breathing or feeding problems in the newborn and heavier bleeding after birth. Untreated depression also carries risks, so talk to your doctor before changing anything.
     ar: قد يسبب استعماله في أواخر الحمل مشكلات في تنفس المولود أو رضاعته، ويزيد النزيف بعد الولادة. وللاكتئاب غير المعالج مخاطره أيضًا، فاستشيري طبيبك قبل أي تغيير.
     conditionCodes: [Z33]
+  - type: warning
+    en: It belongs to the SSRI antidepressants, like sertraline and paroxetine. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى مضادات الاكتئاب من فئة SSRI، مثل سيرترالين وباروكسيتين. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [ssris]
   - type: precaution
     en: Seizures can occur with this medicine, so it needs extra care if you have epilepsy or have had a seizure.
     ar: قد تحدث نوبات تشنج مع هذا الدواء، لذا يلزم مزيد من الحذر إذا كنت مصابًا بالصرع أو سبق أن أصبت بنوبة تشنج.
@@ -80,7 +84,7 @@ sections:
     riskFactorTags: [alcohol]
   - type: precaution
     en: Liver disease raises its level in the body, so the recommended dose is 10 mg a day. Ask your doctor to confirm yours.
-    ar: يرفع مرض الكبد مستواه في الجسم، لذا فالجرعة الموصى بها 10 ملجم يوميًا. اطلب من طبيبك التأكد من جرعتك.
+    ar: يرفع مرض الكبد مستواه في الجسم، لذا فالجرعة الموصى بها 10 ملغ يوميًا. اطلب من طبيبك التأكد من جرعتك.
     conditionCodes: [K76.9]
   - type: interaction
     en: It interacts with MAO inhibitors, medicines that raise serotonin or affect heart rhythm, blood thinners, aspirin and anti-inflammatory painkillers. Ask your pharmacist before adding any medicine.
@@ -102,6 +106,9 @@ sections:
   - type: storage
     en: Keep at room temperature, 20 to 25°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 20 و25 درجة مئوية.
+  - type: missedDose
+    en: Take a missed dose if you remember before bedtime; otherwise take only the next one at its usual time. Never take two doses together.
+    ar: تناول الجرعة المنسية إذا تذكرتها قبل النوم، وإلا فاكتفِ بالتالية في موعدها المعتاد. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Cipralex, nameAr: سبرالكس, strength: '10 mg', doseForm: tablet, route: oral, registerNumber: '2-972-15' }
   - { tradeName: Cipralex, nameAr: سبرالكس, strength: '20 mg', doseForm: tablet, route: oral, registerNumber: '4-972-15' }

@@ -14,7 +14,7 @@ sections:
     ar: الجرعة المعتادة قرص واحد يوميًا. وتختلف العبوات في وجود فترة توقف، فاتبعي تعليمات عبوتك.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine.
-    ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء.
+    ar: لا يناسب من سبق أن أصيبت بحساسية من هذا الدواء.
     allergenCodes: [ethinylestradiol]
   - type: contraindication
     en: Not for women who have or have had a blood clot, or a disorder that causes clots. It makes clots more likely.
@@ -50,7 +50,7 @@ sections:
   - type: contraindication
     en: Not for women with active liver disease or a liver tumor.
     ar: لا يناسب المصابات بمرض كبدي نشط أو ورم في الكبد.
-    conditionCodes: [K76.9, C22, D13.4]
+    conditionCodes: [B15, B16, B17, B18, B19, K70, K71, K72, K74, K75.4, R17, C22, D13.4]
   - type: contraindication
     en: Not for women who have had jaundice from poor bile flow during pregnancy or while on the pill.
     ar: لا يناسب من سبقت إصابتها بيرقان ناتج عن ركود الصفراء أثناء الحمل أو مع حبوب منع الحمل.
@@ -85,6 +85,10 @@ sections:
     en: It passes into breast milk, and other birth control is preferred while breastfeeding. Ask your doctor.
     ar: ينتقل إلى حليب الأم، وتُفضل وسائل أخرى لمنع الحمل أثناء الرضاعة. استشيري طبيبك.
     conditionCodes: [Z39.1]
+  - type: warning
+    en: It is not used when liver disease is active or the liver is not working well. Ask your doctor whether it suits the condition of your liver.
+    ar: لا يُستخدم إذا كان مرض الكبد نشطًا أو كانت وظائفه ضعيفة. اسألي طبيبك إن كان يناسب حالة كبدك.
+    conditionCodes: [K76.9]
   - type: precaution
     en: It can worsen gallbladder disease. Tell your doctor about pain in the upper stomach.
     ar: قد يزيد أمراض المرارة سوءًا. أخبري طبيبك عند ألم أعلى البطن.
@@ -103,8 +107,12 @@ sections:
     conditionCodes: [M32, E80.2, T78.3]
   - type: precaution
     en: St. John's wort can make the pill less effective. Ask a pharmacist about backup birth control.
-    ar: قد تُضعف نبتة سانت جون مفعول الحبوب. اسألي الصيدلي عن وسيلة إضافية لمنع الحمل.
+    ar: قد تُضعف عشبة سانت جون مفعول الحبوب. اسألي الصيدلي عن وسيلة إضافية لمنع الحمل.
     riskFactorTags: [st-johns-wort]
+  - type: precaution
+    en: Women with epilepsy need more frequent check-ups on the pill, and some epilepsy medicines make it fail. Ask your doctor.
+    ar: تحتاج المصابات بالصرع إلى متابعة أكثر مع هذه الحبوب، وبعض أدوية الصرع تُبطل مفعولها. استشيري طبيبك.
+    conditionCodes: [G40]
   - type: interaction
     en: Rifampicin and some epilepsy medicines can make it fail, and it can weaken lamotrigine. It must not be used with hepatitis C treatment containing ombitasvir and paritaprevir.
     ar: قد يُبطل ريفامبيسين وبعض أدوية الصرع مفعوله، وقد يُضعف لاموتريجين. ويُمنع مع علاج التهاب الكبد ج المحتوي على أومبيتاسفير وباريتابريفير.

@@ -29,7 +29,7 @@ sections:
     ar: تحسن الأعراض لا ينفي وجود مشكلة خطيرة في المعدة. راجع طبيبك إذا استمرت الأعراض أو عادت سريعًا.
   - type: precaution
     en: QT prolongation has been reported, mainly with weak kidneys. Tell your doctor about your heart rhythm condition.
-    ar: أُبلغ عن استطالة فترة QT معه، خاصة مع ضعف الكلى. أخبر طبيبك باضطراب نظم القلب لديك.
+    ar: أُبلغ عن إطالة فترة QT معه، خاصة مع ضعف الكلى. أخبر طبيبك باضطراب نظم القلب لديك.
     conditionCodes: [I45.8]
   - type: precaution
     en: Little is known about its use in pregnancy. Ask your doctor whether it suits you.

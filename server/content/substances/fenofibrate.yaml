@@ -22,7 +22,7 @@ sections:
   - type: contraindication
     en: Not for people with active liver disease or poor liver function, because it can affect the liver.
     ar: لا يناسب المصابين بمرض كبدي نشط أو بضعف في وظائف الكبد، لأنه قد يؤثر في الكبد.
-    conditionCodes: [K76.9]
+    conditionCodes: [B15, B16, B17, B18, B19, K70, K71, K72, K74, K75.4, R17, C22, K83.1, R74.0]
   - type: contraindication
     en: Not for people with gallbladder disease, because it can cause gallstones.
     ar: لا يناسب المصابين بأمراض المرارة، لأنه قد يسبب حصواتها.
@@ -55,6 +55,14 @@ sections:
     en: It may raise the risk of blood clots. Get emergency help for a painful swollen leg or sudden breathlessness.
     ar: قد يزيد خطر الجلطات. اطلب الطوارئ عند تورم مؤلم في الساق أو ضيق مفاجئ في التنفس.
     conditionCodes: [I26, I80]
+  - type: warning
+    en: It belongs to the fibrates. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى الفيبرات. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [fibrates]
+  - type: warning
+    en: It is not used when liver disease is active or the liver is not working well. Ask your doctor whether it suits the condition of your liver.
+    ar: لا يُستخدم إذا كان مرض الكبد نشطًا أو كانت وظائفه ضعيفة. اسأل طبيبك إن كان يناسب حالة كبدك.
+    conditionCodes: [K76.9]
   - type: precaution
     en: There is little information on its safety in pregnancy. Ask your doctor to weigh its benefits and risks for you.
     ar: المعلومات عن سلامته أثناء الحمل قليلة. استشيري طبيبك ليوازن بين فوائده ومخاطره في حالتك.

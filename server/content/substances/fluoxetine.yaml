@@ -12,7 +12,7 @@ sections:
     ar: يعالج الاكتئاب والوسواس القهري والشره العصبي واضطراب الهلع.
   - type: dosing
     en: For depression, adults usually take 20 mg a day, up to a maximum of 80 mg a day. Your doctor decides the dose.
-    ar: الجرعة المعتادة للبالغين في الاكتئاب 20 ملجم يوميًا، والحد الأقصى 80 ملجم يوميًا. يحدد طبيبك الجرعة المناسبة.
+    ar: الجرعة المعتادة للبالغين في الاكتئاب 20 ملغ يوميًا، والحد الأقصى 80 ملغ يوميًا. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for use with pimozide, thioridazine or an MAO inhibitor (such as selegiline or linezolid). Doctors leave 14 days after an MAO inhibitor before starting it, and 5 weeks after it before starting one.
     ar: لا يُستعمل مع بيموزيد أو ثيوريدازين أو مثبطات أكسيداز أحادي الأمين (مثل سيليجيلين ولينزوليد). ينتظر الطبيب 14 يومًا بعد هذه المثبطات قبل بدئه، و5 أسابيع بعده قبل بدئها.
@@ -50,6 +50,10 @@ sections:
     ar: قد يسبب اضطراب نظم القلب (إطالة فترة QT). يزداد الخطر مع أمراض القلب، أو نقص البوتاسيوم أو المغنيسيوم، أو بطء استقلاب الدواء، أو وجود تاريخ عائلي لإطالة QT أو الموت القلبي المفاجئ.
     conditionCodes: [I45.8, I49, I21, I50, R00.1, E87.6, E83.4]
     riskFactorTags: [family-long-qt, family-sudden-cardiac-death, cyp2d6-poor-metabolizer]
+  - type: warning
+    en: It belongs to the SSRI antidepressants, like sertraline and paroxetine. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى مضادات الاكتئاب من فئة SSRI، مثل سيرترالين وباروكسيتين. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [ssris]
   - type: precaution
     en: Seizures can occur with this medicine, so it needs extra care if you have epilepsy or have had a seizure.
     ar: قد تحدث نوبات تشنج مع هذا الدواء، لذا يلزم مزيد من الحذر إذا كنت مصابًا بالصرع أو سبق أن أصبت بنوبة تشنج.

@@ -3,15 +3,15 @@ nameEn: Folic acid
 nameAr: حمض الفوليك
 aliases: [folate, vitamin B9, فوليك أسيد, حامض الفوليك, فيتامين ب9]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for folic acid, DailyMed set b9c315ff-cecb-8b75-e053-2995a90aa204
+sourceRef: US prescribing information for folic acid, DailyMed set b9c315ff-cecb-8b75-e053-2995a90aa204; Cambridge University Hospitals NHS guidance on vitamins before and during pregnancy
 sourceVersion: '2026-12-14'
 sections:
   - type: indication
-    en: A B vitamin that treats anemia caused by a lack of folate, including in pregnancy.
-    ar: أحد فيتامينات ب، يعالج فقر الدم الناتج عن نقص الفولات، بما في ذلك أثناء الحمل.
+    en: A B vitamin that treats anemia caused by a lack of folate. Taken before and in early pregnancy, it helps prevent defects of the baby's spine and brain.
+    ar: أحد فيتامينات ب، يعالج فقر الدم الناتج عن نقص الفولات. ويساعد تناوله قبل الحمل وفي بدايته على وقاية الجنين من عيوب العمود الفقري والدماغ.
   - type: dosing
-    en: The usual dose is 0.4 to 1 mg a day. Your doctor may prescribe more for some conditions.
-    ar: الجرعة المعتادة 0.4 إلى 1 ملغ يوميًا، وقد يصف الطبيب جرعة أعلى لبعض الحالات.
+    en: The usual dose is 0.4 to 1 mg a day. Doctors prescribe 5 mg for some people, such as in a higher-risk pregnancy.
+    ar: الجرعة المعتادة 0.4 إلى 1 ملغ يوميًا. ويصف الطبيب 5 ملغ في بعض الحالات، كالحمل الأكثر عرضة لعيوب الجنين.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء.

@@ -3,7 +3,7 @@ nameEn: Furosemide
 nameAr: فوروسيميد
 aliases: [frusemide, فيوروسيميد, فروسيميد, فوروسيمايد]
 assessedAdministrationRoutes: [oral, injection]
-sourceRef: US prescribing information for furosemide, DailyMed set 2c9b4d8f-0770-482d-a9e6-9c616a440b1a; US prescribing information for furosemide injection, DailyMed set 1b9117d5-0dd9-4577-a1fd-bb0aaf7e68ec
+sourceRef: US prescribing information for furosemide, DailyMed set 2c9b4d8f-0770-482d-a9e6-9c616a440b1a; US prescribing information for furosemide injection, DailyMed set 1b9117d5-0dd9-4577-a1fd-bb0aaf7e68ec; NHS medicines guide for furosemide, nhs.uk (excerpts)
 sourceVersion: '2025-09-30'
 sections:
   - type: indication
@@ -26,7 +26,7 @@ sections:
     conditionCodes: [R34]
   - type: warning
     en: It can worsen kidney function in people with kidney disease. You will need regular blood tests.
-    ar: قد يزيد وظائف الكلى ضعفًا لدى مرضى الكلى، لذا تلزمك تحاليل دم منتظمة.
+    ar: قد يزيد ضعف وظائف الكلى لدى مرضى الكلى، لذا تلزمك تحاليل دم منتظمة.
     conditionCodes: [N18, N17]
   - type: warning
     en: In liver disease, shifts in fluid and salts can cause confusion or coma. Get urgent help if you become confused or unusually sleepy.
@@ -109,6 +109,14 @@ sections:
   - type: storage
     en: Keep the tablets at room temperature, 20 to 25°C.
     ar: تُحفظ الأقراص في درجة حرارة الغرفة، بين 20 و25 درجة مئوية.
+    routes: [oral]
+  - type: food
+    en: You can take it with or without food.
+    ar: يمكن تناوله مع الطعام أو بدونه.
+    routes: [oral]
+  - type: administration
+    en: It is usually taken in the morning. A dose after 4 pm can wake you at night to urinate.
+    ar: يؤخذ عادةً في الصباح. وقد توقظك الجرعة ليلًا للتبول إذا تناولتها بعد الرابعة عصرًا.
     routes: [oral]
 products:
   - { tradeName: Lasix, nameAr: لازيكس, strength: '40 mg', doseForm: tablet, route: oral, registerNumber: '8-23-80' }

@@ -11,7 +11,7 @@ sections:
     ar: يعالج ألم الأعصاب بعد الحزام الناري، ويُضاف إلى أدوية أخرى لعلاج نوبات الصرع الجزئية.
   - type: dosing
     en: After a gradual start, adults usually take 300 to 600 mg 3 times a day. Your doctor decides the dose.
-    ar: بعد البدء التدريجي، يتناول البالغون عادة من 300 إلى 600 ملجم 3 مرات يوميًا. يحدد طبيبك الجرعة المناسبة.
+    ar: بعد البدء التدريجي، يتناول البالغون عادة من 300 إلى 600 ملغ 3 مرات يوميًا. يحدد طبيبك الجرعة المناسبة.
   - type: contraindication
     en: Not for people who have had an allergic reaction to this medicine or any of its ingredients.
     ar: لا يناسب من سبق أن أصيب بحساسية من هذا الدواء أو من أحد مكوناته.
@@ -36,7 +36,6 @@ sections:
   - type: warning
     en: Alcohol adds to the drowsiness and dizziness this medicine causes. Avoid it, and tell your doctor if you drink.
     ar: يزيد الكحول ما يسببه هذا الدواء من نعاس ودوخة. تجنبه، وأخبر طبيبك إذا كنت تشربه.
-    conditionCodes: [F10]
     riskFactorTags: [alcohol]
   - type: precaution
     en: It passes into breast milk. Ask your doctor about the benefits and risks of breastfeeding during treatment.

@@ -22,7 +22,7 @@ sections:
   - type: contraindication
     en: Not for people with active liver disease or poor liver function, because it can affect the liver.
     ar: لا يناسب المصابين بمرض كبدي نشط أو بضعف في وظائف الكبد، لأنه قد يؤثر في الكبد.
-    conditionCodes: [K76.9]
+    conditionCodes: [B15, B16, B17, B18, B19, K70, K71, K72, K74, K75.4, R17, C22, K83.1, R74.0]
   - type: contraindication
     en: Not for people with gallbladder disease, because it can cause gallstones.
     ar: لا يناسب المصابين بأمراض المرارة، لأنه قد يسبب حصواتها.
@@ -42,6 +42,14 @@ sections:
     en: It can damage muscles, especially when taken with a statin. Contact your doctor promptly about unexplained muscle pain or weakness.
     ar: قد يضر بالعضلات، وخاصة مع أدوية الستاتين. تواصل مع طبيبك سريعًا عند ألم أو ضعف عضلي بلا سبب.
     conditionCodes: [G72, M62.8]
+  - type: warning
+    en: It belongs to the fibrates. If you have had an allergic reaction to one of them, contact your doctor before taking it.
+    ar: ينتمي إلى الفيبرات. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
+    allergenCodes: [fibrates]
+  - type: warning
+    en: It is not used when liver disease is active or the liver is not working well. Ask your doctor whether it suits the condition of your liver.
+    ar: لا يُستخدم إذا كان مرض الكبد نشطًا أو كانت وظائفه ضعيفة. اسأل طبيبك إن كان يناسب حالة كبدك.
+    conditionCodes: [K76.9]
   - type: precaution
     en: There is little information on its safety in pregnancy. Ask your doctor to weigh its benefits and risks for you.
     ar: المعلومات عن سلامته أثناء الحمل قليلة. استشيري طبيبك ليوازن بين فوائده ومخاطره في حالتك.
@@ -51,8 +59,8 @@ sections:
     ar: لم تثبت سلامته وفعاليته لمن هم دون 18 عامًا. اسأل طبيب الطفل إن كان مناسبًا له.
     riskFactorTags: [age-under-18]
   - type: interaction
-    en: It also interacts with other statins, warfarin, colchicine and pioglitazone. Check every new medicine with your pharmacist.
-    ar: يتداخل أيضًا مع الستاتينات الأخرى ووارفارين وكولشيسين وبيوجليتازون. استشر الصيدلي قبل أي دواء جديد.
+    en: It interacts with statins, warfarin, colchicine and pioglitazone. Check every new medicine with your pharmacist.
+    ar: يتداخل مع الستاتينات ووارفارين وكولشيسين وبيوجليتازون. استشر الصيدلي قبل أي دواء جديد.
   - type: adverseReaction
     en: Indigestion and stomach pain are common. Diarrhea, nausea and tiredness can also occur.
     ar: عسر الهضم وألم البطن شائعان، وقد يحدث إسهال وغثيان وتعب.

@@ -3,7 +3,7 @@ nameEn: Glimepiride
 nameAr: جليميبيريد
 aliases: [جليمبرايد, غليميبيريد, جليمبيريد]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for glimepiride, DailyMed set fc9d8495-184c-3af1-e053-6394a90a5e29; Saudi FDA register, 2021 (storage)
+sourceRef: US prescribing information for glimepiride, DailyMed set fc9d8495-184c-3af1-e053-6394a90a5e29; Saudi FDA register, 2021 (storage); Indonesian prescribing information for Amaryl (MIMS and Kalbe excerpts)
 sourceVersion: '2026-06-22'
 sections:
   - type: indication
@@ -20,6 +20,18 @@ sections:
     en: Not for type 1 diabetes or diabetic ketoacidosis, because it does not work in these conditions.
     ar: لا يناسب السكري من النوع الأول ولا الحماض الكيتوني السكري، لأنه غير فعال فيهما.
     conditionCodes: [E10, E87.2]
+  - type: contraindication
+    en: Not for people with severe kidney disease or on dialysis. Contact your doctor to review your treatment.
+    ar: لا يناسب المصابين بمرض كلوي شديد أو من يخضعون لغسيل الكلى. تواصل مع طبيبك لمراجعة علاجك.
+    conditionCodes: [N18.4, N18.5]
+  - type: contraindication
+    en: Not for people with severe liver disease.
+    ar: لا يناسب المصابين بمرض كبدي شديد.
+    conditionCodes: [K72, K74]
+  - type: contraindication
+    en: Many labels rule it out in pregnancy, and it can cause low blood sugar in the newborn. Contact your doctor promptly to review your treatment.
+    ar: تمنعه نشرات كثيرة أثناء الحمل، وقد يسبب هبوط السكر لدى المولود. تواصلي مع طبيبك سريعًا لمراجعة علاجك.
+    conditionCodes: [Z33]
   - type: warning
     en: It can cause severe low blood sugar, with sweating, shaking, hunger or confusion. Carry something sugary; fainting or a seizure needs emergency help.
     ar: قد يسبب هبوطًا شديدًا في السكر، من علاماته التعرق والرجفة والجوع والتشوش. احمل معك شيئًا محلى، والإغماء أو التشنج يستدعي الإسعاف فورًا.
@@ -44,12 +56,8 @@ sections:
     ar: الصيام والرياضة الشاقة والكحول قد يسبب كل منها هبوط السكر. اتفق مع طبيبك على خطة مسبقًا، وكذلك قبل رمضان.
     riskFactorTags: [fasting, intense-exercise, alcohol]
   - type: warning
-    en: Taken near delivery, it can cause low blood sugar in the newborn. Ask your doctor to review your diabetes treatment for pregnancy.
-    ar: قد يسبب تناوله قرب الولادة هبوط السكر لدى المولود. اطلبي من طبيبك مراجعة علاج السكري خلال الحمل.
-    conditionCodes: [Z33]
-  - type: warning
-    en: A breastfed baby could develop low blood sugar. Talk to your doctor about feeding and the signs to watch for.
-    ar: قد يتعرض الرضيع لهبوط السكر. تحدثي مع طبيبك عن الرضاعة والعلامات التي ينبغي مراقبتها.
+    en: A breastfed baby could develop low blood sugar, and some labels rule it out while breastfeeding. Talk to your doctor.
+    ar: قد يتعرض الرضيع لهبوط السكر، وتمنعه بعض النشرات أثناء الرضاعة. تحدثي مع طبيبك.
     conditionCodes: [Z39.1]
   - type: precaution
     en: Low blood sugar is more likely and harder to notice in older adults, so doctors start with a low dose.
@@ -63,9 +71,13 @@ sections:
     en: Not recommended for children, because of low blood sugar and weight gain.
     ar: لا يُنصح به للأطفال، لما يسببه من هبوط السكر وزيادة الوزن.
     riskFactorTags: [age-under-18]
+  - type: precaution
+    en: It may not control blood sugar during surgery, a serious injury or a severe infection. Ask your doctor for a plan beforehand.
+    ar: قد لا يضبط السكر أثناء الجراحة أو الإصابة الخطيرة أو العدوى الشديدة. اطلب من طبيبك خطة مسبقًا.
+    riskFactorTags: [upcoming-surgery]
   - type: interaction
     en: Other diabetes medicines, fluconazole, miconazole, fibrates and ACE inhibitors can make blood sugar fall further. Beta blockers can hide the warning signs.
-    ar: أدوية السكري الأخرى وفلوكونازول وميكونازول والفايبرات ومثبطات الإنزيم المحول للأنجيوتنسين قد تزيد هبوط السكر. وحاصرات بيتا قد تخفي علاماته.
+    ar: أدوية السكري الأخرى وفلوكونازول وميكونازول والفيبرات ومثبطات الإنزيم المحول للأنجيوتنسين قد تزيد هبوط السكر. وحاصرات بيتا قد تخفي علاماته.
   - type: adverseReaction
     en: Low blood sugar, headache, nausea and dizziness are the most common side effects.
     ar: أكثر آثاره شيوعًا هبوط السكر والصداع والغثيان والدوخة.
@@ -75,6 +87,9 @@ sections:
   - type: food
     en: Take with breakfast or your first main meal of the day.
     ar: يؤخذ مع الفطور أو أول وجبة رئيسية في اليوم.
+  - type: missedDose
+    en: Never make up for a missed dose by taking a larger one later.
+    ar: لا تعوّض الجرعة المنسية أبدًا بتناول جرعة أكبر لاحقًا.
 products:
   - { tradeName: Amaryl, nameAr: أماريل, strength: '1 mg', doseForm: tablet, route: oral, registerNumber: '40-23-99' }
   - { tradeName: Amaryl, nameAr: أماريل, strength: '2 mg', doseForm: tablet, route: oral, registerNumber: '41-23-99' }

@@ -22,7 +22,7 @@ sections:
     allergenCodes: [sulfonamide-antibiotics, thiazide-diuretics]
   - type: warning
     en: It can worsen kidney function in people with kidney disease. You will need regular blood tests.
-    ar: قد يزيد وظائف الكلى ضعفًا لدى مرضى الكلى، لذا تلزمك تحاليل دم منتظمة.
+    ar: قد يزيد ضعف وظائف الكلى لدى مرضى الكلى، لذا تلزمك تحاليل دم منتظمة.
     conditionCodes: [N18, N17]
   - type: warning
     en: In liver disease, shifts in fluid and salts can cause confusion or coma. Get urgent help if you become confused or unusually sleepy.
