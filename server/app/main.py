@@ -1,14 +1,16 @@
 """The production entry point: `uvicorn app.main:application`."""
 
+from functools import partial
+
 from limits.storage import RedisStorage
 
 from app.application import create_application
+from app.core.broker import REDIS_TIMEOUT_SECONDS, create_task_producer
 from app.core.config import Settings
 from app.core.database import create_database_engine, create_session_factory
 from app.core.rate_limits import RateLimiter
 from app.core.services import Services
-
-REDIS_TIMEOUT_SECONDS = 0.5
+from app.mail.tasks import enqueue_mail_task
 
 settings = Settings()
 rate_limit_storage = RedisStorage(
@@ -22,5 +24,6 @@ application = create_application(
         settings=settings,
         create_session=create_session_factory(create_database_engine(settings)),
         rate_limiter=RateLimiter(rate_limit_storage),
+        start_mail_delivery=partial(enqueue_mail_task, create_task_producer(settings.redis_url)),
     )
 )

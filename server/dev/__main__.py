@@ -12,7 +12,7 @@ from dev.seed.accounts import ACCOUNTS_PATH
 
 
 def run_server(e2e: bool = False) -> None:
-    """With --e2e, recreate a separate database and listen on loopback only."""
+    """With --e2e, recreate a separate database, serve sent mail and listen on loopback only."""
     settings = create_dev_settings(get_database_url("_e2e" if e2e else ""))
     engine = prepare_database(settings, recreate=e2e)
     seed_database(engine)
@@ -21,7 +21,8 @@ def run_server(e2e: bool = False) -> None:
     print(f"Test logins: {ACCOUNTS_PATH}", flush=True)
     # A phone reaches the development API over the local network.
     host = "127.0.0.1" if e2e else "0.0.0.0"
-    uvicorn.run(create_dev_application(settings, engine), host=host, port=port, log_level="warning")
+    application = create_dev_application(settings, engine, e2e=e2e)
+    uvicorn.run(application, host=host, port=port, log_level="warning")
 
 
 if __name__ == "__main__":

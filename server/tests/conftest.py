@@ -2,7 +2,6 @@ import pytest
 import sqlalchemy as sa
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from limits.storage import MemoryStorage
 from sqlmodel import Session, select
 
 from app.accounts.models import Role
@@ -11,10 +10,9 @@ from app.application import create_application
 from app.catalog.models import Product
 from app.catalog.starter.loader import load_starter_catalog
 from app.core.database import create_session_factory
-from app.core.rate_limits import RateLimiter
-from app.core.services import Services
-from dev.application import create_dev_settings
+from dev.application import create_dev_services, create_dev_settings
 from dev.database import get_database_url, prepare_database
+from dev.mail import LoggingMailer
 from tests.support.clients import create_user_client
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -23,8 +21,8 @@ password_context.update(bcrypt_sha256__rounds=4)
 
 
 @pytest.fixture(scope="session")
-def settings():
-    return create_dev_settings(get_database_url("_test"))
+def settings(tmp_path_factory):
+    return create_dev_settings(get_database_url("_test"), tmp_path_factory.mktemp("uploads"))
 
 
 @pytest.fixture(scope="session")
@@ -45,15 +43,18 @@ def connection(engine):
 
 
 @pytest.fixture
-def services(settings, connection):
+def mailer():
+    return LoggingMailer()
+
+
+@pytest.fixture
+def services(settings, connection, mailer):
     """Services whose writes are rolled back after the test."""
-    return Services(
-        settings=settings,
-        create_session=lambda: Session(
-            connection, join_transaction_mode="create_savepoint", expire_on_commit=False
-        ),
-        rate_limiter=RateLimiter(MemoryStorage()),
-    )
+
+    def create_session():
+        return Session(connection, join_transaction_mode="create_savepoint", expire_on_commit=False)
+
+    return create_dev_services(settings, create_session, mailer)
 
 
 @pytest.fixture
@@ -64,7 +65,7 @@ def session(connection):
 
 @pytest.fixture(scope="session")
 def shared_application(settings, engine):
-    services = Services(settings, create_session_factory(engine), RateLimiter(MemoryStorage()))
+    services = create_dev_services(settings, create_session_factory(engine), LoggingMailer())
     return create_application(services)
 
 

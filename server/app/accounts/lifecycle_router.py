@@ -1,3 +1,95 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
+from app.accounts.deletion import delete_user
+from app.accounts.dependencies import AuthenticatedUser, LoginSessionId
+from app.accounts.models import User
+from app.accounts.password_reset import issue_reset_code, replace_password, verify_reset_code
+from app.accounts.passwords import verify_password
+from app.accounts.rate_limits import (
+    PASSWORD_CHECK_LIMIT,
+    RESET_ADDRESS_LIMIT,
+    RESET_CODE_ACCOUNT_LIMITS,
+    clear_login_attempts,
+)
+from app.accounts.schemas import (
+    AccountDeletionRequest,
+    LoginResponse,
+    PasswordChangeRequest,
+    PasswordResetCodeRequest,
+    PasswordResetRequest,
+)
+from app.accounts.service import lock_user
+from app.accounts.tokens import create_login_response
+from app.accounts.verification_router import router as verification_router
+from app.core.dependencies import AppServices, ClientAddress, DatabaseSession
+from app.core.errors import ApiError, ErrorCode
+from app.core.rate_limits import RateLimiter
+from app.mail.outbox import MailOutbox
+
 router = APIRouter()
+router.include_router(verification_router)
+
+
+@router.post("/auth/password-reset/request", status_code=HTTPStatus.NO_CONTENT, tags=["accounts"])
+def request_password_reset(
+    request: PasswordResetCodeRequest,
+    session: DatabaseSession,
+    services: AppServices,
+    address: ClientAddress,
+    outbox: MailOutbox,
+) -> None:
+    """Mails a six-digit code. The response is the same whether or not the account exists."""
+    services.rate_limiter.record_attempt(RESET_ADDRESS_LIMIT, "password reset request", address)
+    for limit in RESET_CODE_ACCOUNT_LIMITS:
+        services.rate_limiter.record_attempt(limit, "password reset request", request.email)
+    issue_reset_code(session, outbox, request.email, services.settings.signing_key)
+
+
+@router.post("/auth/password-reset/confirm", tags=["accounts"])
+def confirm_password_reset(
+    request: PasswordResetRequest,
+    session: DatabaseSession,
+    services: AppServices,
+    address: ClientAddress,
+) -> LoginResponse:
+    """Sets the password, ends every login and signs this device in."""
+    services.rate_limiter.record_attempt(RESET_ADDRESS_LIMIT, "password reset", address)
+    signing_key = services.settings.signing_key
+    user = verify_reset_code(session, request.email, request.code, signing_key)
+    replace_password(session, user, request.new_password)
+    clear_login_attempts(services.rate_limiter, user.email, address)
+    return create_login_response(session, user, signing_key)
+
+
+@router.put("/me/password", status_code=HTTPStatus.NO_CONTENT, tags=["accounts"])
+def change_password(
+    request: PasswordChangeRequest,
+    user: AuthenticatedUser,
+    login_session_id: LoginSessionId,
+    session: DatabaseSession,
+    services: AppServices,
+) -> None:
+    """Sets the password and ends every login except the caller's."""
+    _require_password(services.rate_limiter, user, request.current_password)
+    lock_user(session, user)
+    replace_password(session, user, request.new_password, login_session_id)
+
+
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT, tags=["accounts"])
+def delete_account(
+    request: AccountDeletionRequest,
+    user: AuthenticatedUser,
+    session: DatabaseSession,
+    services: AppServices,
+) -> None:
+    """Deletes the account and its data. Reaction reports stay, without personal details."""
+    _require_password(services.rate_limiter, user, request.password)
+    delete_user(session, user)
+
+
+def _require_password(rate_limiter: RateLimiter, user: User, password: str) -> None:
+    rate_limiter.record_attempt(PASSWORD_CHECK_LIMIT, "password check", str(user.id))
+    if not verify_password(password, user.password_hash):
+        raise ApiError(ErrorCode.INCORRECT_PASSWORD, "The password is incorrect")

@@ -72,3 +72,14 @@ class RefreshToken(TableModel, table=True):
     token_hash: str = Field(primary_key=True)
     login_session_id: UUID = Field(foreign_key="login_sessions.id", ondelete="CASCADE", index=True)
     generation: int
+
+
+class PasswordResetCode(TableModel, table=True):
+    """A user has at most one code; requesting another replaces it."""
+
+    __tablename__ = "password_reset_codes"
+
+    user_id: UUID = Field(primary_key=True, foreign_key="users.id", ondelete="CASCADE")
+    code_hash: str
+    expires_at: datetime = define_timestamp_field()
+    failed_attempt_count: int = 0

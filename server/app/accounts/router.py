@@ -1,11 +1,15 @@
 from http import HTTPStatus
 
 from fastapi import APIRouter
-from limits import parse
-from sqlmodel import Session, col, delete
+from sqlmodel import col, delete
 
 from app.accounts.dependencies import AuthenticatedUser
-from app.accounts.models import LoginSession, User
+from app.accounts.models import LoginSession
+from app.accounts.rate_limits import (
+    SIGNUP_ADDRESS_LIMIT,
+    clear_login_attempts,
+    record_login_attempt,
+)
 from app.accounts.schemas import (
     AccountUpdateRequest,
     LoginRequest,
@@ -16,17 +20,10 @@ from app.accounts.schemas import (
     UserResponse,
 )
 from app.accounts.service import authenticate_user, register_user
-from app.accounts.tokens import create_login_session, decode_token, rotate_tokens
+from app.accounts.tokens import create_login_response, decode_token, rotate_tokens
 from app.core.dependencies import AppServices, ClientAddress, DatabaseSession
-from app.core.services import Services
 
 router = APIRouter(tags=["accounts"])
-
-# Mobile carriers put many users behind one address, so the limits per address are high.
-SIGNUP_ADDRESS_LIMIT = parse("300/hour")
-LOGIN_ADDRESS_LIMIT = parse("600/15 minutes")
-LOGIN_ACCOUNT_LIMIT = parse("100/hour")
-LOGIN_ACCOUNT_ADDRESS_LIMIT = parse("10/15 minutes")
 
 
 @router.post("/auth/signup")
@@ -34,21 +31,18 @@ def sign_up(
     request: SignupRequest, session: DatabaseSession, services: AppServices, address: ClientAddress
 ) -> LoginResponse:
     services.rate_limiter.record_attempt(SIGNUP_ADDRESS_LIMIT, "signup", address)
-    return _create_login_response(session, register_user(session, request), services)
+    user = register_user(session, request)
+    return create_login_response(session, user, services.settings.signing_key)
 
 
 @router.post("/auth/login")
 def log_in(
     request: LoginRequest, session: DatabaseSession, services: AppServices, address: ClientAddress
 ) -> LoginResponse:
-    limiter = services.rate_limiter
-    limiter.record_attempt(LOGIN_ADDRESS_LIMIT, "login", address)
-    limiter.record_attempt(LOGIN_ACCOUNT_ADDRESS_LIMIT, "login", request.email, address)
-    limiter.record_attempt(LOGIN_ACCOUNT_LIMIT, "login", request.email)
+    record_login_attempt(services.rate_limiter, request.email, address)
     user = authenticate_user(session, request)
-    limiter.clear_attempts(LOGIN_ACCOUNT_ADDRESS_LIMIT, "login", request.email, address)
-    limiter.clear_attempts(LOGIN_ACCOUNT_LIMIT, "login", request.email)
-    return _create_login_response(session, user, services)
+    clear_login_attempts(services.rate_limiter, request.email, address)
+    return create_login_response(session, user, services.settings.signing_key)
 
 
 @router.post("/auth/refresh")
@@ -73,8 +67,3 @@ async def get_account(user: AuthenticatedUser) -> UserResponse:
 async def update_account(request: AccountUpdateRequest, user: AuthenticatedUser) -> UserResponse:
     user.sqlmodel_update(request.model_dump(exclude_none=True, by_alias=False))
     return UserResponse.model_validate(user)
-
-
-def _create_login_response(session: Session, user: User, services: Services) -> LoginResponse:
-    tokens = create_login_session(session, user, services.settings.signing_key)
-    return LoginResponse(**dict(tokens), user=UserResponse.model_validate(user))

@@ -30,6 +30,10 @@ def validate_licence_no(licence_no: str) -> str:
     return licence_no
 
 
+def normalize_reset_code(code: object) -> object:
+    return normalize_text(code).replace(" ", "") if isinstance(code, str) else code
+
+
 def validate_time_zone(time_zone: str) -> str:
     if time_zone not in TIME_ZONES:
         raise ValueError("must be an IANA time zone name")
@@ -40,6 +44,7 @@ Email = Annotated[EmailStr, BeforeValidator(normalize_email)]
 Password = Annotated[str, Field(min_length=1, max_length=128)]
 NewPassword = Annotated[str, Field(min_length=8, max_length=128)]
 LicenceNo = Annotated[str, define_text(40), AfterValidator(validate_licence_no)]
+ResetCode = Annotated[str, Field(pattern=r"^[0-9]{6}$"), BeforeValidator(normalize_reset_code)]
 TimeZone = Annotated[str, AfterValidator(validate_time_zone)]
 
 
@@ -74,6 +79,30 @@ class AccountUpdateRequest(ApiSchema):
     time_zone: TimeZone | None = None
 
 
+class PasswordResetCodeRequest(ApiSchema):
+    email: Email
+
+
+class PasswordResetRequest(ApiSchema):
+    email: Email
+    code: ResetCode
+    new_password: NewPassword
+
+
+class PasswordChangeRequest(ApiSchema):
+    current_password: Password
+    new_password: NewPassword
+
+
+class AccountDeletionRequest(ApiSchema):
+    password: Password
+
+
+class RejectionRequest(ApiSchema):
+    reason: Annotated[str, define_text(1000)] | None = None
+    """Quoted in the mail to the professional."""
+
+
 class UserResponse(ApiSchema):
     id: UUID
     email: str
@@ -84,6 +113,11 @@ class UserResponse(ApiSchema):
     time_zone: str
     licence_no: str | None
     created_at: datetime
+
+
+class ProfessionalAccount(UserResponse):
+    is_licence_taken: bool
+    """Whether another active account has this licence number, which prevents approval."""
 
 
 class TokenPair(ApiSchema):

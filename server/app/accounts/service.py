@@ -37,6 +37,13 @@ def find_user_by_email(session: Session, email: str) -> User | None:
     return session.exec(select(User).where(User.email == email)).first()
 
 
+def lock_user(session: Session, user: User) -> None:
+    """Serialize this transaction with the user's other writes and with their deletion."""
+    statement = select(User.id).where(User.id == user.id).with_for_update(key_share=True)
+    if session.exec(statement).first() is None:
+        raise ApiError(ErrorCode.INVALID_TOKEN, "The account was deleted")
+
+
 def authenticate_user(session: Session, request: LoginRequest) -> User:
     user = find_user_by_email(session, request.email)
     is_valid = verify_password(request.password, user.password_hash if user else None)

@@ -8,7 +8,7 @@ from pydantic import SecretStr
 from sqlmodel import Session, col, delete, select
 
 from app.accounts.models import LoginSession, RefreshToken, User
-from app.accounts.schemas import TokenPair
+from app.accounts.schemas import LoginResponse, TokenPair, UserResponse
 from app.core.clock import get_current_time
 from app.core.errors import ApiError, ErrorCode
 
@@ -26,6 +26,11 @@ def create_login_session(session: Session, user: User, signing_key: SecretStr) -
     session.add(login_session)
     session.flush()
     return _issue_tokens(session, login_session, 0, signing_key)
+
+
+def create_login_response(session: Session, user: User, signing_key: SecretStr) -> LoginResponse:
+    tokens = create_login_session(session, user, signing_key)
+    return LoginResponse(**dict(tokens), user=UserResponse.model_validate(user))
 
 
 def rotate_tokens(session: Session, refresh_token: str, signing_key: SecretStr) -> TokenPair:

@@ -1,4 +1,7 @@
-from pydantic import SecretStr, field_validator
+from pathlib import Path
+from typing import Literal
+
+from pydantic import EmailStr, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MINIMUM_SIGNING_KEY_BYTES = 32
@@ -13,9 +16,26 @@ class DatabaseSettings(BaseSettings):
     database_pool_size: int = 10
 
 
-class Settings(DatabaseSettings):
-    signing_key: SecretStr
+class BrokerSettings(DatabaseSettings):
     redis_url: str = "redis://localhost:6379/0"
+
+
+class WorkerSettings(BrokerSettings):
+    """The settings of the Celery worker and beat."""
+
+    mail_from: EmailStr
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+
+
+class Settings(BrokerSettings):
+    """The settings of the API."""
+
+    signing_key: SecretStr
+    upload_directory: Path
 
     @field_validator("signing_key")
     @classmethod

@@ -1,4 +1,6 @@
+from collections.abc import Callable
 from dataclasses import dataclass
+from uuid import UUID
 
 from app.core.config import Settings
 from app.core.database import SessionFactory
@@ -12,3 +14,5 @@ class Services:
     settings: Settings
     create_session: SessionFactory
     rate_limiter: RateLimiter
+    start_mail_delivery: Callable[[UUID], None]
+    """Takes the ID of a committed `OutboxMail`."""
