@@ -1,5 +1,6 @@
 """Selects the communications of one patient or professional."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
@@ -26,7 +27,7 @@ from app.medications.models import Medication
 class CurrentMedication(NamedTuple):
     id: UUID
     product_id: UUID
-    substance_ids: list[UUID]
+    substance_ids: Sequence[UUID]
 
 
 def select_published_communications() -> SelectOfScalar[Communication]:

@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from sqlmodel import Session, col, delete
@@ -16,9 +17,10 @@ TEXT_FIELD_NAMES = {"type", "title_en", "title_ar", "summary_en", "summary_ar"}
 def insert_communication(
     session: Session, form: PublicationForm, document_id: UUID | None
 ) -> Communication:
-    communication = Communication()
-    _apply_form(session, communication, form, document_id)
+    _check_targets_exist(session, form)
+    communication = Communication(**_get_column_values(form, document_id))
     session.add(communication)
+    publish_event(session, EventType.COMMUNICATIONS, None)
     return communication
 
 
@@ -27,12 +29,14 @@ def revise_communication(
 ) -> None:
     if communication.withdrawn_at is not None:
         raise ApiError(ErrorCode.CONFLICT, f"Communication {communication.id} is withdrawn")
-    _apply_form(session, communication, form, document_id)
+    _check_targets_exist(session, form)
+    communication.sqlmodel_update(_get_column_values(form, document_id))
     communication.updated_at = get_current_time()
     if form.mark_unread:
         session.exec(
             delete(ReadReceipt).where(col(ReadReceipt.communication_id) == communication.id)
         )
+    publish_event(session, EventType.COMMUNICATIONS, None)
 
 
 def mark_withdrawn(session: Session, communication: Communication) -> None:
@@ -48,20 +52,14 @@ def lock_communication(session: Session, communication_id: UUID) -> Communicatio
     return communication
 
 
-def _apply_form(
-    session: Session,
-    communication: Communication,
-    form: CommunicationForm,
-    document_id: UUID | None,
-) -> None:
-    _check_targets_exist(session, form)
-    publish_event(session, EventType.COMMUNICATIONS, None)
-    communication.sqlmodel_update(form.model_dump(include=TEXT_FIELD_NAMES, by_alias=False))
-    communication.product_ids = list(dict.fromkeys(form.product_ids))
-    communication.substance_ids = list(dict.fromkeys(form.substance_ids))
+def _get_column_values(form: CommunicationForm, document_id: UUID | None) -> dict[str, Any]:
+    values = form.model_dump(include=TEXT_FIELD_NAMES, by_alias=False)
+    values["product_ids"] = list(dict.fromkeys(form.product_ids))
+    values["substance_ids"] = list(dict.fromkeys(form.substance_ids))
     if form.link_url or document_id:
-        communication.link_url = str(form.link_url) if form.link_url else None
-        communication.document_id = document_id
+        values["link_url"] = str(form.link_url) if form.link_url else None
+        values["document_id"] = document_id
+    return values
 
 
 def _check_targets_exist(session: Session, form: CommunicationForm) -> None:
