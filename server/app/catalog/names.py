@@ -11,6 +11,7 @@ from rapidfuzz.distance import OSA
 from sqlmodel import Session, delete, insert
 
 from app.catalog.models import CatalogName, Product, Substance, VocabularyTerm
+from app.catalog.trade_names import list_brand_names
 from app.core.database import match_any
 from app.core.text import list_name_variants
 
@@ -41,7 +42,7 @@ def normalize_names(names: Iterable[str]) -> set[str]:
     return {variant for name in names for variant in list_name_variants(name)}
 
 
-def _list_names(record: NamedRecord) -> list[str]:
+def list_names(record: NamedRecord) -> list[str]:
     if isinstance(record, Product):
         return [record.trade_name, record.name_ar or ""]
     if isinstance(record, Substance):
@@ -49,23 +50,34 @@ def _list_names(record: NamedRecord) -> list[str]:
     return [record.name_en, record.name_ar, *record.synonyms] if record.kinds else []
 
 
+def _list_short_names(record: NamedRecord) -> list[str]:
+    """Return the names without salts, strengths and dose forms, which many records share."""
+    if isinstance(record, Product):
+        return [brand for name in list_names(record) for brand in list_brand_names(name) or [name]]
+    return [record.name_en, record.name_ar] if isinstance(record, Substance) else []
+
+
 def _create_name_rows(record: NamedRecord) -> list[dict[str, Any]]:
-    full_names = normalize_names(_list_names(record))
+    short_names = normalize_names(_list_short_names(record))
+    full_names = short_names | normalize_names(list_names(record))
     # Indexing from each later word lets "extra" find "Panadol Extra".
     later_words = {
         name[index + 1 :]
-        for name in full_names
+        for name in short_names
         for index, character in enumerate(name)
         if character == " " and name[index + 1].isalpha()
     }
-    names = full_names if isinstance(record, VocabularyTerm) else full_names | later_words
+    # Nobody types a whole register description, and its variants would dominate the index.
+    typo_tolerant_names = short_names if isinstance(record, Product) else full_names
     return [
         {
             "name": name,
             "owner_id": record.id,
             "owner_table": record.__tablename__,
             "is_full_name": name in full_names,
-            "deletion_variants": list_deletion_variants(name) if name in full_names else [],
+            "deletion_variants": list_deletion_variants(name)
+            if name in typo_tolerant_names
+            else [],
         }
-        for name in names
+        for name in full_names | later_words
     ]

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlmodel import Session, col, or_, select
 
 from app.catalog.models import CatalogName, Product, SafetySection, Substance
+from app.catalog.ordering import PRESENTATION_ORDER
 from app.catalog.schemas import (
     ContentSource,
     ProductDetail,
@@ -11,9 +12,9 @@ from app.catalog.schemas import (
     SectionResponse,
     SubstanceSummary,
 )
+from app.catalog.trade_names import extract_brand_name
 from app.core.database import match_any, match_overlap
 from app.core.errors import ApiError, ErrorCode
-from app.core.text import normalize_text
 
 MAXIMUM_VARIANT_COUNT = 30
 
@@ -113,12 +114,12 @@ def _load_variants(session: Session, product: Product) -> Sequence[Product]:
         select(Product)
         .join(CatalogName, col(CatalogName.owner_id) == Product.id)
         .where(
-            CatalogName.name == normalize_text(product.trade_name),
+            CatalogName.name == extract_brand_name(product.trade_name),
             CatalogName.is_full_name,
             Product.id != product.id,
             col(Product.retired_at).is_(None),
         )
-        .order_by(col(Product.dose_form), col(Product.strength), col(Product.id))
+        .order_by(*PRESENTATION_ORDER)
         .limit(MAXIMUM_VARIANT_COUNT)
     )
     return session.exec(statement).all()

@@ -1,49 +1,143 @@
+import re
+import unicodedata
+from decimal import Decimal
+from typing import Any
+
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import array
 from sqlmodel import Session, col, func, select
+from sqlmodel.sql.expression import SelectOfScalar
 
+from app.catalog.enums import RecordOrigin
 from app.catalog.models import CatalogName, Product, Substance
+from app.catalog.names import is_one_typo_apart, list_deletion_variants, list_names
+from app.catalog.ordering import (
+    HAS_UNASSESSED_SUBSTANCE,
+    PRESENTATION_ORDER,
+    STRENGTH_IN_MILLIGRAMS,
+    TRADE_NAME_WITHOUT_STRENGTH,
+)
 from app.catalog.products import summarize_products
 from app.catalog.schemas import ProductSearchResponse, SearchField
+from app.catalog.trade_names import extract_brand_name, list_dose_forms
+from app.core.database import match_overlap
 from app.core.pagination import PageRange, fetch_page
-from app.core.text import normalize_text
+from app.core.text import list_name_variants, normalize_text
+
+MINIMUM_QUERY_LENGTH = 2
+LAST_CODE_POINT = "\U0010ffff"
+STRENGTH_PATTERN = re.compile(r"(\d+(?:\.\d+)?) ?(g|جم|جرام|غرام)?")
 
 
 def search_products(
     session: Session, query: str, search_field: SearchField | None, page_range: PageRange
 ) -> ProductSearchResponse:
-    prefix = normalize_text(query)
-    if not prefix:
+    """Match the name in `query`. A strength or dose form after it changes only the order."""
+    name = extract_brand_name(query)
+    if len(name) < MINIMUM_QUERY_LENGTH:
+        name = normalize_text(query)
+    if len(name) < MINIMUM_QUERY_LENGTH:
         return ProductSearchResponse(items=[], total_count=0)
-    has_prefix = (col(CatalogName.name) >= prefix) & (col(CatalogName.name) < prefix + "\U0010ffff")
-    rank = sa.case(
-        (~col(CatalogName.is_full_name), 2), (col(CatalogName.name) != prefix, 1), else_=0
-    )
-    matches = (
-        sa.select(col(Product.id), rank.label("rank")).select_from(CatalogName).where(has_prefix)
-    )
-    matches_by_field = {
-        SearchField.TRADE_NAME: matches.join(Product, col(Product.id) == CatalogName.owner_id),
-        SearchField.SUBSTANCE: matches.join(
-            Product, col(Product.substance_ids).bool_op("@>")(array([col(CatalogName.owner_id)]))
-        ).where(col(CatalogName.owner_table) == Substance.__tablename__),
-    }
-    search_fields = [search_field] if search_field else list(SearchField)
-    all_matches = sa.union_all(*(matches_by_field[field] for field in search_fields)).subquery()
-    statement = (
+
+    # The name as typed comes first: in الداكتون, the first two letters are not an article.
+    prefixes = sorted(list_name_variants(name), key=len, reverse=True)
+    for prefix in prefixes:
+        statement = _select_products(prefix, query, search_field)
+        products, total_count = fetch_page(session, statement, page_range)
+        if total_count:
+            items = summarize_products(session, products)
+            return ProductSearchResponse(items=items, total_count=total_count)
+    suggestion = _suggest_name(session, prefixes, search_field)
+    return ProductSearchResponse(items=[], total_count=0, suggestion=suggestion)
+
+
+def _select_products(
+    prefix: str, query: str, search_field: SearchField | None
+) -> SelectOfScalar[Product]:
+    name = col(CatalogName.name)
+    matches = _select_matches((name >= prefix) & (name < prefix + LAST_CODE_POINT), search_field)
+    match_rank = sa.case((~matches.c.is_full_name, 2), (matches.c.name != prefix, 1), else_=0)
+    return (
         select(Product)
-        .join(all_matches, all_matches.c.id == Product.id)
-        .where(col(Product.retired_at).is_(None))
+        .join(matches, matches.c.product_id == Product.id)
         .group_by(col(Product.id))
         .order_by(
-            func.min(all_matches.c.rank),
+            *_list_description_keys(query, matches),
+            func.min(match_rank),
+            HAS_UNASSESSED_SUBSTANCE,
+            func.bool_or(matches.c.owner_id == Product.id).desc(),
             func.cardinality(Product.substance_ids),
-            col(Product.trade_name),
-            col(Product.strength),
-            col(Product.id),
+            col(Product.origin) == RecordOrigin.REGISTER,
+            TRADE_NAME_WITHOUT_STRENGTH,
+            *PRESENTATION_ORDER,
         )
     )
-    products, total_count = fetch_page(session, statement, page_range)
-    return ProductSearchResponse(
-        items=summarize_products(session, products), total_count=total_count
+
+
+def _select_matches(
+    name_condition: sa.ColumnElement[bool], search_field: SearchField | None
+) -> sa.Subquery:
+    """Pair each name that meets `name_condition` with the current products that it stands for."""
+    names: sa.Select[Any, Any, Any, Any] = (
+        sa.select(
+            col(Product.id).label("product_id"),
+            col(CatalogName.name),
+            col(CatalogName.owner_id),
+            col(CatalogName.is_full_name),
+        )
+        .select_from(CatalogName)
+        .where(name_condition, col(Product.retired_at).is_(None))
     )
+    contains_owner = col(Product.substance_ids).bool_op("@>")(array([col(CatalogName.owner_id)]))
+    matches_by_field = {
+        SearchField.TRADE_NAME: names.join(Product, col(Product.id) == CatalogName.owner_id),
+        SearchField.SUBSTANCE: names.join(Product, contains_owner).where(
+            col(CatalogName.owner_table) == Substance.__tablename__
+        ),
+    }
+    search_fields = [search_field] if search_field else list(SearchField)
+    return sa.union_all(*(matches_by_field[field] for field in search_fields)).subquery()
+
+
+def _list_description_keys(query: str, matches: sa.Subquery) -> list[sa.ColumnElement[Any]]:
+    """Return sort keys that put the strength and the dose form in `query` first."""
+    keys: list[sa.ColumnElement[Any]] = []
+    if strength := STRENGTH_PATTERN.search(_normalize_numbers(query)):
+        number, gram_unit = strength.groups()
+        milligrams = Decimal(number) * (1000 if gram_unit else 1)
+        has_number = col(Product.strength).regexp_match(
+            rf"(^|[^0-9.]){re.escape(number)}(?![0-9.])"
+        )
+        has_number_in_name = func.bool_or(
+            matches.c.name.startswith(normalize_text(query), autoescape=True)
+        )
+        is_equal = func.coalesce(milligrams == STRENGTH_IN_MILLIGRAMS, False)
+        keys.append((is_equal | has_number | has_number_in_name).desc())
+    if dose_forms := list_dose_forms(query):
+        keys.append(col(Product.dose_form) != dose_forms[-1])
+    return keys
+
+
+def _normalize_numbers(query: str) -> str:
+    """Unlike `normalize_text`, keep the decimal separator."""
+    text = re.sub(r"\d", lambda digit: str(unicodedata.digit(digit[0])), query.casefold())
+    return re.sub("[,٫]", ".", re.sub("[,٬](?=[0-9]{3})", "", text))
+
+
+def _suggest_name(
+    session: Session, typed_names: list[str], search_field: SearchField | None
+) -> str | None:
+    """Return the name that is one typo away and has the most products."""
+    typo_keys = {key for name in typed_names for key in list_deletion_variants(name)}
+    matches = _select_matches(match_overlap(CatalogName.deletion_variants, typo_keys), search_field)
+    candidates = (
+        select(matches.c.name, matches.c.owner_id)
+        .group_by(matches.c.name, matches.c.owner_id)
+        .order_by(func.count().desc(), matches.c.name, matches.c.owner_id)
+    )
+    for name, owner_id in session.exec(candidates).all():
+        if any(is_one_typo_apart(name, typed_name) for typed_name in typed_names):
+            owner = session.get(Substance, owner_id) or session.get_one(Product, owner_id)
+            spellings = (item for item in list_names(owner) if name in list_name_variants(item))
+            return next(spellings, str(name).title())
+    return None
