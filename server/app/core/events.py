@@ -7,6 +7,8 @@ from sqlmodel import Session, func, select
 from app.core.schemas import ApiSchema
 
 EVENT_CHANNEL = "tiryaq_events"
+# A NOTIFY payload must be under 8000 bytes, and each user ID takes 39.
+MAXIMUM_USER_IDS_PER_EVENT = 200
 
 
 class EventType(StrEnum):
@@ -16,6 +18,7 @@ class EventType(StrEnum):
     RECORDS = "records"
     GRANTS = "grants"
     SHARED_PATIENTS = "sharedPatients"
+    PRESCRIPTIONS = "prescriptions"
     CATALOG = "catalog"
     COMMUNICATIONS = "communications"
 
@@ -27,5 +30,13 @@ class Event(ApiSchema):
 
 def publish_event(session: Session, event_type: EventType, user_ids: Iterable[UUID] | None) -> None:
     """Notify `user_ids`, or every user when it is None, once the transaction commits."""
-    event = Event(type=event_type, user_ids=None if user_ids is None else list(user_ids))
-    session.exec(select(func.pg_notify(EVENT_CHANNEL, event.model_dump_json())))
+    for batch in [None] if user_ids is None else _split_user_ids(list(user_ids)):
+        event = Event(type=event_type, user_ids=batch)
+        session.exec(select(func.pg_notify(EVENT_CHANNEL, event.model_dump_json())))
+
+
+def _split_user_ids(user_ids: list[UUID]) -> list[list[UUID]]:
+    return [
+        user_ids[index : index + MAXIMUM_USER_IDS_PER_EVENT]
+        for index in range(0, len(user_ids), MAXIMUM_USER_IDS_PER_EVENT)
+    ]

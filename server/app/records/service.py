@@ -10,6 +10,10 @@ from app.accounts.models import User
 from app.core.clock import get_current_time
 from app.core.errors import ApiError, ErrorCode
 from app.core.events import EventType, publish_event
+from app.grants.notifications import notify_grantees
+from app.medications.models import Medication
+from app.profiles.kinds import ProfileSection
+from app.profiles.models import ProfileEntry
 from app.records.models import PatientRecord
 
 RecordT = TypeVar("RecordT", bound=PatientRecord)
@@ -18,6 +22,11 @@ RecordT = TypeVar("RecordT", bound=PatientRecord)
 def select_records(model: type[RecordT], patient_id: UUID) -> SelectOfScalar[RecordT]:
     """Select the patient's records, without tombstones."""
     return select(model).where(model.patient_id == patient_id, col(model.deleted_at).is_(None))
+
+
+def lock_user(session: Session, user_id: UUID) -> None:
+    """Serialize one user's writes until the commit, including two inserts of the same ID."""
+    session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
 
 
 def save_record(
@@ -32,10 +41,7 @@ def save_record(
     The later `updated_at` wins, and a deletion wins over every edit.
     """
     model = type(record)
-    # The lock serializes one patient's writes, including two inserts of the same ID.
-    session.exec(
-        select(User.id).where(User.id == record.patient_id).with_for_update(key_share=True)
-    )
+    lock_user(session, record.patient_id)
     stored_record = session.get(model, {"patient_id": record.patient_id, "id": record.id})
     latest_allowed_time = get_current_time()
 
@@ -51,7 +57,21 @@ def save_record(
 
     record.updated_at = min(record.updated_at, latest_allowed_time)
     publish_event(session, EventType.RECORDS, [record.patient_id])
+    # An entry whose kind changes leaves one section and enters another.
+    if changed_sections := _get_sections(stored_record) | _get_sections(record):
+        notify_grantees(session, record.patient_id, changed_sections)
     return session.merge(record)
+
+
+def _get_sections(record: PatientRecord | None) -> set[ProfileSection]:
+    """Return the sections that show `record`. Tombstones and dose logs are never shared."""
+    match record:
+        case ProfileEntry(deleted_at=None):
+            return {ProfileSection(record.kind)}
+        case Medication(deleted_at=None):
+            return {ProfileSection.MEDICATIONS}
+        case _:
+            return set()
 
 
 def _check_record_limit(session: Session, record: PatientRecord, record_limit: int) -> None:

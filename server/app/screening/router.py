@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from app.accounts.dependencies import Patient, PatientOrProfessional
 from app.accounts.models import Role
 from app.core.dependencies import DatabaseSession
-from app.core.errors import ApiError, ErrorCode
+from app.grants.access import require_active_grant
 from app.profiles.kinds import ALL_SECTIONS
 from app.screening.schemas import PatientAssessments, ScreeningRequest, ScreeningResult
 from app.screening.service import assess_medications, screen_products, screen_products_for_patient
@@ -20,9 +20,12 @@ def run_screening(
     audience = Audience.PATIENT if user.role == Role.PATIENT else Audience.PROFESSIONAL
     if request.patient_id is None:
         return screen_products(session, request.product_ids, audience)
-    if request.patient_id != user.id or user.role != Role.PATIENT:
-        raise ApiError(ErrorCode.ACCESS_ENDED, "There is no active grant for patientId")
-    return screen_products_for_patient(session, request.product_ids, user, ALL_SECTIONS, audience)
+    if user.role == Role.PATIENT and request.patient_id == user.id:
+        patient, sections = user, ALL_SECTIONS
+    else:
+        patient, grant = require_active_grant(session, user.id, request.patient_id)
+        sections = grant.shared_sections
+    return screen_products_for_patient(session, request.product_ids, patient, sections, audience)
 
 
 @router.get("/assessments")
