@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
-revision = "0002"
-down_revision = "0001"
+revision = "0003"
+down_revision = "0002"
 
 # A trigger covers every way in which a login session ends, cascading deletes included. The payload
 # is an `Event` of app/core/events.py, on which the user's sockets check their login session.
