@@ -24,3 +24,8 @@ def list_name_variants(name: str) -> set[str]:
     """Return the normalized `name`, with and without Arabic definite articles."""
     normalized_name = normalize_text(name)
     return {normalized_name, ARABIC_ARTICLE_PATTERN.sub("", normalized_name)} - {""}
+
+
+def lowercase_initial(name: str) -> str:
+    """Lowercase the first letter of `name` unless it starts an abbreviation."""
+    return name[0].lower() + name[1:] if name[1:2].islower() else name

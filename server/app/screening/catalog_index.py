@@ -1,10 +1,18 @@
 from collections import defaultdict
+from collections.abc import Iterable
 from uuid import UUID
 
 from app.catalog.enums import TermCategory
+from app.profiles.kinds import ALLERGY_KINDS, ProfileKind
+from app.screening.condition_codes import is_disease_code, list_code_lineage
 from app.screening.inputs import Catalog, Product, Section, Substance, Term
 
 Concept = Term | Substance | Product
+
+# Each of these describes the patient today, so a term means the same under any of them.
+PRESENT_STATE_KINDS = frozenset(
+    {ProfileKind.CONDITION, ProfileKind.RISK_FACTOR, ProfileKind.LIFESTYLE}
+)
 
 
 class CatalogIndex:
@@ -25,9 +33,39 @@ class CatalogIndex:
         for section in sorted(catalog.sections, key=lambda section: section.id):
             self.sections_by_owner[section.substance_id or section.product_id].append(section)
 
+        self.trigger_codes_by_ancestor: dict[str, set[str]] = {}
+        for code in {code for section in catalog.sections for code in section.condition_codes}:
+            for ancestor_code in list_code_lineage(code):
+                self.trigger_codes_by_ancestor.setdefault(ancestor_code, set()).add(code)
+
+        # Cirrhosis implies liver disease and is a type of it. Bypass surgery implies coronary
+        # disease, but is not a type of it.
+        self.type_codes_by_code: dict[str, set[str]] = {}
+        for term in catalog.terms:
+            for implied_code in term.implied_codes:
+                if is_disease_code(term.code) and is_disease_code(implied_code):
+                    self.type_codes_by_code.setdefault(implied_code, set()).add(term.code)
+
         concepts: list[Concept] = [*catalog.terms, *catalog.substances, *catalog.products]
         concepts_by_id = {concept.id: concept for concept in concepts}
         self.concepts_by_name: dict[str, list[Concept]] = {}
         for name, owner_id in sorted(catalog.names):
             if owner_id in concepts_by_id:
                 self.concepts_by_name.setdefault(name, []).append(concepts_by_id[owner_id])
+
+    def find_concepts(self, names: Iterable[str], kind: ProfileKind) -> list[Concept]:
+        """Return the concepts that have one of the normalized `names` and are valid for `kind`."""
+        return [
+            concept
+            for name in sorted(names)
+            for concept in self.concepts_by_name.get(name, [])
+            if is_valid_for_kind(concept, kind)
+        ]
+
+
+def is_valid_for_kind(concept: Concept, kind: ProfileKind) -> bool:
+    if not isinstance(concept, Term):
+        return kind in ALLERGY_KINDS
+    if kind in PRESENT_STATE_KINDS:
+        return not PRESENT_STATE_KINDS.isdisjoint(concept.kinds)
+    return kind in concept.kinds

@@ -3,8 +3,9 @@
 from app.profiles.kinds import ALLERGY_KINDS, ProfileSection
 from app.screening.catalog_index import CatalogIndex
 from app.screening.medicines import ResolvedMedicine
-from app.screening.resolution import ResolvedEntry, suggest_concepts
+from app.screening.resolution import ResolvedEntry
 from app.screening.schemas import GapReason, UnassessedInput
+from app.screening.suggestions import suggest_concepts
 
 SECTIONS_REQUIRED_FOR_GREEN = {
     ProfileSection.ALLERGY,

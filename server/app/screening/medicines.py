@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import date, timedelta
+from functools import cached_property
 
 from app.screening.catalog_index import CatalogIndex
 from app.screening.inputs import Medicine, Product, Section, Substance
@@ -20,7 +21,13 @@ class ResolvedMedicine:
     def is_assessed(self) -> bool:
         return bool(self.substances) and not self.unassessed_substances
 
-    @property
+    @cached_property
+    def route_sections(self) -> list[Section]:
+        """The product's own sections, and those of its substances that cover its route."""
+        route = self.product.route if self.product else None
+        return [item for item in self.sections if item.product_id or route in item.routes]
+
+    @cached_property
     def washout_days(self) -> int:
         return max((substance.washout_days for substance in self.substances), default=0)
 

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from datetime import date
 from itertools import combinations, product
 from typing import Any, NamedTuple
+from uuid import UUID
 
 from app.catalog.enums import Severity
 from app.profiles.kinds import ProfileSection
@@ -34,6 +35,12 @@ class Ingredient(NamedTuple):
     route: str
 
 
+class Interaction(NamedTuple):
+    first: Ingredient
+    second: Ingredient
+    rule: Rule
+
+
 def find_pair_findings(
     medicines: list[ResolvedMedicine], rules: list[Rule], today: date, audience: Audience
 ) -> Iterator[Finding]:
@@ -44,55 +51,65 @@ def find_pair_findings(
         if medicine.product
         for substance in medicine.substances
     ]
-    rules_by_index_pair = _match_rules(ingredients, rules)
-    for (first_index, first), (second_index, second) in combinations(enumerate(ingredients), 2):
-        if first.medicine is second.medicine or not first.medicine.is_subject:
+    yield from _find_duplicates(ingredients, today)
+    yield from _find_interactions(ingredients, rules, today, audience)
+
+
+def _find_duplicates(ingredients: list[Ingredient], today: date) -> Iterator[Finding]:
+    for first, second in combinations(ingredients, 2):
+        is_duplicate = first.substance.id == second.substance.id and _is_compared(first, second)
+        # Without washout: changing from one strength to another is not a duplicate.
+        if is_duplicate and have_overlapping_periods(first.medicine, 0, second.medicine, 0, today):
+            yield _create_duplicate_finding(first, second)
+
+
+def _find_interactions(
+    ingredients: list[Ingredient], rules: list[Rule], today: date, audience: Audience
+) -> Iterator[Finding]:
+    # Two products with the same two substances match each substance pair in both directions.
+    candidates_by_pair: dict[frozenset[UUID], list[Interaction]] = defaultdict(list)
+    for interaction in _match_rules(ingredients, rules):
+        first, second, _ = interaction
+        if first.substance.id == second.substance.id or not _is_compared(first, second):
             continue
-        if first.substance.id == second.substance.id:
-            # Without washout: changing from one strength to another is not a duplicate.
-            if have_overlapping_periods(first.medicine, 0, second.medicine, 0, today):
-                yield _create_duplicate_finding(first, second)
-            continue
-        matching_rules = rules_by_index_pair.get((first_index, second_index))
-        if matching_rules and have_overlapping_periods(
+        if have_overlapping_periods(
             first.medicine,
             first.substance.washout_days,
             second.medicine,
             second.substance.washout_days,
             today,
         ):
-            rule = _select_rule(matching_rules, {first.substance.code, second.substance.code})
-            yield _create_interaction_finding(first, second, rule, audience)
+            medicine_ids = [first.medicine.medicine.id, second.medicine.medicine.id]
+            pair_key = frozenset([*medicine_ids, first.substance.id, second.substance.id])
+            candidates_by_pair[pair_key].append(interaction)
+    for candidates in candidates_by_pair.values():
+        yield _create_interaction_finding(*max(candidates, key=_rank_interaction), audience)
 
 
-def _match_rules(
-    ingredients: list[Ingredient], rules: list[Rule]
-) -> dict[tuple[int, int], list[Rule]]:
-    """Group `rules` by the ascending pair of indexes into `ingredients` that they match."""
+def _is_compared(first: Ingredient, second: Ingredient) -> bool:
+    return first.medicine.is_subject and first.medicine is not second.medicine
+
+
+def _match_rules(ingredients: list[Ingredient], rules: list[Rule]) -> Iterator[Interaction]:
+    """Yield each pair that a rule matches in either direction, in the order of `ingredients`."""
     indexes_by_code: dict[str, list[int]] = defaultdict(list)
     for index, ingredient in enumerate(ingredients):
         for code in [ingredient.substance.code, *ingredient.substance.class_codes]:
             indexes_by_code[code].append(index)
 
-    rules_by_index_pair: dict[tuple[int, int], list[Rule]] = defaultdict(list)
     for rule in rules:
         for index_a, index_b in product(indexes_by_code[rule.code_a], indexes_by_code[rule.code_b]):
             route_a, route_b = ingredients[index_a].route, ingredients[index_b].route
             if route_a in rule.routes_a and route_b in rule.routes_b:
-                rules_by_index_pair[min(index_a, index_b), max(index_a, index_b)].append(rule)
-    return rules_by_index_pair
+                first_index, second_index = sorted([index_a, index_b])
+                yield Interaction(ingredients[first_index], ingredients[second_index], rule)
 
 
-def _select_rule(rules: list[Rule], substance_codes: set[str]) -> Rule:
-    """Select the most severe rule; on a tie, the one that names substances rather than classes."""
-    return max(
-        rules,
-        key=lambda rule: (
-            SEVERITY_RANKS[rule.severity],
-            len(substance_codes & {rule.code_a, rule.code_b}),
-            rule.id,
-        ),
-    )
+def _rank_interaction(interaction: Interaction) -> tuple[int, int, UUID, str]:
+    """Rank by severity; on a tie, prefer the rule that names substances rather than classes."""
+    first, second, rule = interaction
+    named_codes = {first.substance.code, second.substance.code} & {rule.code_a, rule.code_b}
+    return SEVERITY_RANKS[rule.severity], len(named_codes), rule.id, first.substance.code
 
 
 def _create_duplicate_finding(first: Ingredient, second: Ingredient) -> Finding:

@@ -3,6 +3,7 @@
 from enum import Enum, auto
 from typing import NamedTuple
 
+from app.core.text import lowercase_initial
 from app.profiles.kinds import ProfileKind
 from app.screening.inputs import Substance, Term
 from app.screening.resolution import ResolvedEntry
@@ -46,16 +47,12 @@ DUPLICATE_DETAIL = Text(
 
 def describe_entry(entry: ResolvedEntry, audience: Audience) -> Text:
     reasons = PATIENT_REASONS if audience == Audience.PATIENT else PROFESSIONAL_REASONS
-    template = reasons[entry.entry.kind]
-    is_mid_sentence = not template.en.endswith(": {}")
-    name_en = entry.name_en
-    if is_mid_sentence and name_en.casefold().replace(" ", "-") in entry.codes:
-        name_en = _lowercase_initial(name_en)
-    return Text(template.en.format(name_en), template.ar.format(_isolate_text(entry.name_ar)))
+    template = reasons[entry.kind]
+    return Text(template.en.format(entry.name_en), template.ar.format(_isolate_text(entry.name_ar)))
 
 
 def describe_ingredient(substance: Substance, substance_class: Term | None) -> Text:
-    name_en, name_ar = _lowercase_initial(substance.name_en), _isolate_text(substance.name_ar)
+    name_en, name_ar = lowercase_initial(substance.name_en), _isolate_text(substance.name_ar)
     if substance_class is None:
         return Text(f"This medicine contains {name_en}.", f"يحتوي هذا الدواء على {name_ar}.")
     return Text(
@@ -80,15 +77,10 @@ def describe_interaction(first_name: str, second_name: str) -> Text:
 
 def describe_duplicate(first_name: str, second_name: str, substance: Substance) -> Text:
     return Text(
-        f"{first_name} and {second_name} both contain {_lowercase_initial(substance.name_en)}",
+        f"{first_name} and {second_name} both contain {lowercase_initial(substance.name_en)}",
         f"يحتوي كل من {_isolate_text(first_name)} و{_isolate_text(second_name)} "
         f"على {_isolate_text(substance.name_ar)}",
     )
-
-
-def _lowercase_initial(name: str) -> str:
-    """Lowercase the first letter of `name` unless it starts an abbreviation."""
-    return name[0].lower() + name[1:] if name[1:2].islower() else name
 
 
 def _isolate_text(text: str) -> str:
