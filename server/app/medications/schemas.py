@@ -74,8 +74,12 @@ class DoseLogRequest(VersionedSchema):
     status: DoseStatus
     acted_at: Timestamp | None = None
     snoozed_until: Timestamp | None = None
-    dose_amount: DoseAmount | None = Field(default=None, description="Default: the medication's.")
-    dose_unit: DoseUnit | None = Field(default=None, description="Default: the medication's.")
+    dose_amount: DoseAmount | None = Field(
+        default=None, description="Default: as logged, or else the medication's."
+    )
+    dose_unit: DoseUnit | None = Field(
+        default=None, description="Default: as logged, or else the medication's."
+    )
 
 
 class DoseLogResponse(DoseLogRequest):

@@ -1,6 +1,7 @@
+from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import Session
+from sqlmodel import Session, select
 
 from app.catalog.products import load_product_summaries, require_product_summaries
 from app.core.errors import ApiError, ErrorCode
@@ -44,14 +45,35 @@ def store_dose_log(
     if medication is None:
         message = f"medicationId {request.medication_id} does not exist"
         raise ApiError(ErrorCode.UNKNOWN_MEDICATION, message)
+    default_amount, default_unit = _load_default_dose(session, medication, dose_log_id)
     dose_log = DoseLog(id=dose_log_id, patient_id=patient_id, **dict(request))
-    dose_log.dose_amount = request.dose_amount or medication.dose_amount
-    dose_log.dose_unit = request.dose_unit or medication.dose_unit
-    return save_record(session, dose_log, can_replace=_can_replace_dose_log)
+    dose_log.dose_amount = request.dose_amount or default_amount
+    dose_log.dose_unit = request.dose_unit or default_unit
+
+    stored_log = save_record(
+        session, dose_log, can_replace=lambda log, stored: not _takes_precedence(stored, log)
+    )
+    if _takes_precedence(dose_log, stored_log):
+        dose_log.updated_at = stored_log.updated_at + timedelta(milliseconds=1)
+        return save_record(session, dose_log)
+    return stored_log
 
 
-def _can_replace_dose_log(dose_log: DoseLog, stored_log: DoseLog) -> bool:
-    """Reject a miss or a snooze from a device that has not yet seen the dose being recorded."""
-    is_recorded = stored_log.status in (DoseStatus.TAKEN, DoseStatus.SKIPPED)
-    is_snooze = dose_log.status == DoseStatus.PENDING and dose_log.snoozed_until is not None
-    return not (is_recorded and (is_snooze or dose_log.status == DoseStatus.MISSED))
+def _load_default_dose(
+    session: Session, medication: Medication, dose_log_id: UUID
+) -> tuple[float, str]:
+    """Return the dose already logged, which editing the medication must not change."""
+    statement = select(DoseLog.dose_amount, DoseLog.dose_unit).where(
+        DoseLog.patient_id == medication.patient_id, DoseLog.id == dose_log_id
+    )
+    return session.exec(statement).first() or (medication.dose_amount, medication.dose_unit)
+
+
+def _takes_precedence(dose_log: DoseLog, other_log: DoseLog) -> bool:
+    """A taken or skipped dose wins over a miss or a snooze, whatever their `updated_at`.
+
+    The miss or snooze comes from a device that had not yet seen the dose being recorded.
+    """
+    is_recorded = dose_log.status in (DoseStatus.TAKEN, DoseStatus.SKIPPED)
+    is_snooze = other_log.status == DoseStatus.PENDING and other_log.snoozed_until is not None
+    return is_recorded and (is_snooze or other_log.status == DoseStatus.MISSED)
