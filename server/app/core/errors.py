@@ -17,6 +17,7 @@ logger = logging.getLogger(__name__)
 class ErrorCode(StrEnum):
     BAD_REQUEST = "badRequest"
     INVALID_TOKEN = "invalidToken"
+    ACCOUNT_DELETED = "accountDeleted"
     INVALID_CREDENTIALS = "invalidCredentials"
     INCORRECT_PASSWORD = "incorrectPassword"
     INVALID_RESET_CODE = "invalidResetCode"
@@ -42,6 +43,7 @@ class ErrorCode(StrEnum):
 STATUS_BY_ERROR_CODE = {
     ErrorCode.BAD_REQUEST: HTTPStatus.BAD_REQUEST,
     ErrorCode.INVALID_TOKEN: HTTPStatus.UNAUTHORIZED,
+    ErrorCode.ACCOUNT_DELETED: HTTPStatus.UNAUTHORIZED,
     ErrorCode.INVALID_CREDENTIALS: HTTPStatus.UNAUTHORIZED,
     ErrorCode.INCORRECT_PASSWORD: HTTPStatus.FORBIDDEN,
     ErrorCode.INVALID_RESET_CODE: HTTPStatus.UNPROCESSABLE_ENTITY,
