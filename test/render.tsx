@@ -10,7 +10,7 @@ import type { Services } from '@/services/services';
 
 import { createFakeLayoutDirection, createFakeServices } from './fakes/services';
 
-interface RenderOptions {
+export interface RenderOptions {
   /** The stored language, or null for a first launch. */
   language?: Language | null;
   services?: Partial<Services>;

@@ -1,0 +1,3 @@
+export { AppStack as default } from '@/ui/navigation/app-stack';
+
+export const unstable_settings = { anchor: 'welcome' };

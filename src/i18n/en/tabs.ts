@@ -1,0 +1,10 @@
+export const tabs = {
+  today: 'Today',
+  medications: 'Medications',
+  profile: 'Profile',
+  alerts: 'Alerts',
+  more: 'More',
+  search: 'Search',
+  patients: 'Patients',
+  screen: 'Screen',
+} as const;

@@ -1,0 +1,3 @@
+export function ReminderEffects(): null {
+  return null;
+}
