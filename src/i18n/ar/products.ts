@@ -1,1 +1,32 @@
-export const products = {} as const;
+export const products = {
+  doseForm: {
+    tablet: 'أقراص',
+    capsule: 'كبسولات',
+    liquid: 'سائل',
+    powder: 'مسحوق',
+    injection: 'حقن',
+    inhaler: 'بخاخ استنشاق',
+    cream: 'كريم',
+    gel: 'جل',
+    ointment: 'مرهم',
+    drops: 'قطرات',
+    spray: 'رذاذ',
+    patch: 'لصقة',
+    suppository: 'تحاميل',
+    other: 'شكل آخر',
+  },
+  route: {
+    oral: 'عن طريق الفم',
+    sublingual: 'تحت اللسان',
+    injection: 'بالحقن',
+    rectal: 'عن طريق الشرج',
+    transdermal: 'عبر الجلد',
+    topical: 'على الجلد',
+    inhaled: 'بالاستنشاق',
+    nasal: 'في الأنف',
+    ophthalmic: 'في العين',
+    otic: 'في الأذن',
+    vaginal: 'عن طريق المهبل',
+    other: 'طريقة أخرى',
+  },
+} as const;

@@ -1,1 +1,32 @@
-export const products = {} as const;
+export const products = {
+  doseForm: {
+    tablet: 'Tablet',
+    capsule: 'Capsule',
+    liquid: 'Liquid',
+    powder: 'Powder',
+    injection: 'Injection',
+    inhaler: 'Inhaler',
+    cream: 'Cream',
+    gel: 'Gel',
+    ointment: 'Ointment',
+    drops: 'Drops',
+    spray: 'Spray',
+    patch: 'Patch',
+    suppository: 'Suppository',
+    other: 'Other form',
+  },
+  route: {
+    oral: 'By mouth',
+    sublingual: 'Under the tongue',
+    injection: 'By injection',
+    rectal: 'Rectal',
+    transdermal: 'Through the skin',
+    topical: 'On the skin',
+    inhaled: 'Inhaled',
+    nasal: 'In the nose',
+    ophthalmic: 'In the eye',
+    otic: 'In the ear',
+    vaginal: 'Vaginal',
+    other: 'Other route',
+  },
+} as const;
