@@ -6,6 +6,7 @@ import sqlalchemy as sa
 from sqlmodel import Session, col, select
 
 from app.accounts.models import PROFESSIONAL_ROLES, AccountStatus, User
+from app.accounts.service import lock_user
 from app.core.clock import get_current_date
 from app.core.database import match_any
 from app.core.errors import ApiError, ErrorCode
@@ -13,7 +14,6 @@ from app.core.events import EventType, publish_event
 from app.grants.expiry import compute_end_of_day, expire_grants
 from app.grants.models import AccessGrant, GrantStatus
 from app.grants.schemas import GrantRequest, GrantResponse, ProfessionalSummary
-from app.records.service import lock_user
 
 ACTIVE_GRANT_LIMIT = 100
 
@@ -35,7 +35,7 @@ def store_grant(
 
     A revocation of an unknown `grant_id` is stored too, in case it overtook the creation.
     """
-    lock_user(session, patient.id)
+    lock_user(session, patient)
     expire_grants(session, col(AccessGrant.patient_id) == patient.id)
     grant = session.get(AccessGrant, {"patient_id": patient.id, "id": grant_id})
     had_access = grant is not None and grant.status == GrantStatus.ACTIVE

@@ -58,7 +58,7 @@ def list_prescriptions(
 def get_prescription(
     id: UUID, professional: Professional, session: DatabaseSession
 ) -> PrescriptionResponse:
-    prescription = require_prescription(session, professional.id, id)
+    prescription = require_prescription(session, professional, id)
     return create_prescription_responses(session, professional.id, [prescription])[0]
 
 
@@ -67,14 +67,14 @@ def save_prescription(
     id: UUID, request: PrescriptionRequest, professional: Professional, session: DatabaseSession
 ) -> PrescriptionResponse:
     """Creates or replaces a draft."""
-    draft = store_draft(session, professional.id, id, request)
+    draft = store_draft(session, professional, id, request)
     return create_prescription_responses(session, professional.id, [draft])[0]
 
 
 @router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT)
 def delete_prescription(id: UUID, professional: Professional, session: DatabaseSession) -> None:
     """Deletes a draft. It succeeds for an unknown ID too, so a retry is safe."""
-    delete_draft(session, professional.id, id)
+    delete_draft(session, professional, id)
 
 
 @router.post("/{id}/finalise")
@@ -82,5 +82,5 @@ def finalise_prescription(
     id: UUID, request: FinalisationRequest, doctor: Doctor, session: DatabaseSession
 ) -> PrescriptionResponse:
     """Screens the draft again, then freezes its items and the result. A retry is safe."""
-    prescription = finalise_draft(session, doctor.id, id, request)
+    prescription = finalise_draft(session, doctor, id, request)
     return create_prescription_responses(session, doctor.id, [prescription])[0]

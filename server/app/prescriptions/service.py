@@ -3,6 +3,8 @@ from uuid import UUID
 
 from sqlmodel import Session
 
+from app.accounts.models import User
+from app.accounts.service import lock_user
 from app.catalog.products import require_product_summaries
 from app.core.clock import get_current_time
 from app.core.errors import ApiError, ErrorCode
@@ -15,51 +17,50 @@ from app.prescriptions.schemas import (
     PrescriptionItemRequest,
     PrescriptionRequest,
 )
-from app.records.service import lock_user
 from app.screening.schemas import Color, ScreeningResult
 from app.screening.service import screen_products, screen_products_for_patient
 from app.screening.wording import Audience
 
 
 def require_prescription(
-    session: Session, professional_id: UUID, prescription_id: UUID
+    session: Session, professional: User, prescription_id: UUID
 ) -> Prescription:
-    prescription = _find_prescription(session, professional_id, prescription_id)
+    prescription = _find_prescription(session, professional, prescription_id)
     if prescription is None:
         raise ApiError(ErrorCode.NOT_FOUND, "The prescription does not exist")
     return prescription
 
 
 def store_draft(
-    session: Session, professional_id: UUID, prescription_id: UUID, request: PrescriptionRequest
+    session: Session, professional: User, prescription_id: UUID, request: PrescriptionRequest
 ) -> Prescription:
-    lock_user(session, professional_id)
+    lock_user(session, professional)
     if request.patient_id is not None:
-        require_active_grant(session, professional_id, request.patient_id)
-    draft = _find_draft(session, professional_id, prescription_id) or Prescription(
-        professional_id=professional_id, id=prescription_id
+        require_active_grant(session, professional.id, request.patient_id)
+    draft = _find_draft(session, professional, prescription_id) or Prescription(
+        professional_id=professional.id, id=prescription_id
     )
     draft.items = _serialize_items(session, request.items)
     draft.patient_id = request.patient_id
     draft.updated_at = get_current_time()
     session.add(draft)
-    publish_event(session, EventType.PRESCRIPTIONS, [professional_id])
+    publish_event(session, EventType.PRESCRIPTIONS, [professional.id])
     return draft
 
 
-def delete_draft(session: Session, professional_id: UUID, prescription_id: UUID) -> None:
-    lock_user(session, professional_id)
-    if draft := _find_draft(session, professional_id, prescription_id):
+def delete_draft(session: Session, professional: User, prescription_id: UUID) -> None:
+    lock_user(session, professional)
+    if draft := _find_draft(session, professional, prescription_id):
         session.delete(draft)
-        publish_event(session, EventType.PRESCRIPTIONS, [professional_id])
+        publish_event(session, EventType.PRESCRIPTIONS, [professional.id])
 
 
 def finalise_draft(
-    session: Session, doctor_id: UUID, prescription_id: UUID, request: FinalisationRequest
+    session: Session, doctor: User, prescription_id: UUID, request: FinalisationRequest
 ) -> Prescription:
     """Screen the draft again and freeze it. A retry returns the frozen prescription unchanged."""
-    lock_user(session, doctor_id)
-    prescription = require_prescription(session, doctor_id, prescription_id)
+    lock_user(session, doctor)
+    prescription = require_prescription(session, doctor, prescription_id)
     if request.updated_at not in (None, prescription.updated_at):
         raise ApiError(ErrorCode.CONFLICT, "The draft has changed since updatedAt")
     if prescription.status == PrescriptionStatus.FINAL:
@@ -74,20 +75,18 @@ def finalise_draft(
     prescription.result = result.model_dump(mode="json")
     prescription.status = PrescriptionStatus.FINAL
     prescription.finalised_at = result.assessed_at
-    publish_event(session, EventType.PRESCRIPTIONS, [doctor_id])
+    publish_event(session, EventType.PRESCRIPTIONS, [doctor.id])
     return prescription
 
 
 def _find_prescription(
-    session: Session, professional_id: UUID, prescription_id: UUID
+    session: Session, professional: User, prescription_id: UUID
 ) -> Prescription | None:
-    return session.get(Prescription, {"professional_id": professional_id, "id": prescription_id})
+    return session.get(Prescription, {"professional_id": professional.id, "id": prescription_id})
 
 
-def _find_draft(
-    session: Session, professional_id: UUID, prescription_id: UUID
-) -> Prescription | None:
-    prescription = _find_prescription(session, professional_id, prescription_id)
+def _find_draft(session: Session, professional: User, prescription_id: UUID) -> Prescription | None:
+    prescription = _find_prescription(session, professional, prescription_id)
     if prescription is not None and prescription.status == PrescriptionStatus.FINAL:
         raise ApiError(ErrorCode.PRESCRIPTION_FINAL, "A final prescription cannot change")
     return prescription

@@ -7,6 +7,7 @@ from sqlmodel import Session, col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
 from app.accounts.models import User
+from app.accounts.service import lock_user
 from app.core.clock import get_current_time
 from app.core.errors import ApiError, ErrorCode
 from app.core.events import EventType, publish_event
@@ -24,11 +25,6 @@ def select_records(model: type[RecordT], patient_id: UUID) -> SelectOfScalar[Rec
     return select(model).where(model.patient_id == patient_id, col(model.deleted_at).is_(None))
 
 
-def lock_user(session: Session, user_id: UUID) -> None:
-    """Serialize one user's writes until the commit, including two inserts of the same ID."""
-    session.exec(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
-
-
 def save_record(
     session: Session,
     record: RecordT,
@@ -41,7 +37,7 @@ def save_record(
     The later `updated_at` wins, and a deletion wins over every edit.
     """
     model = type(record)
-    lock_user(session, record.patient_id)
+    lock_user(session, session.get_one(User, record.patient_id))
     stored_record = session.get(model, {"patient_id": record.patient_id, "id": record.id})
     latest_allowed_time = get_current_time()
 
