@@ -2,18 +2,22 @@ import pytest
 import sqlalchemy as sa
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
-from sqlmodel import Session, select
+from sqlmodel import Session, delete, select
 
-from app.accounts.models import Role
+from app.accounts.models import Role, User
 from app.accounts.passwords import password_context
 from app.application import create_application
 from app.catalog.models import Product
 from app.catalog.starter.loader import load_starter_catalog
+from app.communications.models import Communication
 from app.core.database import create_session_factory
+from app.core.events import EVENT_CHANNEL
+from app.reports.models import ReactionReport
 from dev.application import create_dev_services, create_dev_settings
 from dev.database import get_database_url, prepare_database
 from dev.mail import LoggingMailer
 from tests.support.clients import create_user_client
+from tests.support.events import collect_events
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -73,6 +77,29 @@ def shared_application(settings, engine):
 def application(shared_application, services):
     shared_application.state.services = services
     return shared_application
+
+
+@pytest.fixture
+def committed_writes(application, settings, engine, mailer):
+    """Give each request its own transaction, as concurrency, events and other processes need.
+
+    Request it through `usefixtures`, so that it precedes the fixtures that create users.
+    """
+    create_session = create_session_factory(engine)
+    application.state.services = create_dev_services(settings, create_session, mailer)
+    yield
+    with create_session() as session, session.begin():
+        for model in (User, ReactionReport, Communication):
+            session.exec(delete(model))
+
+
+@pytest.fixture
+def receive_events(engine, committed_writes):
+    """Return the (type, user ID) pairs committed since the last call. None is every user."""
+    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as listener:
+        listener.exec_driver_sql(f"LISTEN {EVENT_CHANNEL}")
+        yield lambda: collect_events(listener.connection.driver_connection)
+        listener.invalidate()
 
 
 @pytest.fixture

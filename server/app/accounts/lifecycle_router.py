@@ -1,12 +1,12 @@
 from http import HTTPStatus
 
 from fastapi import APIRouter
+from sqlmodel import Session
 
 from app.accounts.deletion import delete_user
 from app.accounts.dependencies import AuthenticatedUser, LoginSessionId
 from app.accounts.models import User
 from app.accounts.password_reset import issue_reset_code, replace_password, verify_reset_code
-from app.accounts.passwords import verify_password
 from app.accounts.rate_limits import (
     PASSWORD_CHECK_LIMIT,
     RESET_ADDRESS_LIMIT,
@@ -20,7 +20,7 @@ from app.accounts.schemas import (
     PasswordResetCodeRequest,
     PasswordResetRequest,
 )
-from app.accounts.service import lock_user
+from app.accounts.service import check_password
 from app.accounts.tokens import create_login_response
 from app.accounts.verification_router import router as verification_router
 from app.core.dependencies import AppServices, ClientAddress, DatabaseSession
@@ -72,8 +72,7 @@ def change_password(
     services: AppServices,
 ) -> None:
     """Sets the password and ends every login except the caller's."""
-    _require_password(services.rate_limiter, user, request.current_password)
-    lock_user(session, user)
+    _require_password(session, services.rate_limiter, user, request.current_password)
     replace_password(session, user, request.new_password, login_session_id)
 
 
@@ -85,11 +84,13 @@ def delete_account(
     services: AppServices,
 ) -> None:
     """Deletes the account and its data. Reaction reports stay, without personal details."""
-    _require_password(services.rate_limiter, user, request.password)
-    delete_user(session, user)
+    _require_password(session, services.rate_limiter, user, request.password)
+    delete_user(session, user.id)
 
 
-def _require_password(rate_limiter: RateLimiter, user: User, password: str) -> None:
+def _require_password(
+    session: Session, rate_limiter: RateLimiter, user: User, password: str
+) -> None:
     rate_limiter.record_attempt(PASSWORD_CHECK_LIMIT, "password check", str(user.id))
-    if not verify_password(password, user.password_hash):
+    if not check_password(session, user, password):
         raise ApiError(ErrorCode.INCORRECT_PASSWORD, "The password is incorrect")

@@ -44,9 +44,19 @@ def lock_user(session: Session, user: User) -> None:
         raise ApiError(ErrorCode.INVALID_TOKEN, "The account was deleted")
 
 
+def check_password(session: Session, user: User | None, password: str) -> bool:
+    """Return whether `password` is the user's, and keep it so until the transaction ends."""
+    is_match = verify_password(password, user.password_hash if user else None)
+    if user is None or not is_match:
+        return False
+    # Hashing is slow enough for a reset to commit meanwhile, and this login must not outlive it.
+    statement = select(User.id).where(User.id == user.id, User.password_hash == user.password_hash)
+    return session.exec(statement.with_for_update(key_share=True)).first() is not None
+
+
 def authenticate_user(session: Session, request: LoginRequest) -> User:
     user = find_user_by_email(session, request.email)
-    is_valid = verify_password(request.password, user.password_hash if user else None)
+    is_valid = check_password(session, user, request.password)
     if user is None or not is_valid:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
     return user

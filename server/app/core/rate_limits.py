@@ -1,5 +1,8 @@
 import hashlib
 import logging
+import time
+from collections.abc import Callable
+from typing import TypeVar
 
 from limits import RateLimitItem
 from limits.errors import StorageError
@@ -8,7 +11,11 @@ from limits.strategies import FixedWindowRateLimiter
 
 from app.core.errors import ApiError, ErrorCode
 
+ResultT = TypeVar("ResultT")
+
 logger = logging.getLogger(__name__)
+
+STORAGE_RETRY_INTERVAL_SECONDS = 10
 
 
 class RateLimiter:
@@ -17,23 +24,27 @@ class RateLimiter:
     def __init__(self, storage: Storage) -> None:
         self._shared_limiter = FixedWindowRateLimiter(storage)
         self._local_limiter = FixedWindowRateLimiter(MemoryStorage())
+        self._storage_retry_time = 0.0
 
     def record_attempt(self, limit: RateLimitItem, action: str, *identifiers: str) -> None:
         key = _create_key(action, identifiers)
-        try:
-            is_allowed = self._shared_limiter.hit(limit, key)
-        except StorageError:
-            logger.warning("Rate limit storage is unreachable; counting in this process")
-            is_allowed = self._local_limiter.hit(limit, key)
-        if not is_allowed:
+        if not self._run_operation(lambda limiter: limiter.hit(limit, key)):
             raise ApiError(ErrorCode.RATE_LIMITED, f"{action} is limited to {limit}")
 
     def clear_attempts(self, limit: RateLimitItem, action: str, *identifiers: str) -> None:
         key = _create_key(action, identifiers)
-        try:
-            self._shared_limiter.clear(limit, key)
-        except StorageError:
-            self._local_limiter.clear(limit, key)
+        self._run_operation(lambda limiter: limiter.clear(limit, key))
+
+    def _run_operation(self, operation: Callable[[FixedWindowRateLimiter], ResultT]) -> ResultT:
+        # Without the interval, each request would hold a database connection through
+        # several socket timeouts.
+        if time.monotonic() >= self._storage_retry_time:
+            try:
+                return operation(self._shared_limiter)
+            except StorageError:
+                logger.warning("Rate limit storage is unreachable; counting in this process")
+                self._storage_retry_time = time.monotonic() + STORAGE_RETRY_INTERVAL_SECONDS
+        return operation(self._local_limiter)
 
 
 def _create_key(action: str, identifiers: tuple[str, ...]) -> str:
