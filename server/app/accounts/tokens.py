@@ -1,6 +1,6 @@
 import hashlib
 from datetime import timedelta
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID, uuid4
 
 import jwt
@@ -38,8 +38,12 @@ def rotate_tokens(session: Session, refresh_token: str, signing_key: SecretStr) 
 
     `refresh_token` stays valid until a successor is used, so a retry after a lost response works.
     """
-    login_session_id = decode_token(refresh_token, "refresh", signing_key)
+    claims = _decode_claims(refresh_token, "refresh", signing_key)
+    login_session_id = UUID(claims["sid"])
     login_session = session.get(LoginSession, login_session_id, with_for_update=True)
+    if login_session is None and session.get(User, UUID(claims["sub"])) is None:
+        # On this code the app erases the user's data; on invalidToken it keeps their queue.
+        raise ApiError(ErrorCode.ACCOUNT_DELETED, "The account was deleted")
     stored_token = session.get(RefreshToken, _hash_token(refresh_token))
     if login_session is None or stored_token is None:
         raise ApiError(ErrorCode.INVALID_TOKEN, "refreshToken was replaced or revoked")
@@ -55,8 +59,20 @@ def rotate_tokens(session: Session, refresh_token: str, signing_key: SecretStr) 
 
 def decode_token(token: str, token_type: TokenType, signing_key: SecretStr) -> UUID:
     """Verify `token` and return its login session ID."""
+    return UUID(_decode_claims(token, token_type, signing_key)["sid"])
+
+
+def get_login_session_user(session: Session, login_session_id: UUID) -> User:
+    statement = select(User).join(LoginSession).where(LoginSession.id == login_session_id)
+    user = session.exec(statement).first()
+    if user is None:
+        raise ApiError(ErrorCode.INVALID_TOKEN, "The login session has ended")
+    return user
+
+
+def _decode_claims(token: str, token_type: TokenType, signing_key: SecretStr) -> dict[str, Any]:
     try:
-        claims = jwt.decode(
+        return jwt.decode(
             token,
             _load_key(signing_key),
             algorithms=[ALGORITHM],
@@ -66,15 +82,6 @@ def decode_token(token: str, token_type: TokenType, signing_key: SecretStr) -> U
     except jwt.InvalidTokenError as error:
         message = f"The {token_type} token is invalid or expired"
         raise ApiError(ErrorCode.INVALID_TOKEN, message) from error
-    return UUID(claims["sid"])
-
-
-def get_login_session_user(session: Session, login_session_id: UUID) -> User:
-    statement = select(User).join(LoginSession).where(LoginSession.id == login_session_id)
-    user = session.exec(statement).first()
-    if user is None:
-        raise ApiError(ErrorCode.INVALID_TOKEN, "The login session has ended")
-    return user
 
 
 def _issue_tokens(
