@@ -1,1 +1,29 @@
-export const medicationForm = {} as const;
+export const medicationForm = {
+  search: {
+    title: 'ابحث عن دواء',
+    label: 'الاسم التجاري أو المادة الفعّالة',
+    promptTitle: 'ما الاسم المكتوب على العلبة؟',
+    prompt: 'اكتب حرفين على الأقل من اسمه، بالعربية أو الإنجليزية.',
+    noResults: 'لا يوجد دواء بهذا الاسم.',
+    noResultsHint: 'راجع الإملاء، أو جرّب اسم المادة الفعّالة المكتوب على العلبة.',
+    suggestion: 'هل تقصد {{name}}؟',
+    useFreeText: 'استخدام «{{name}}» كما كتبته',
+    noContent: 'معلومات السلامة غير مكتملة',
+    added: 'مُضاف',
+  },
+  doseForm: {
+    tablet: 'أقراص',
+    capsule: 'كبسولات',
+    liquid: 'سائل',
+    powder: 'مسحوق',
+    injection: 'حقن',
+    inhaler: 'جهاز استنشاق',
+    cream: 'كريم',
+    gel: 'جل',
+    ointment: 'مرهم',
+    drops: 'قطرات',
+    spray: 'بخاخ',
+    patch: 'لصقات',
+    suppository: 'تحاميل',
+  },
+} as const;

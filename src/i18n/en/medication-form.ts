@@ -1,1 +1,29 @@
-export const medicationForm = {} as const;
+export const medicationForm = {
+  search: {
+    title: 'Find a medicine',
+    label: 'Trade name or substance',
+    promptTitle: 'What’s on the box?',
+    prompt: 'Type at least 2 characters of its name, in Arabic or English.',
+    noResults: 'No medicine matches this name.',
+    noResultsHint: 'Check the spelling, or try the active substance printed on the box.',
+    suggestion: 'Did you mean {{name}}?',
+    useFreeText: 'Use “{{name}}” as typed',
+    noContent: 'Safety information incomplete',
+    added: 'Added',
+  },
+  doseForm: {
+    tablet: 'Tablet',
+    capsule: 'Capsule',
+    liquid: 'Liquid',
+    powder: 'Powder',
+    injection: 'Injection',
+    inhaler: 'Inhaler',
+    cream: 'Cream',
+    gel: 'Gel',
+    ointment: 'Ointment',
+    drops: 'Drops',
+    spray: 'Spray',
+    patch: 'Patch',
+    suppository: 'Suppository',
+  },
+} as const;
