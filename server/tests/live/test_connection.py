@@ -8,7 +8,7 @@ from sqlmodel import Session
 from app.accounts import tokens
 from app.accounts.models import AccountStatus, Role, User
 from app.core.events import EVENT_CHANNEL, EventType, publish_event
-from app.live import connection
+from app.live import authentication, connection
 from app.live.listener import LISTENER_APPLICATION_NAME
 from tests.support.records import save_entry
 from tests.support.sockets import receive_close_code, receive_event
@@ -84,6 +84,18 @@ def test_token_of_an_ended_login_session_closes_with_4401(patient, open_socket):
     websocket.send(json.dumps({"accessToken": patient.tokens.access_token}))
 
     assert receive_close_code(websocket) == 4401
+
+
+def test_unavailable_database_closes_with_1013(patient, open_socket, monkeypatch):
+    def fail_query(*_):
+        raise sa.exc.OperationalError("SELECT", None, ConnectionError())
+
+    monkeypatch.setattr(authentication, "get_login_session_user", fail_query)
+    websocket = open_socket()
+
+    websocket.send(json.dumps({"accessToken": patient.tokens.access_token}))
+
+    assert receive_close_code(websocket) == 1013
 
 
 def test_pending_account_receives_only_account_events(
