@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, Screen, Text } from '@/ui/components';
+import { useSessionContext } from '@/providers/session-provider';
+import { Banner, Button, Screen, Text } from '@/ui/components';
 import { WelcomeHero } from '@/ui/illustrations';
 import { LanguageToggle } from '@/ui/language/language-toggle';
 import { colors, spacing } from '@/ui/tokens';
@@ -14,6 +15,8 @@ const RESERVED_HEIGHT = 440;
 export default function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const { state } = useSessionContext();
+  const signOutCause = state.status === 'signedOut' ? state.cause : undefined;
   const { height } = useWindowDimensions();
   const heroHeight = Math.min(Math.max(height - RESERVED_HEIGHT, 120), 260);
 
@@ -34,6 +37,12 @@ export default function WelcomeScreen(): ReactElement {
       <View style={styles.toggle}>
         <LanguageToggle />
       </View>
+      {signOutCause && (
+        <Banner
+          title={t(`auth.signedOut.${signOutCause}.title`)}
+          message={t(`auth.signedOut.${signOutCause}.message`)}
+        />
+      )}
       <View style={styles.introduction}>
         <WelcomeHero height={heroHeight} />
         <Text role="heading" variant="display" align="center">

@@ -1,1 +1,64 @@
-export const auth = {} as const;
+export const auth = {
+  fields: {
+    name: 'الاسم الكامل',
+    email: 'البريد الإلكتروني',
+    password: 'كلمة المرور',
+    currentPassword: 'كلمة المرور الحالية',
+    newPassword: 'كلمة المرور الجديدة',
+    passwordHint: '8 أحرف على الأقل.',
+    profession: 'المهنة',
+    licenceNo: 'رقم الترخيص',
+    licenceHint: 'نتحقق منه قبل تفعيل حسابك.',
+    code: 'رمز التحقق',
+  },
+  validation: {
+    nameRequired: 'أدخل اسمك.',
+    nameTooLong: 'الحد الأقصى 120 حرفًا.',
+    emailRequired: 'أدخل بريدك الإلكتروني.',
+    emailInvalid: 'أدخل بريدًا صحيحًا، مثل name@example.com',
+    passwordRequired: 'أدخل كلمة المرور.',
+    passwordTooShort: 'استخدم 8 أحرف على الأقل.',
+    passwordTooLong: 'الحد الأقصى 128 حرفًا.',
+    professionRequired: 'اختر مهنتك.',
+    licenceRequired: 'أدخل رقم ترخيصك.',
+    licenceTooLong: 'الحد الأقصى 40 حرفًا.',
+    codeInvalid: 'أدخل الأرقام الستة الواردة في الرسالة.',
+  },
+  signUp: {
+    title: 'أنشئ حسابك',
+    accountType: 'نوع الحساب',
+    patient: 'مريض',
+    patientDescription: 'أتابع أدويتي',
+    professional: 'ممارس صحي',
+    professionalDescription: 'أنا طبيب أو صيدلي',
+    submit: 'إنشاء الحساب',
+  },
+  signIn: {
+    title: 'أهلًا بعودتك',
+    description: 'سجّل الدخول لتتابع من حيث توقفت.',
+    forgotPassword: 'نسيت كلمة المرور؟',
+    submit: 'تسجيل الدخول',
+  },
+  reset: {
+    title: 'استعادة حسابك',
+    description: 'أدخل بريد حسابك لنرسل إليك رمزًا من 6 أرقام تعيّن به كلمة مرور جديدة.',
+    sendCode: 'إرسال الرمز',
+    enterExistingCode: 'لديّ رمز بالفعل',
+    confirmTitle: 'تفقّد بريدك',
+    confirmDescription:
+      'إن كان البريد {{email}} مسجّلًا لدينا فقد أرسلنا إليه رمزًا صالحًا لمدة 15 دقيقة.',
+    resendCode: 'إرسال رمز جديد',
+    codeSent: 'الرمز الجديد في طريقه إليك',
+    submit: 'حفظ وتسجيل الدخول',
+  },
+  signedOut: {
+    expired: {
+      title: 'انتهت جلستك',
+      message: 'سجّل الدخول من جديد للمتابعة. تعديلاتك محفوظة على هذا الهاتف.',
+    },
+    accountDeleted: {
+      title: 'حُذف حسابك',
+      message: 'وأُزيلت بياناته من هذا الهاتف أيضًا.',
+    },
+  },
+} as const;

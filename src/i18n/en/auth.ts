@@ -1,1 +1,64 @@
-export const auth = {} as const;
+export const auth = {
+  fields: {
+    name: 'Full name',
+    email: 'Email',
+    password: 'Password',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    passwordHint: 'At least 8 characters.',
+    profession: 'Profession',
+    licenceNo: 'Licence number',
+    licenceHint: 'We verify it before you can start.',
+    code: '6-digit code',
+  },
+  validation: {
+    nameRequired: 'Enter your name.',
+    nameTooLong: 'Use 120 characters or fewer.',
+    emailRequired: 'Enter your email.',
+    emailInvalid: 'Enter an email like name@example.com.',
+    passwordRequired: 'Enter your password.',
+    passwordTooShort: 'Use at least 8 characters.',
+    passwordTooLong: 'Use 128 characters or fewer.',
+    professionRequired: 'Choose your profession.',
+    licenceRequired: 'Enter your licence number.',
+    licenceTooLong: 'Use 40 characters or fewer.',
+    codeInvalid: 'Enter the 6 digits from the email.',
+  },
+  signUp: {
+    title: 'Create your account',
+    accountType: 'Account type',
+    patient: 'Patient',
+    patientDescription: 'I manage my own medicines',
+    professional: 'Professional',
+    professionalDescription: 'I’m a doctor or pharmacist',
+    submit: 'Create account',
+  },
+  signIn: {
+    title: 'Welcome back',
+    description: 'Sign in to pick up where you left off.',
+    forgotPassword: 'Forgot your password?',
+    submit: 'Sign in',
+  },
+  reset: {
+    title: 'Reset your password',
+    description: 'Enter your account’s email and we’ll send you a 6-digit code.',
+    sendCode: 'Send code',
+    enterExistingCode: 'I already have a code',
+    confirmTitle: 'Check your email',
+    confirmDescription:
+      'If {{email}} has an account, we’ve sent it a code. The code works for 15 minutes.',
+    resendCode: 'Send a new code',
+    codeSent: 'A new code is on its way',
+    submit: 'Save and sign in',
+  },
+  signedOut: {
+    expired: {
+      title: 'You were signed out',
+      message: 'Sign in again to continue. Your changes are kept on this phone.',
+    },
+    accountDeleted: {
+      title: 'Your account was deleted',
+      message: 'Its data was removed from this phone too.',
+    },
+  },
+} as const;

@@ -3,3 +3,4 @@ export { FormSheet } from './form-sheet';
 export { submitForm } from './submit-button';
 export { useAppForm, withForm } from './use-app-form';
 export { useDiscardGuard } from './use-discard-guard';
+export { useSubmitFailure } from './use-submit-failure';

@@ -13,6 +13,8 @@ export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 's
   ref?: Ref<TextInput>;
   /** Hides the text, and adds a button that reveals it. */
   isPassword?: boolean;
+  /** For a code or an ID: left to right and never corrected, as an email or a password is. */
+  isIdentifier?: boolean;
 }
 
 export function TextField({
@@ -21,6 +23,7 @@ export function TextField({
   error,
   isOptional,
   isPassword = false,
+  isIdentifier = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -30,7 +33,10 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const isCredential =
-    isPassword || inputProps.keyboardType === 'email-address' || inputProps.inputMode === 'email';
+    isPassword ||
+    isIdentifier ||
+    inputProps.keyboardType === 'email-address' ||
+    inputProps.inputMode === 'email';
 
   return (
     <FieldFrame label={label} hint={hint} error={error} isOptional={isOptional}>
