@@ -61,6 +61,7 @@ export function buildMedication(overrides: Partial<Medication> = {}): Medication
     times: ['08:00'],
     weekdays: [],
     effectiveFrom: null,
+    effectiveFromOffsetMinutes: null,
     previousSchedules: [],
     startDate: '2027-01-01',
     endDate: null,

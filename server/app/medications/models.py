@@ -38,6 +38,7 @@ class Medication(PatientRecord, table=True):
     times: list[str] = define_array_field()
     weekdays: list[int] = define_array_field(sa.SmallInteger)
     effective_from: datetime | None = define_timestamp_field(default=None)
+    effective_from_offset_minutes: int | None = None
     previous_schedules: list[dict[str, Any]] = Field(default_factory=list, sa_type=JSONB)
     start_date: date
     end_date: date | None = None

@@ -27,6 +27,12 @@ class Schedule(ApiSchema):
     effective_from: Timestamp | None = Field(
         default=None, description="No dose of this schedule is due before this instant."
     )
+    effective_from_offset_minutes: int | None = Field(
+        default=None,
+        ge=-1080,
+        le=1080,
+        description="The UTC offset at effectiveFrom, which fixes its local time after travel.",
+    )
 
     @model_validator(mode="after")
     def validate_schedule(self) -> Self:

@@ -1,0 +1,38 @@
+import type { DoseLog, Medication } from '../records';
+import type { Dose } from './doses';
+import { MINUTE_MS } from './wall-clock';
+
+export const SNOOZE_MINUTES = 15;
+
+/** "cleared" undoes a log. Deleting it instead would make the dose's ID unusable. */
+export type DoseAction = 'taken' | 'skipped' | 'snoozed' | 'cleared';
+export type DoseLogFields = Omit<DoseLog, 'updatedAt' | 'deletedAt'>;
+export type LoggableDose = Pick<Dose, 'id' | 'time' | 'doseAmount' | 'doseUnit'> & {
+  medication: Pick<Medication, 'id'>;
+};
+
+/** Returns the fields for `saveRecord('doseLogs', …)` of an `action` performed at `actionTime`. */
+export function createDoseLog(
+  dose: LoggableDose,
+  action: DoseAction,
+  actionTime: number,
+): DoseLogFields {
+  const isRecording = action === 'taken' || action === 'skipped';
+  const snoozeEnd = Math.max(actionTime, dose.time) + SNOOZE_MINUTES * MINUTE_MS;
+  return {
+    id: dose.id,
+    medicationId: dose.medication.id,
+    scheduledAt: new Date(dose.time).toISOString(),
+    status: isRecording ? action : 'pending',
+    actedAt: isRecording ? new Date(actionTime).toISOString() : null,
+    snoozedUntil: action === 'snoozed' ? new Date(snoozeEnd).toISOString() : null,
+    doseAmount: dose.doseAmount,
+    doseUnit: dose.doseUnit,
+  };
+}
+
+/** `id` is a new random UUID. */
+export function createAsNeededDose(medication: Medication, id: string, time: number): Dose {
+  const { doseAmount, doseUnit } = medication;
+  return { id, time, doseAmount, doseUnit, medication, log: undefined };
+}

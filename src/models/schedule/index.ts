@@ -1,0 +1,33 @@
+export { hasScheduledDoseId } from './dose-id';
+export {
+  createAsNeededDose,
+  createDoseLog,
+  SNOOZE_MINUTES,
+  type DoseAction,
+  type DoseLogFields,
+  type LoggableDose,
+} from './dose-logs';
+export {
+  createLoggedDose,
+  getDoseState,
+  getLogRange,
+  isRecorded,
+  listDoses,
+  listUpcomingDoses,
+  MISSED_AFTER_MS,
+  type Dose,
+  type DoseState,
+  type UpcomingDose,
+} from './doses';
+export type { ScheduleFields } from './periods';
+export { applyScheduleEdit, type ScheduleEdit } from './schedule-edit';
+export {
+  createDayRange,
+  DAY_MS,
+  fromWallTime,
+  getWallDay,
+  HOUR_MS,
+  MINUTE_MS,
+  parseWallDay,
+  type TimeRange,
+} from './wall-clock';
