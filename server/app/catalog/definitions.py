@@ -90,6 +90,12 @@ class SubstanceDefinition(Definition):
             raise ValueError("an assessed substance requires sourceRef and sourceVersion")
         return self
 
+    @model_validator(mode="after")
+    def reject_unknown_route(self) -> Self:
+        if AdministrationRoute.OTHER in self.assessed_administration_routes:
+            raise ValueError("route other stands for unknown routes, so it cannot be assessed")
+        return self
+
 
 class ProductDefinition(Definition):
     trade_name: Name
@@ -101,6 +107,12 @@ class ProductDefinition(Definition):
     register_number: Name | None = None
     source_ref: Paragraph
     source_version: Name
+
+    @model_validator(mode="after")
+    def reject_repeated_substances(self) -> Self:
+        if len(set(self.substance_ids)) < len(self.substance_ids):
+            raise ValueError("substanceIds has a repeated ID")
+        return self
 
 
 class SectionDefinition(Definition):

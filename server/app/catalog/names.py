@@ -7,8 +7,9 @@ such a variant. Unlike pg_trgm, this works for Arabic in every database locale.
 from collections.abc import Iterable, Sequence
 from typing import Any
 
+import sqlalchemy as sa
 from rapidfuzz.distance import OSA
-from sqlmodel import Session, delete, insert
+from sqlmodel import Session, col, delete, insert
 
 from app.catalog.models import CatalogName, Product, Substance, VocabularyTerm
 from app.catalog.trade_names import list_brand_names
@@ -18,6 +19,13 @@ from app.core.text import list_name_variants
 NamedRecord = VocabularyTerm | Substance | Product
 
 TYPO_TOLERANT_LENGTHS = range(4, 31)
+LAST_CODE_POINT = "\U0010ffff"
+
+
+def match_name_prefix(prefix: str) -> sa.ColumnElement[bool]:
+    """Build a range condition, in which % and _ have no special meaning."""
+    name = col(CatalogName.name)
+    return (name >= prefix) & (name < prefix + LAST_CODE_POINT)
 
 
 def list_deletion_variants(name: str) -> list[str]:

@@ -10,7 +10,12 @@ from sqlmodel.sql.expression import SelectOfScalar
 
 from app.catalog.enums import RecordOrigin
 from app.catalog.models import CatalogName, Product, Substance
-from app.catalog.names import is_one_typo_apart, list_deletion_variants, list_names
+from app.catalog.names import (
+    is_one_typo_apart,
+    list_deletion_variants,
+    list_names,
+    match_name_prefix,
+)
 from app.catalog.ordering import (
     HAS_UNASSESSED_SUBSTANCE,
     PRESENTATION_ORDER,
@@ -25,7 +30,6 @@ from app.core.pagination import PageRange, fetch_page
 from app.core.text import list_name_variants, normalize_text
 
 MINIMUM_QUERY_LENGTH = 2
-LAST_CODE_POINT = "\U0010ffff"
 STRENGTH_PATTERN = re.compile(r"(\d+(?:\.\d+)?) ?(g|جم|جرام|غرام)?")
 
 
@@ -54,8 +58,7 @@ def search_products(
 def _select_products(
     prefix: str, query: str, search_field: SearchField | None
 ) -> SelectOfScalar[Product]:
-    name = col(CatalogName.name)
-    matches = _select_matches((name >= prefix) & (name < prefix + LAST_CODE_POINT), search_field)
+    matches = _select_matches(match_name_prefix(prefix), search_field)
     match_rank = sa.case((~matches.c.is_full_name, 2), (matches.c.name != prefix, 1), else_=0)
     return (
         select(Product)

@@ -6,8 +6,10 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select, update
 
+from app.catalog.concepts import find_stored_conflicts
 from app.catalog.definitions import Definition
 from app.catalog.enums import RecordOrigin
+from app.catalog.locking import lock_catalog
 from app.catalog.models import (
     CatalogRecord,
     InteractionRule,
@@ -17,6 +19,7 @@ from app.catalog.models import (
     VocabularyTerm,
 )
 from app.catalog.names import index_names
+from app.catalog.placeholders import reconcile_placeholders
 from app.catalog.starter.reader import CONTENT_DIRECTORY, read_starter_catalog
 from app.catalog.starter.validation import find_catalog_problems
 from app.core.clock import get_current_time
@@ -36,10 +39,14 @@ def load_starter_catalog(session: Session, directory: Path = CONTENT_DIRECTORY) 
     if problems := find_catalog_problems(catalog):
         raise InvalidCatalogError("\n".join(problems))
 
+    lock_catalog(session)
     index_names(session, _replace_starter_rows(session, VocabularyTerm, catalog.terms))
     index_names(session, _replace_starter_rows(session, Substance, catalog.substances))
     index_names(session, _replace_starter_rows(session, Product, catalog.products))
     _replace_starter_rows(session, InteractionRule, catalog.rules)
+    if conflicts := find_stored_conflicts(session):
+        raise InvalidCatalogError("\n".join(sorted(conflicts)))
+    reconcile_placeholders(session)
 
     # New text must not appear under a pharmacist's review of the old text.
     reviewed_ids = set(
@@ -85,5 +92,5 @@ def _replace_starter_rows(
         set_={name: statement.excluded[name] for name in rows[0]},
         where=col(model.origin) != RecordOrigin.EDITOR,
     )
-    options = {"populate_existing": True}
+    options = {"populate_existing": True, "render_nulls": True}
     return list(session.scalars(upsert.returning(model), rows, execution_options=options))

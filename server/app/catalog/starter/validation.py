@@ -1,17 +1,19 @@
+from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from uuid import UUID
 
 from app.catalog.definitions import ProductDefinition, TermDefinition
-from app.catalog.names import normalize_names
+from app.catalog.identifiers import derive_substance_id, derive_term_id
 from app.catalog.references import (
     collect_known_codes,
+    find_concept_conflicts,
+    find_route_problems,
     find_rule_problems,
     find_section_problems,
     find_substance_problems,
     find_term_problems,
 )
 from app.catalog.starter.reader import StarterCatalog
-from app.profiles.kinds import ALLERGY_KINDS, ProfileKind
 
 
 def find_catalog_problems(catalog: StarterCatalog) -> list[str]:
@@ -27,36 +29,26 @@ def find_catalog_problems(catalog: StarterCatalog) -> list[str]:
 def _check_records(catalog: StarterCatalog) -> Iterator[tuple[UUID, Iterable[str]]]:
     substance_codes = {substance.code for substance in catalog.substances.values()}
     known_codes = collect_known_codes(catalog.terms.values(), substance_codes)
-    name_owners: dict[tuple[str, str], str] = {}
+    sections_by_substance_id = defaultdict(list)
+    for section in catalog.sections.values():
+        sections_by_substance_id[section.substance_id].append(section)
+
+    for concept, problem in find_concept_conflicts(
+        [*catalog.terms.values(), *catalog.substances.values()]
+    ):
+        is_term = isinstance(concept, TermDefinition)
+        yield (derive_term_id if is_term else derive_substance_id)(concept.code), [problem]
     for term_id, term in catalog.terms.items():
         yield term_id, find_term_problems(term, known_codes)
-        names = [term.name_en, term.name_ar, *term.synonyms] if term.kinds else []
-        yield term_id, _find_name_conflicts(name_owners, _get_name_scope(term), term.code, names)
     for substance_id, substance in catalog.substances.items():
         yield substance_id, find_substance_problems(substance, known_codes)
-        names = [substance.name_en, substance.name_ar, *substance.aliases]
-        yield substance_id, _find_name_conflicts(name_owners, "allergy", substance.code, names)
+        yield substance_id, find_route_problems(substance, sections_by_substance_id[substance_id])
     for product_id, product in catalog.products.items():
         yield product_id, _find_product_problems(product, catalog)
     for section_id, section in catalog.sections.items():
         yield section_id, find_section_problems(section, known_codes)
     for rule_id, rule in catalog.rules.items():
         yield rule_id, find_rule_problems(rule, known_codes)
-
-
-def _get_name_scope(term: TermDefinition) -> str:
-    if ALLERGY_KINDS.intersection(term.kinds):
-        return "allergy"
-    return "family" if ProfileKind.FAMILY_HISTORY in term.kinds else "patient"
-
-
-def _find_name_conflicts(
-    name_owners: dict[tuple[str, str], str], scope: str, code: str, names: list[str]
-) -> Iterator[str]:
-    for name in normalize_names(names):
-        owner_code = name_owners.setdefault((scope, name), code)
-        if owner_code != code:
-            yield f"name '{name}' of {code} also belongs to {owner_code}"
 
 
 def _find_product_problems(product: ProductDefinition, catalog: StarterCatalog) -> Iterator[str]:
