@@ -4,7 +4,7 @@ from collections.abc import Iterator
 
 from sqlmodel import Session, col, or_, select
 
-from app.catalog.concepts import find_stored_conflicts, load_known_codes
+from app.catalog.concepts import find_stored_conflicts, find_uncovered_routes, load_known_codes
 from app.catalog.definitions import (
     RuleDefinition,
     SectionDefinition,
@@ -24,7 +24,6 @@ from app.catalog.names import list_names, normalize_names
 from app.catalog.placeholders import IS_PLACEHOLDER
 from app.catalog.references import (
     KnownCodes,
-    find_route_problems,
     find_rule_problems,
     find_section_problems,
     find_substance_problems,
@@ -44,7 +43,7 @@ def find_record_problems(session: Session, record: CatalogRecord) -> list[str]:
         problems += sorted(find_stored_conflicts(session))
     elif isinstance(record, Substance):
         problems += find_substance_problems(SubstanceDefinition.model_validate(record), known_codes)
-        problems += _find_uncovered_routes(session, record)
+        problems += find_uncovered_routes(session, record)
         problems += sorted(find_stored_conflicts(session))
     elif isinstance(record, Product):
         problems += _find_product_problems(session, record)
@@ -61,9 +60,7 @@ def find_record_problems(session: Session, record: CatalogRecord) -> list[str]:
 def find_dependents(session: Session, record: CatalogRecord, previous: KnownCodes) -> list[str]:
     """Return the other records that the write of `record` leaves invalid."""
     if isinstance(record, SafetySection) and record.substance_id:
-        return list(
-            _find_uncovered_routes(session, session.get_one(Substance, record.substance_id))
-        )
+        return list(find_uncovered_routes(session, session.get_one(Substance, record.substance_id)))
     if isinstance(record, VocabularyTerm):
         dependents = [
             f"{record.code} is used by {dependent}"
@@ -71,16 +68,6 @@ def find_dependents(session: Session, record: CatalogRecord, previous: KnownCode
         ]
         return dependents[:MAXIMUM_LISTED_DEPENDENTS]
     return []
-
-
-def _find_uncovered_routes(session: Session, substance: Substance) -> Iterator[str]:
-    sections = select(SafetySection).where(
-        SafetySection.substance_id == substance.id, col(SafetySection.retired_at).is_(None)
-    )
-    return find_route_problems(
-        SubstanceDefinition.model_validate(substance),
-        [SectionDefinition.model_validate(section) for section in session.exec(sections)],
-    )
 
 
 def _find_product_problems(session: Session, product: Product) -> Iterator[str]:

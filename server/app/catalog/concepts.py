@@ -1,13 +1,20 @@
-"""Stored terms and substances as definitions, for the checks in `app.catalog.references`."""
+"""Runs the checks of `app.catalog.references` on stored records."""
 
+from collections.abc import Iterator
 from typing import Any
 
 from sqlmodel import Session, col, select
 
-from app.catalog.definitions import SubstanceDefinition, TermDefinition
-from app.catalog.models import Substance, VocabularyTerm
+from app.catalog.definitions import SectionDefinition, SubstanceDefinition, TermDefinition
+from app.catalog.models import SafetySection, Substance, VocabularyTerm
 from app.catalog.placeholders import IS_PLACEHOLDER
-from app.catalog.references import Concept, KnownCodes, collect_known_codes, find_concept_conflicts
+from app.catalog.references import (
+    Concept,
+    KnownCodes,
+    collect_known_codes,
+    find_concept_conflicts,
+    find_route_problems,
+)
 
 
 def load_known_codes(session: Session) -> KnownCodes:
@@ -25,6 +32,16 @@ def find_stored_conflicts(session: Session) -> set[str]:
         *map(SubstanceDefinition.model_validate, substances),
     ]
     return {problem for _, problem in find_concept_conflicts(concepts)}
+
+
+def find_uncovered_routes(session: Session, substance: Substance) -> Iterator[str]:
+    sections = select(SafetySection).where(
+        SafetySection.substance_id == substance.id, col(SafetySection.retired_at).is_(None)
+    )
+    return find_route_problems(
+        SubstanceDefinition.model_validate(substance),
+        [SectionDefinition.model_validate(section) for section in session.exec(sections)],
+    )
 
 
 def _load_terms(session: Session, *conditions: Any) -> list[TermDefinition]:

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select, update
 
-from app.catalog.concepts import find_stored_conflicts
+from app.catalog.concepts import find_stored_conflicts, find_uncovered_routes
 from app.catalog.definitions import Definition
 from app.catalog.enums import RecordOrigin
 from app.catalog.locking import lock_catalog
@@ -44,8 +44,6 @@ def load_starter_catalog(session: Session, directory: Path = CONTENT_DIRECTORY) 
     index_names(session, _replace_starter_rows(session, Substance, catalog.substances))
     index_names(session, _replace_starter_rows(session, Product, catalog.products))
     _replace_starter_rows(session, InteractionRule, catalog.rules)
-    if conflicts := find_stored_conflicts(session):
-        raise InvalidCatalogError("\n".join(sorted(conflicts)))
     reconcile_placeholders(session)
 
     # New text must not appear under a pharmacist's review of the old text.
@@ -61,7 +59,20 @@ def load_starter_catalog(session: Session, directory: Path = CONTENT_DIRECTORY) 
         if section.substance_id not in reviewed_ids
     }
     _replace_starter_rows(session, SafetySection, unreviewed_sections, tuple(reviewed_section_ids))
+    _check_editor_rows(session)
     publish_event(session, EventType.CATALOG, None)
+
+
+def _check_editor_rows(session: Session) -> None:
+    """The files are valid alone, but can contradict a row that an editor wrote."""
+    problems = find_stored_conflicts(session)
+    substances = select(Substance).where(
+        Substance.origin == RecordOrigin.EDITOR, col(Substance.retired_at).is_(None)
+    )
+    for substance in session.exec(substances).all():
+        problems.update(find_uncovered_routes(session, substance))
+    if problems:
+        raise InvalidCatalogError("\n".join(sorted(problems)))
 
 
 def _replace_starter_rows(
