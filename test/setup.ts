@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setUpTests } from 'react-native-reanimated';
 
+import { FakeWebSocket } from './fakes/web-socket';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -12,5 +14,9 @@ jest.mock(
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 setUpTests();
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
 
 beforeEach(() => AsyncStorage.clear());
+beforeEach(() => {
+  FakeWebSocket.instances = [];
+});

@@ -6,6 +6,7 @@ export const queryKeys = {
   product: (productId: string) => ['catalog', 'product', productId],
   communications: ['communications'],
   grants: ['grants'],
+  doseHistories: ['doseHistory'],
   doseHistory: (medicationId: string) => ['doseHistory', medicationId],
   screenings: ['screenings'],
   screening: (productIds: string[], patientId?: string) => ['screenings', patientId, productIds],
