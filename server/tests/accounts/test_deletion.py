@@ -1,6 +1,5 @@
 import pytest
 import sqlalchemy as sa
-from tests.support.sharing import finalise_draft, save_draft, save_grant
 
 from app.accounts.models import AccountStatus, Role
 from app.core.clock import get_current_time
@@ -16,6 +15,7 @@ from tests.support.accounts import (
 from tests.support.communications import publish_communication
 from tests.support.records import create_timestamp, save_dose_log, save_entry, save_medication
 from tests.support.reports import submit_report
+from tests.support.sharing import finalise_draft, save_draft, save_grant
 
 NAME = "Rawan Al-Zahrani"
 

@@ -1,8 +1,8 @@
 import pytest
-from tests.support.sharing import save_draft, save_grant
 
 from app.accounts.models import AccountStatus, Role
 from tests.support.accounts import apply_decision, delete_account
+from tests.support.sharing import save_draft, save_grant
 
 pytestmark = pytest.mark.usefixtures("committed_writes")
 

@@ -4,12 +4,12 @@ import re
 import runpy
 
 import pytest
-from app.grants.models import AccessGrant, GrantStatus
 from sqlmodel import Session, select
-from tests.support.sharing import make_grant_overdue, save_grant
 
+from app.grants.models import AccessGrant, GrantStatus
 from tests.support.accounts import confirm_reset, request_reset_code
 from tests.support.servers import wait_until
+from tests.support.sharing import make_grant_overdue, save_grant
 
 pytestmark = pytest.mark.usefixtures("committed_writes")
 
