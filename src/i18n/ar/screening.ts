@@ -13,7 +13,6 @@ export const screening = {
   cleared: 'مُسحت القائمة',
   removeMedicine: 'إزالة {{name}}',
   removed: 'أُزيل {{name}}',
-  alreadyListed: '{{name}} موجود في القائمة',
   listFull: 'الحد الأقصى للقائمة {{limit}} دواء. أزل دواءً أولًا.',
   checking: 'جارٍ فحص السلامة…',
   failed: 'لم يكتمل الفحص. {{cause}}',

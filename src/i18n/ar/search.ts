@@ -1,1 +1,18 @@
-export const search = {} as const;
+export const search = {
+  subtitle: 'التراكيز والأشكال ومعلومات السلامة',
+  filterLabel: 'البحث حسب',
+  filter: { all: 'الكل', substance: 'المادة الفعّالة', tradeName: 'الاسم التجاري' },
+  promptTitle: 'ابحث عن دواء',
+  prompt: 'اكتب حرفين على الأقل، بالعربية أو الإنجليزية.',
+  resultCount_zero: 'لا نتائج',
+  resultCount_one: 'نتيجة واحدة',
+  resultCount_two: 'نتيجتان',
+  resultCount_few: '{{count}} نتائج',
+  resultCount_many: '{{count}} نتيجة',
+  resultCount_other: '{{count}} نتيجة',
+  noResults: 'لا يوجد دواء مطابق',
+  noResultsHint: 'راجع الإملاء، أو جرّب المادة الفعّالة أو اسمًا تجاريًا آخر.',
+  searchAllNames: 'البحث في كل الأسماء',
+  recent: 'عُرضت مؤخرًا',
+  recentOffline: 'يمكنك فتح الأدوية التي عرضتها مؤخرًا.',
+} as const;

@@ -9,7 +9,6 @@ export const screening = {
   cleared: 'List cleared',
   removeMedicine: 'Remove {{name}}',
   removed: '{{name}} removed',
-  alreadyListed: '{{name}} is already in the list',
   listFull: 'The list holds up to {{limit}} medicines. Remove one first.',
   checking: 'Checking safety…',
   failed: 'The check didn’t finish. {{cause}}',

@@ -11,7 +11,7 @@ import { StatusPanel } from './status-panel';
 /** Shows every status of `useScreening`, as direct children of a `Screen` with the notice. */
 export function ScreeningPanel({ screening }: { screening: Screening }): ReactElement | null {
   const { t } = useTranslation();
-  const describeFailure = useFailureMessage();
+  const getFailureMessage = useFailureMessage();
   const { status, result, error, refetch } = screening;
 
   if (result) return <ScreeningResultView result={result} />;
@@ -39,7 +39,7 @@ export function ScreeningPanel({ screening }: { screening: Screening }): ReactEl
   const message =
     status === 'offline'
       ? t('safety.connectToCheck')
-      : t('screening.failed', { cause: describeFailure(error) });
+      : t('screening.failed', { cause: getFailureMessage(error) });
 
   return (
     <StatusPanel state="grey" message={message}>
