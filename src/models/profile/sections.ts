@@ -12,11 +12,9 @@ export const PROFILE_KINDS: readonly ProfileKind[] = [
 ];
 
 /** The sections without which no medicine can be green. */
-export const ESSENTIAL_SECTIONS: readonly ProfileSection[] = [
-  'allergy',
-  'pastReaction',
-  'medications',
-];
+export const ESSENTIAL_SECTIONS = ['allergy', 'pastReaction', 'medications'] as const;
+
+export type EssentialSection = (typeof ESSENTIAL_SECTIONS)[number];
 
 /** Every unit of sharing, the essential ones first. */
 export const PROFILE_SECTIONS: readonly ProfileSection[] = [
