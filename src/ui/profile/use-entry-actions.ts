@@ -21,7 +21,7 @@ export function useEntryActions(onBeforeSave: () => void): EntryActions {
   const { t } = useTranslation();
   const { records } = useSession();
   const { haptics } = useServices();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const getEntryName = useEntryName();
 
   function restoreEntry(entry: ProfileEntry): void {
@@ -36,6 +36,8 @@ export function useEntryActions(onBeforeSave: () => void): EntryActions {
   return {
     saveEntry: async (fields) => {
       onBeforeSave();
+      // Undoing an earlier deletion could now duplicate this entry.
+      hideToast();
       await records.saveRecord('profileEntries', fields);
       haptics.playFeedback('success');
     },

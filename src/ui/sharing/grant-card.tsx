@@ -20,7 +20,8 @@ export function GrantCard({ grant, onPress }: GrantCardProps): ReactElement {
   const date = expiresAt && formatDate(expiresAt);
 
   if (status !== 'active') {
-    const label = status === 'expired' ? t('sharing.expired', { date }) : t('sharing.revoked');
+    const label =
+      status === 'expired' && date ? t('sharing.expired', { date }) : t('sharing.revoked');
     return (
       <ProfessionalCard professional={professional} onPress={onPress}>
         <Tag icon="lock-closed-outline" label={label} />

@@ -1,5 +1,5 @@
 import { revalidateLogic, useStore } from '@tanstack/react-form';
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import xor from 'lodash/xor';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +29,7 @@ interface GrantFormProps {
 export function GrantForm({ grantId, professional, grant }: GrantFormProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const navigation = useNavigation();
   const { haptics } = useServices();
   const { showToast } = useToast();
   const isOnline = useIsOnline();
@@ -62,7 +63,8 @@ export function GrantForm({ grantId, professional, grant }: GrantFormProps): Rea
     haptics.playFeedback('success');
     showToast({ message });
     allowLeaving();
-    router.dismissTo('/sharing');
+    // The patient can have left the screen during the request.
+    if (navigation.isFocused()) router.dismissTo('/sharing');
   }
 
   return (

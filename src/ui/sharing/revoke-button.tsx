@@ -5,6 +5,7 @@ import type { GrantResponse } from '@/api/generated';
 import { useFailureMessage } from '@/hooks/use-failure-message';
 import { useSaveGrant } from '@/hooks/use-grants';
 import { isolateText } from '@/i18n';
+import { useServices } from '@/providers/services-provider';
 import { Banner, Button, ConfirmationSheet } from '@/ui/components';
 
 interface RevokeButtonProps {
@@ -15,13 +16,17 @@ interface RevokeButtonProps {
 
 export function RevokeButton({ grant, onRevoked }: RevokeButtonProps): ReactElement {
   const { t } = useTranslation();
+  const { haptics } = useServices();
   const getFailureMessage = useFailureMessage();
   const saveGrant = useSaveGrant(grant.id);
   const [isConfirming, setIsConfirming] = useState(false);
   const { professionalId, professional, sections } = grant;
 
   function revokeGrant(): void {
-    saveGrant.mutate({ professionalId, sections, status: 'revoked' }, { onSuccess: onRevoked });
+    // The callbacks of `mutate` would not run: the revoked grant unmounts this button.
+    saveGrant
+      .mutateAsync({ professionalId, sections, status: 'revoked' })
+      .then(onRevoked, () => haptics.playFeedback('warning'));
   }
 
   function cancelRevocation(): void {

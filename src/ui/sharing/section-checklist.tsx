@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProfileSection } from '@/api/generated';
 import { useHasSynced, useRecords } from '@/hooks/use-stored-data';
+import { useFormatters } from '@/i18n';
 import { listWithheldEssentials } from '@/models/grants';
 import { ESSENTIAL_SECTIONS, PROFILE_SECTIONS } from '@/models/profile/sections';
-import { useFormatters } from '@/i18n';
 import { Banner, Button, CheckboxRow, RowGroup, SectionHeading, Text } from '@/ui/components';
 import { colors } from '@/ui/tokens';
 
