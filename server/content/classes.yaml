@@ -1,7 +1,7 @@
 - code: penicillins
   nameEn: Penicillins
   nameAr: البنسلينات
-  synonyms: [penicillin, penicillin antibiotics, بنسلين, البنسلين, بنسيلين, البنسيلين, مشتقات البنسلين]
+  synonyms: [penicillin, PCN, penicillin antibiotics, بنسلين, البنسلين, بنسيلين, البنسيلين, مشتقات البنسلين]
   isAllergen: true
   isQuickPick: true
   members: [amoxicillin, ampicillin, flucloxacillin, cloxacillin, dicloxacillin, oxacillin, benzylpenicillin,

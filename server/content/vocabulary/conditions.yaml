@@ -267,7 +267,7 @@
   kinds: [condition, history, riskFactor]
   nameEn: G6PD deficiency
   nameAr: أنيميا الفول (نقص إنزيم G6PD)
-  synonyms: [G6PD, favism, glucose-6-phosphate dehydrogenase deficiency, أنيميا الفول, التفول, الفوال, مرض الفول, نقص الخميرة, نقص إنزيم G6PD, نقص G6PD, أنيميا البقول, تكسر الدم الفولي]
+  synonyms: [G6PD, favism, glucose-6-phosphate dehydrogenase deficiency, أنيميا الفول, حساسية الفول, التفول, الفوال, مرض الفول, نقص الخميرة, نقص إنزيم G6PD, نقص G6PD, أنيميا البقول, تكسر الدم الفولي]
   quickPickKinds: [riskFactor]
 
 - code: D56
