@@ -9,6 +9,7 @@ from app.accounts.models import PROFESSIONAL_ROLES, AccountStatus, Role, User
 from app.accounts.tokens import decode_token, get_login_session_user
 from app.core.dependencies import AppServices, DatabaseSession
 from app.core.errors import ApiError, ErrorCode
+from app.core.events import LOGIN_SESSION_INFO_KEY
 
 BearerToken = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -23,6 +24,7 @@ LoginSessionId = Annotated[UUID, Depends(get_login_session_id)]
 
 
 def get_authenticated_user(login_session_id: LoginSessionId, session: DatabaseSession) -> User:
+    session.info[LOGIN_SESSION_INFO_KEY] = login_session_id
     return get_login_session_user(session, login_session_id)
 
 

@@ -22,6 +22,7 @@ from app.accounts.schemas import (
 from app.accounts.service import authenticate_user, register_user
 from app.accounts.tokens import create_login_response, decode_token, rotate_tokens
 from app.core.dependencies import AppServices, ClientAddress, DatabaseSession
+from app.grants.notifications import notify_grantees
 
 router = APIRouter(tags=["accounts"])
 
@@ -64,6 +65,10 @@ async def get_account(user: AuthenticatedUser) -> UserResponse:
 
 
 @router.patch("/me")
-async def update_account(request: AccountUpdateRequest, user: AuthenticatedUser) -> UserResponse:
+def update_account(
+    request: AccountUpdateRequest, user: AuthenticatedUser, session: DatabaseSession
+) -> UserResponse:
+    if request.display_name is not None:
+        notify_grantees(session, user.id)
     user.sqlmodel_update(request.model_dump(exclude_none=True, by_alias=False))
     return UserResponse.model_validate(user)

@@ -64,7 +64,7 @@ async def _send_events(
 ) -> None:
     await hub.is_listening.wait()
     # Subscribing before the status is read leaves no moment in which a change could be missed.
-    with hub.subscribe_user(credentials.user_id) as subscription:
+    with hub.subscribe_user(credentials.user_id, credentials.login_session_id) as subscription:
         status = await fetch_account_status(websocket, services, credentials)
         await websocket.send_json({"type": "ready"})
         while True:

@@ -10,7 +10,8 @@ from app.core.events import Event, EventType
 class Subscription:
     """The event types that one socket has yet to send. A set, so a slow client costs no memory."""
 
-    def __init__(self) -> None:
+    def __init__(self, login_session_id: UUID) -> None:
+        self.login_session_id = login_session_id
         self._event_types: set[EventType] = set()
         self._has_events = asyncio.Event()
 
@@ -33,8 +34,8 @@ class EventHub:
         self._subscriptions: dict[UUID, set[Subscription]] = defaultdict(set)
 
     @contextmanager
-    def subscribe_user(self, user_id: UUID) -> Iterator[Subscription]:
-        subscription = Subscription()
+    def subscribe_user(self, user_id: UUID, login_session_id: UUID) -> Iterator[Subscription]:
+        subscription = Subscription(login_session_id)
         self._subscriptions[user_id].add(subscription)
         try:
             yield subscription
@@ -46,4 +47,5 @@ class EventHub:
     def dispatch_event(self, event: Event) -> None:
         for user_id in self._subscriptions if event.user_ids is None else event.user_ids:
             for subscription in self._subscriptions.get(user_id, ()):
-                subscription.add_event(event.type)
+                if subscription.login_session_id != event.excluded_login_session_id:
+                    subscription.add_event(event.type)

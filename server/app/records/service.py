@@ -10,7 +10,7 @@ from app.accounts.models import User
 from app.accounts.service import lock_user
 from app.core.clock import get_current_time
 from app.core.errors import ApiError, ErrorCode
-from app.core.events import EventType, publish_event
+from app.core.events import publish_records_event
 from app.grants.notifications import notify_grantees
 from app.medications.models import Medication
 from app.profiles.kinds import ProfileSection
@@ -52,7 +52,7 @@ def save_record(
         _check_record_limit(session, record, record_limit)
 
     record.updated_at = min(record.updated_at, latest_allowed_time)
-    publish_event(session, EventType.RECORDS, [record.patient_id])
+    publish_records_event(session, record.patient_id)
     # An entry whose kind changes leaves one section and enters another.
     if changed_sections := _get_sections(stored_record) | _get_sections(record):
         notify_grantees(session, record.patient_id, changed_sections)

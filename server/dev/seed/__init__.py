@@ -15,4 +15,4 @@ def seed_database(engine: sa.Engine) -> None:
         new_users = create_missing_accounts(session)
         seed_patients(session, new_users)
         seed_grants(session, new_users)
-        seed_communications(session, new_users)
+        seed_communications(session)

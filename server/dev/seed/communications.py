@@ -6,7 +6,6 @@ from typing import Any
 import yaml
 from sqlmodel import Session
 
-from app.accounts.models import User
 from app.catalog.identifiers import derive_id, derive_substance_id
 from app.communications.documents import get_document_path
 from app.communications.models import Communication, CommunicationType
@@ -16,8 +15,8 @@ from dev.application import DEV_UPLOAD_DIRECTORY
 SAMPLE_DIRECTORY = Path(__file__).parent / "documents"
 
 
-def seed_communications(session: Session, new_users: dict[str, User]) -> None:
-    """Publish the missing samples. They apply by substance, so `new_users` need no rows."""
+def seed_communications(session: Session) -> None:
+    """Publish the missing samples."""
     DEV_UPLOAD_DIRECTORY.mkdir(exist_ok=True)
     for sample in yaml.safe_load((SAMPLE_DIRECTORY / "samples.yaml").read_bytes()):
         communication = _create_communication(sample)

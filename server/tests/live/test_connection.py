@@ -10,6 +10,7 @@ from app.accounts.models import AccountStatus, Role, User
 from app.core.events import EVENT_CHANNEL, EventType, publish_event
 from app.live import authentication, connection
 from app.live.listener import LISTENER_APPLICATION_NAME
+from tests.support.clients import create_second_device
 from tests.support.records import save_entry
 from tests.support.sockets import receive_close_code, receive_event
 
@@ -161,7 +162,7 @@ def test_listener_reconnects_and_makes_clients_refetch(patient, subscribe_client
     with live_engine.begin() as database:
         database.execute(TERMINATE_LISTENERS, {"name": LISTENER_APPLICATION_NAME})
     refetch_events = [receive_event(websocket) for _ in EventType]
-    save_entry(patient)
+    save_entry(create_second_device(patient))
 
     assert refetch_events == list(EventType)
     assert receive_event(websocket) == "records"

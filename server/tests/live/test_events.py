@@ -6,16 +6,25 @@ from sqlmodel import Session
 from app.accounts.models import Role
 from app.core.events import MAXIMUM_USER_IDS_PER_EVENT, EventType, publish_event
 from app.grants.expiry import expire_grants
+from tests.support.clients import create_second_device
 from tests.support.records import create_timestamp, save_dose_log, save_entry, save_medication
 from tests.support.sharing import make_grant_overdue, revoke_grant, save_draft, save_grant
 
 
-def test_edit_reaches_the_patients_devices_on_every_api(patient, subscribe_client, collect_events):
-    websockets = [subscribe_client(patient, index) for index in range(2)]
+def test_edit_reaches_the_other_devices_on_every_api(patient, subscribe_client, collect_events):
+    websockets = [subscribe_client(create_second_device(patient), index) for index in range(2)]
 
     save_entry(patient)
 
     assert [collect_events(websocket) for websocket in websockets] == [["records"], ["records"]]
+
+
+def test_edit_is_not_echoed_to_the_device_that_made_it(patient, subscribe_client, collect_events):
+    websocket = subscribe_client(patient)
+
+    save_entry(patient)
+
+    assert collect_events(websocket) == []
 
 
 def test_edit_reaches_no_other_user(patient, create_client, subscribe_client, collect_events):

@@ -37,3 +37,10 @@ def create_user_client(application, role, **fields):
         session.flush()
         tokens = create_login_session(session, user, services.settings.signing_key)
     return UserClient(application, user, tokens)
+
+
+def create_second_device(client):
+    services = client.app.state.services
+    with services.create_session() as session, session.begin():
+        tokens = create_login_session(session, client.user, services.settings.signing_key)
+    return UserClient(client.app, client.user, tokens)
