@@ -46,4 +46,58 @@ export const medications = {
     weekly: 'Every {{days}}',
     asNeeded: 'As needed',
   },
+  list: {
+    title: 'Medications',
+    checkedToday: 'Checked today at {{time}}',
+    checkedOn: 'Checked on {{date}}',
+    stopped: 'Stopped',
+    emptyTitle: 'No medications yet',
+    emptyMessage:
+      'Add what you take, and we’ll check it against your profile and your other medicines.',
+    count: {
+      red: 'Raised risk',
+      orange: 'Monitor',
+      grey: 'Not assessed',
+      partial: 'Partly checked',
+      green: 'No concern',
+    },
+  },
+  stoppedOn: 'Stopped on {{date}}',
+  saveFailed: 'This couldn’t be saved on your phone. Free up some storage and try again.',
+  missing: { title: 'This medication is no longer in your list', action: 'See my medications' },
+  detail: {
+    schedule: 'Schedule',
+    manage: 'Manage',
+    report: 'Report a reaction',
+    restart: 'I’m taking it again',
+    washout:
+      'A medicine can stay in your body after the last dose, so we’re still checking this one.',
+    washedOut: 'It’s no longer included in your safety checks.',
+    informationUnavailable: 'The information about this medicine isn’t on your phone yet.',
+  },
+  pendingChange: {
+    tomorrow: 'The new times start tomorrow, so that no dose is repeated or left out today.',
+    later:
+      'So that two doses aren’t too close together, the new schedule leaves out its first dose on {{date}}.',
+  },
+  weekly: {
+    title: 'Usually taken once a week',
+    message:
+      'Taking this medicine more often can cause serious harm. Check the schedule with your doctor or pharmacist.',
+  },
+  stop: {
+    action: 'I stopped taking it',
+    title: 'Stopped taking {{name}}?',
+    message:
+      'Its reminders end and its history stays. If you’re only thinking of stopping, ask your doctor or pharmacist first.',
+    lastDay: 'Last day you took it',
+    confirm: 'Record as stopped',
+  },
+  delete: {
+    action: 'Delete medication',
+    title: 'Delete {{name}}?',
+    message:
+      'Its reminders and dose history are removed, and it’s no longer checked. If you took it recently, record it as stopped instead.',
+    done: '{{name}} deleted',
+  },
 } as const;

@@ -20,7 +20,7 @@ export function useProductText(): ProductText {
     formatPresentation: ({ strength, doseForm }) =>
       [
         strength && isolateText(strength),
-        doseForm !== 'other' && t(`medicationForm.doseForm.${doseForm}`),
+        doseForm !== 'other' && t(`products.doseForm.${doseForm}`),
       ]
         .filter(Boolean)
         .join(' · '),

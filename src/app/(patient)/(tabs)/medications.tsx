@@ -1,1 +1,1 @@
-export { Screen as default } from '@/ui/components';
+export { MedicationListScreen as default } from '@/ui/medications/medication-list-screen';

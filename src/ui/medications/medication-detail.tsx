@@ -1,0 +1,101 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { SectionType } from '@/api/generated';
+import { useAssessments } from '@/hooks/use-assessments';
+import { useFormatters } from '@/i18n';
+import { toDateString } from '@/models/date-strings';
+import { createListItem } from '@/models/medication-list';
+import { getMedicationName, type Medication } from '@/models/records';
+import { Banner, IconButton } from '@/ui/components';
+import { ScreenFrame } from '@/ui/components/layout/screen-frame';
+import { TitleBlock } from '@/ui/components/layout/screen-header';
+import { MedicationSafety } from '@/ui/findings/medication-safety';
+import { MedicineTile } from '@/ui/illustrations';
+import { useProductText } from '@/ui/product-search/use-product-text';
+import { spacing } from '@/ui/tokens';
+
+import { MedicationActions } from './medication-actions';
+import { PendingChangeBanner } from './pending-change-banner';
+import { ProductSection } from './product-section';
+import { ScheduleSection } from './schedule-section';
+import { useMedicationText } from './use-medication-text';
+import { useScrollAnchor } from './use-scroll-anchor';
+import { WeeklyDosingBanner } from './weekly-dosing-banner';
+
+interface MedicationDetailProps {
+  medication: Medication;
+  /** The guidance to open and scroll to. */
+  topic: SectionType | undefined;
+}
+
+export function MedicationDetail({ medication, topic }: MedicationDetailProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { formatDate } = useFormatters();
+  const { formatSummary } = useMedicationText();
+  const { formatSubstances, formatPresentation } = useProductText();
+  const { scrollViewProps, onAnchorLayout } = useScrollAnchor(topic !== undefined);
+  const assessments = useAssessments();
+  const { isStopped, state } = createListItem(medication, assessments, toDateString(new Date()));
+  const { id, product, endDate } = medication;
+
+  return (
+    <ScreenFrame
+      hasBackButton
+      hasSafetyNotice
+      headerAction={
+        <IconButton
+          icon="create-outline"
+          label={t('common.edit')}
+          onPress={() => router.push(`/medication/${id}/edit`)}
+        />
+      }
+    >
+      <ScrollView
+        {...scrollViewProps}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <TitleBlock
+          title={getMedicationName(medication)}
+          subtitle={
+            product
+              ? `${formatSubstances(product)}\n${formatPresentation(product)}`
+              : formatSummary(medication)
+          }
+          titleLeading={<MedicineTile doseForm={product?.doseForm} size="large" />}
+        />
+        {isStopped && !!endDate && (
+          <Banner
+            icon="stop-circle-outline"
+            title={t('medications.stoppedOn', { date: formatDate(endDate) })}
+            message={t(`medications.detail.${state ? 'washout' : 'washedOut'}`)}
+          />
+        )}
+        {!isStopped && <WeeklyDosingBanner medication={medication} />}
+        {state && <MedicationSafety medication={medication} />}
+        <ScheduleSection medication={medication} />
+        <PendingChangeBanner medication={medication} />
+        {product && (
+          <View onLayout={onAnchorLayout} style={styles.section}>
+            <ProductSection productId={product.id} topic={topic} />
+          </View>
+        )}
+        <MedicationActions medication={medication} isStopped={isStopped} />
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xxl,
+  },
+  section: { gap: spacing.md },
+});
