@@ -3,6 +3,7 @@
 import csv
 import io
 import re
+import unicodedata
 from collections.abc import Iterator, Mapping
 from itertools import islice
 from typing import NamedTuple
@@ -33,7 +34,7 @@ def read_csv_rows(
     if "\x00" in text:
         raise InvalidCsvError('The file contains NUL bytes: save it as "CSV UTF-8"')
 
-    lines = io.StringIO(text, newline="")
+    lines = io.StringIO(unicodedata.normalize("NFC", text), newline="")
     row_number = 0
     try:
         row_number, delimiter, header = _find_header(lines, list(required_columns.values()))

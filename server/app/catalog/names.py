@@ -6,10 +6,12 @@ such a variant. Unlike pg_trgm, this works for Arabic in every database locale.
 
 from collections.abc import Iterable, Sequence
 from typing import Any
+from uuid import UUID
 
 import sqlalchemy as sa
 from rapidfuzz.distance import OSA
-from sqlmodel import Session, col, delete, insert
+from sqlalchemy.dialects.postgresql import ARRAY, array
+from sqlmodel import Session, col, delete, func, insert
 
 from app.catalog.models import CatalogName, Product, Substance, VocabularyTerm
 from app.catalog.trade_names import list_brand_names
@@ -36,6 +38,17 @@ def list_deletion_variants(name: str) -> list[str]:
 
 def is_one_typo_apart(first_name: str, second_name: str) -> bool:
     return OSA.distance(first_name, second_name, score_cutoff=1) == 1
+
+
+def select_similar_names(names: Iterable[str]) -> sa.Select[str, UUID]:
+    """Select the full names, with their owner IDs, that may be one typo from any of `names`."""
+    keys = {key for name in names for key in list_deletion_variants(name)}
+    # One index probe per key: for `&& :keys`, the planner scans the table once the list is long.
+    key = func.unnest(sa.literal(list(keys), ARRAY(sa.Text))).column_valued()
+    has_key = col(CatalogName.deletion_variants).bool_op("@>")(array([key]))
+    return sa.select(col(CatalogName.name), col(CatalogName.owner_id)).where(
+        has_key, col(CatalogName.is_full_name)
+    )
 
 
 def index_names(session: Session, records: Sequence[NamedRecord]) -> None:

@@ -12,9 +12,9 @@ from app.catalog.enums import RecordOrigin
 from app.catalog.models import CatalogName, Product, Substance
 from app.catalog.names import (
     is_one_typo_apart,
-    list_deletion_variants,
     list_names,
     match_name_prefix,
+    select_similar_names,
 )
 from app.catalog.ordering import (
     HAS_UNASSESSED_SUBSTANCE,
@@ -25,7 +25,7 @@ from app.catalog.ordering import (
 from app.catalog.products import summarize_products
 from app.catalog.schemas import ProductSearchResponse, SearchField
 from app.catalog.trade_names import extract_brand_name, list_dose_forms
-from app.core.database import match_overlap
+from app.core.database import match_any
 from app.core.pagination import PageRange, fetch_page
 from app.core.text import list_name_variants, normalize_text
 
@@ -60,15 +60,26 @@ def _select_products(
 ) -> SelectOfScalar[Product]:
     matches = _select_matches(match_name_prefix(prefix), search_field)
     match_rank = sa.case((~matches.c.is_full_name, 2), (matches.c.name != prefix, 1), else_=0)
+    has_whole_query = matches.c.name.startswith(normalize_text(query), autoescape=True)
+    best_matches = (
+        sa.select(
+            matches.c.product_id,
+            func.min(match_rank).label("rank"),
+            func.bool_or(matches.c.owner_id == matches.c.product_id).label("is_trade_name"),
+            func.bool_or(has_whole_query).label("has_whole_query"),
+        )
+        .group_by(matches.c.product_id)
+        .subquery()
+    )
     return (
         select(Product)
-        .join(matches, matches.c.product_id == Product.id)
-        .group_by(col(Product.id))
+        .join(best_matches, best_matches.c.product_id == Product.id)
+        .where(col(Product.retired_at).is_(None))
         .order_by(
-            *_list_description_keys(query, matches),
-            func.min(match_rank),
+            *_list_description_keys(query, best_matches.c.has_whole_query),
+            best_matches.c.rank,
             HAS_UNASSESSED_SUBSTANCE,
-            func.bool_or(matches.c.owner_id == Product.id).desc(),
+            best_matches.c.is_trade_name.desc(),
             func.cardinality(Product.substance_ids),
             col(Product.origin) == RecordOrigin.REGISTER,
             TRADE_NAME_WITHOUT_STRENGTH,
@@ -80,42 +91,35 @@ def _select_products(
 def _select_matches(
     name_condition: sa.ColumnElement[bool], search_field: SearchField | None
 ) -> sa.Subquery:
-    """Pair each name that meets `name_condition` with the current products that it stands for."""
-    names: sa.Select[Any, Any, Any, Any] = (
-        sa.select(
-            col(Product.id).label("product_id"),
-            col(CatalogName.name),
-            col(CatalogName.owner_id),
-            col(CatalogName.is_full_name),
-        )
-        .select_from(CatalogName)
-        .where(name_condition, col(Product.retired_at).is_(None))
+    """Pair each name that meets `name_condition` with the products that it stands for."""
+    owner_id, owner_table = col(CatalogName.owner_id), col(CatalogName.owner_table)
+    names = sa.select(col(CatalogName.name), owner_id, col(CatalogName.is_full_name)).where(
+        name_condition
     )
-    contains_owner = col(Product.substance_ids).bool_op("@>")(array([col(CatalogName.owner_id)]))
-    matches_by_field = {
-        SearchField.TRADE_NAME: names.join(Product, col(Product.id) == CatalogName.owner_id),
-        SearchField.SUBSTANCE: names.join(Product, contains_owner).where(
-            col(CatalogName.owner_table) == Substance.__tablename__
-        ),
-    }
+    trade_names = names.add_columns(owner_id.label("product_id")).where(
+        owner_table == Product.__tablename__
+    )
+    substance_names = names.add_columns(col(Product.id).label("product_id")).where(
+        owner_table == Substance.__tablename__,
+        col(Product.substance_ids).bool_op("@>")(array([owner_id])),
+    )
+    matches_by_field = {SearchField.TRADE_NAME: trade_names, SearchField.SUBSTANCE: substance_names}
     search_fields = [search_field] if search_field else list(SearchField)
     return sa.union_all(*(matches_by_field[field] for field in search_fields)).subquery()
 
 
-def _list_description_keys(query: str, matches: sa.Subquery) -> list[sa.ColumnElement[Any]]:
+def _list_description_keys(
+    query: str, has_whole_query: sa.ColumnElement[bool]
+) -> list[sa.ColumnElement[Any]]:
     """Return sort keys that put the strength and the dose form in `query` first."""
     keys: list[sa.ColumnElement[Any]] = []
     if strength := STRENGTH_PATTERN.search(_normalize_numbers(query)):
         number, gram_unit = strength.groups()
         milligrams = Decimal(number) * (1000 if gram_unit else 1)
-        has_number = col(Product.strength).regexp_match(
-            rf"(^|[^0-9.]){re.escape(number)}(?![0-9.])"
-        )
-        has_number_in_name = func.bool_or(
-            matches.c.name.startswith(normalize_text(query), autoescape=True)
-        )
         is_equal = func.coalesce(milligrams == STRENGTH_IN_MILLIGRAMS, False)
-        keys.append((is_equal | has_number | has_number_in_name).desc())
+        number_pattern = rf"(^|[^0-9.]){re.escape(number)}(?![0-9.])"
+        has_number = col(Product.strength).regexp_match(number_pattern)
+        keys.append((is_equal | has_number | has_whole_query).desc())
     if dose_forms := list_dose_forms(query):
         keys.append(col(Product.dose_form) != dose_forms[-1])
     return keys
@@ -130,17 +134,26 @@ def _normalize_numbers(query: str) -> str:
 def _suggest_name(
     session: Session, typed_names: list[str], search_field: SearchField | None
 ) -> str | None:
-    """Return the name that is one typo away and has the most products."""
-    typo_keys = {key for name in typed_names for key in list_deletion_variants(name)}
-    matches = _select_matches(match_overlap(CatalogName.deletion_variants, typo_keys), search_field)
+    """Return a name one typo away, preferring the owner with the most products."""
+    names = {
+        name
+        for name, _ in session.connection().execute(select_similar_names(typed_names))
+        if any(is_one_typo_apart(name, typed_name) for typed_name in typed_names)
+    }
+    if not names:
+        return None
+    matches = _select_matches(match_any(CatalogName.name, names), search_field)
     candidates = (
         select(matches.c.name, matches.c.owner_id)
+        .join(Product, col(Product.id) == matches.c.product_id)
+        .where(col(Product.retired_at).is_(None), matches.c.is_full_name)
         .group_by(matches.c.name, matches.c.owner_id)
         .order_by(func.count().desc(), matches.c.name, matches.c.owner_id)
     )
-    for name, owner_id in session.exec(candidates).all():
-        if any(is_one_typo_apart(name, typed_name) for typed_name in typed_names):
-            owner = session.get(Substance, owner_id) or session.get_one(Product, owner_id)
-            spellings = (item for item in list_names(owner) if name in list_name_variants(item))
-            return next(spellings, str(name).title())
-    return None
+    candidate = session.exec(candidates).first()
+    if candidate is None:
+        return None
+    name, owner_id = candidate
+    owner = session.get(Substance, owner_id) or session.get_one(Product, owner_id)
+    spellings = (spelling for spelling in list_names(owner) if name in list_name_variants(spelling))
+    return next(spellings, str(name).title())

@@ -8,8 +8,8 @@ import sqlalchemy as sa
 from sqlmodel import Session, col, func, or_
 
 from app.catalog import models
-from app.catalog.names import list_deletion_variants
-from app.core.database import TableModel, match_any, match_overlap
+from app.catalog.names import select_similar_names
+from app.core.database import TableModel, match_any
 from app.profiles.kinds import ProfileSection
 from app.profiles.models import ProfileEntry
 from app.screening.condition_codes import list_code_lineage
@@ -73,16 +73,15 @@ def _load_names(session: Session, entries: list[Entry]) -> list[IndexedName]:
     if not entries:
         return []
     labels = {variant for entry in entries for variant in list_label_variants(entry)}
-    typo_keys = {
-        key
-        for entry in entries
-        if entry.code is None
-        for variant in list_label_variants(entry)
-        for key in list_deletion_variants(variant)
+    uncoded_labels = {
+        variant for entry in entries if entry.code is None for variant in list_label_variants(entry)
     }
     name = models.CatalogName
-    is_similar = or_(col(name.name).in_(labels), match_overlap(name.deletion_variants, typo_keys))
-    return _load_rows(session, IndexedName, name, name.is_full_name, is_similar)
+    exact_names = sa.select(col(name.name), col(name.owner_id)).where(
+        col(name.is_full_name), match_any(name.name, labels)
+    )
+    statement = sa.union_all(exact_names, select_similar_names(uncoded_labels))
+    return list({IndexedName._make(row) for row in session.connection().execute(statement).all()})
 
 
 def _load_sections(
@@ -142,4 +141,4 @@ def _load_rows(
     statement = sa.select(*(model.__table__.c[name] for name in row_type._fields)).where(
         *conditions
     )
-    return [row_type._make(row) for row in session.connection().execute(statement)]
+    return [row_type._make(row) for row in session.connection().execute(statement).all()]

@@ -143,6 +143,14 @@ def test_second_import_changes_nothing(editor):
     assert (report["createdCount"], report["updatedCount"], report["unchangedCount"]) == (0, 0, 1)
 
 
+def test_decomposed_arabic_letters_are_the_same_name(editor):
+    import_rows(editor, build_register_row(TradeNameArabic="\u0623موكس"))
+
+    report = import_rows(editor, build_register_row(TradeNameArabic="\u0627\u0654موكس"))
+
+    assert report["unchangedCount"] == 1
+
+
 def test_changed_row_updates_its_product(editor, import_product):
     product = import_product()
 
@@ -272,12 +280,22 @@ def test_spreadsheet_variant_gives_the_same_product(editor, content):
         (REGISTER.encode("cp1256"), "CSV UTF-8"),
         (REGISTER.encode("utf-16"), "CSV UTF-8"),
         (REGISTER + "\x00", "NUL"),
+        (build_register(), "no rows"),
         ("", "lacks the columns RegisterNumber"),
         (REGISTER.replace("AdministrationRoute", "Way"), "lacks the columns AdministrationRoute"),
         (REGISTER.replace("TradeNameArabic", "Trade Name"), "more than one column Trade Name"),
         (REGISTER + '900-2-21,"unterminated\r\n', "Row 3 is not valid CSV"),
     ],
-    ids=["cp1256", "utf-16", "nul", "empty", "missing-column", "repeated-column", "open-quote"],
+    ids=[
+        "cp1256",
+        "utf-16",
+        "nul",
+        "header-only",
+        "empty",
+        "missing-column",
+        "repeated-column",
+        "open-quote",
+    ],
 )
 def test_unreadable_file_returns_422_and_imports_nothing(editor, content, expected_message):
     response = upload_register(editor, content)

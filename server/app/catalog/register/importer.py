@@ -54,10 +54,13 @@ def import_register(session: Session, content: bytes, options: ImportOptions) ->
         ImportReport(is_dry_run=options.dry_run),
     )
     rows = read_csv_rows(content, REQUIRED_COLUMNS, OPTIONAL_COLUMNS)
+    row_count = 0
     for row_count, csv_row in enumerate(rows, start=1):
         if row_count > MAXIMUM_ROW_COUNT:
             raise InvalidCsvError(f"The file has more than {MAXIMUM_ROW_COUNT} rows: split it")
         plan.add_row(csv_row)
+    if row_count == 0:
+        raise InvalidCsvError("The file has no rows below its header")
     if plan.changed_products and not options.dry_run:
         _write_placeholders(session, plan.placeholders)
         _write_products(session, plan.changed_products)
