@@ -14,10 +14,13 @@ import {
   createVersionTime,
   isDeleted,
   type CollectionName,
+  type DoseLog,
   type PatientRecord,
   type RecordTypes,
 } from '@/models/records';
+import type { TimeRange } from '@/models/schedule';
 
+import { DoseLogIndex } from './dose-log-index';
 import type { UserStorage } from './user-storage';
 
 export type EditableCollectionName = Exclude<CollectionName, 'reactionReports'>;
@@ -58,6 +61,8 @@ export class RecordStore extends Observable {
     doseLogs: new Map(),
     reactionReports: new Map(),
   };
+  private readonly doseLogIndex = new DoseLogIndex();
+  private readonly doseLogLists = new Map<string, DoseLog[]>();
   private queue: QueueEntry[] = [];
   private nextSequence: number;
   private recordLists: { [Name in CollectionName]?: RecordTypes[Name][] } = {};
@@ -90,11 +95,22 @@ export class RecordStore extends Observable {
     const cachedList = this.recordLists[name];
     if (cachedList) return cachedList;
 
-    const records = new Map<string, RecordTypes[Name]>(this.serverRecords[name]);
-    for (const { record } of this.listQueueEntries(name)) records.set(record.id, record);
-    const recordList = [...records.values()].filter((record) => !isDeleted(record));
+    const recordList = this.overlayQueue(name, [...this.serverRecords[name].values()]);
     this.recordLists = { ...this.recordLists, [name]: recordList };
     return recordList;
+  }
+
+  /**
+   * Returns at least the logs scheduled in `range`, without reading the whole history.
+   * Returns the same array until a log changes.
+   */
+  listDoseLogs(range: TimeRange): DoseLog[] {
+    const cacheKey = `${range.start}/${range.end}`;
+    const logs =
+      this.doseLogLists.get(cacheKey) ??
+      this.overlayQueue('doseLogs', this.doseLogIndex.listLogs(range));
+    this.doseLogLists.set(cacheKey, logs);
+    return logs;
   }
 
   /** Returns every edit that the server has not stored, in order, including refused ones. */
@@ -179,7 +195,42 @@ export class RecordStore extends Observable {
 
   private loadServerRecord<Name extends CollectionName>(name: Name, value: unknown): void {
     const { data: record } = recordSchemas[name].safeParse(value);
-    if (record) this.serverRecords[name].set(record.id, record);
+    if (record) this.setServerRecord(name, record);
+  }
+
+  private setServerRecord<Name extends CollectionName>(
+    name: Name,
+    record: RecordTypes[Name],
+  ): void {
+    if (name === 'doseLogs') {
+      this.unindexDoseLog(record.id);
+      this.doseLogIndex.addLog(record as DoseLog);
+    }
+    this.serverRecords[name].set(record.id, record);
+  }
+
+  private removeServerRecord(name: CollectionName, id: string): void {
+    if (name === 'doseLogs') this.unindexDoseLog(id);
+    this.serverRecords[name].delete(id);
+  }
+
+  private unindexDoseLog(id: string): void {
+    const log = this.serverRecords.doseLogs.get(id);
+    if (log) this.doseLogIndex.removeLog(log);
+  }
+
+  private overlayQueue<Name extends CollectionName>(
+    name: Name,
+    serverRecords: RecordTypes[Name][],
+  ): RecordTypes[Name][] {
+    const records = new Map(serverRecords.map((record) => [record.id, record]));
+    for (const { record } of this.listQueueEntries(name)) records.set(record.id, record);
+    return [...records.values()].filter((record) => !isDeleted(record));
+  }
+
+  private invalidateLists(name: CollectionName): void {
+    delete this.recordLists[name];
+    if (name === 'doseLogs') this.doseLogLists.clear();
   }
 
   private createVersionTime(name: EditableCollectionName, id: string): string {
@@ -204,14 +255,14 @@ export class RecordStore extends Observable {
     await this.storage.writeItems([[`${QUEUE_PREFIX}/${entry.sequence}`, entry]]);
     const otherEntries = this.queue.filter(({ sequence }) => sequence !== entry.sequence);
     this.queue = sortBy([...otherEntries, entry], 'sequence');
-    delete this.recordLists[entry.collection];
+    this.invalidateLists(entry.collection);
   }
 
   private async removeEntries(entries: QueueEntry[]): Promise<void> {
     const sequences = entries.map(({ sequence }) => sequence);
     await this.storage.removeItems(sequences.map((sequence) => `${QUEUE_PREFIX}/${sequence}`));
     this.queue = this.queue.filter(({ sequence }) => !sequences.includes(sequence));
-    for (const { collection } of entries) delete this.recordLists[collection];
+    for (const { collection } of entries) this.invalidateLists(collection);
   }
 
   private async writeServerRecords<Name extends CollectionName>(
@@ -222,8 +273,8 @@ export class RecordStore extends Observable {
     if (changedRecords.length === 0 && removedIds.length === 0) return;
     await this.storage.writeItems(changedRecords.map((record) => [`${name}/${record.id}`, record]));
     await this.storage.removeItems(removedIds.map((id) => `${name}/${id}`));
-    for (const record of changedRecords) this.serverRecords[name].set(record.id, record);
-    for (const id of removedIds) this.serverRecords[name].delete(id);
-    delete this.recordLists[name];
+    for (const record of changedRecords) this.setServerRecord(name, record);
+    for (const id of removedIds) this.removeServerRecord(name, id);
+    this.invalidateLists(name);
   }
 }

@@ -1,1 +1,23 @@
-export const history = {} as const;
+export const history = {
+  title: 'سجل الجرعات',
+  seeAll: 'عرض الكل',
+  logNow: 'تسجيل جرعة الآن',
+  lastDays: 'آخر {{days}} يومًا',
+  noRecentDoses: 'لا توجد جرعات حديثة.',
+  emptyTitle: 'لا توجد جرعات بعد',
+  emptyMessage: 'ستظهر هنا الجرعات التي تأخذها أو تتخطّاها أو تفوتك.',
+  showOlder: 'عرض الجرعات الأقدم',
+  olderFailed: 'تعذّر تحميل الجرعات الأقدم',
+  sheet: {
+    status: 'حالة الجرعة',
+    justNow: 'الآن',
+    onTime: 'في موعدها، الساعة {{time}}',
+    notRecorded: 'غير مسجّلة',
+    notTaken: 'لم تُؤخذ',
+    otherTime: 'أخذتها في وقت آخر',
+    timeTaken: 'وقت أخذ الجرعة',
+    futureTime: 'لم يحن هذا الوقت بعد. اختر وقتًا أبكر.',
+    guidance: 'ماذا أفعل إذا فاتتني جرعة؟',
+    medication: 'عن هذا الدواء',
+  },
+} as const;

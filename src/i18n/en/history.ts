@@ -1,1 +1,23 @@
-export const history = {} as const;
+export const history = {
+  title: 'Dose history',
+  seeAll: 'See all',
+  logNow: 'Log a dose now',
+  lastDays: 'Last {{days}} days',
+  noRecentDoses: 'No recent doses.',
+  emptyTitle: 'No doses yet',
+  emptyMessage: 'Doses you take, skip or miss will appear here.',
+  showOlder: 'Show older doses',
+  olderFailed: 'Older doses couldn’t be loaded',
+  sheet: {
+    status: 'Dose status',
+    justNow: 'Just now',
+    onTime: 'On time, at {{time}}',
+    notRecorded: 'Not recorded',
+    notTaken: 'Not taken',
+    otherTime: 'I took it at another time',
+    timeTaken: 'Time taken',
+    futureTime: 'That time hasn’t come yet. Choose an earlier one.',
+    guidance: 'What to do about a missed dose',
+    medication: 'About this medication',
+  },
+} as const;

@@ -24,14 +24,14 @@ export function createIntervalDoseId(medicationId: string, time: number): string
   return createDoseId(medicationId, time, INTERVAL_KIND);
 }
 
-/** False for the log of an as-needed dose, whose ID is random. */
-export function hasScheduledDoseId({ id, medicationId }: DoseLog): boolean {
+/** False for an as-needed dose, whose ID is random. */
+export function isScheduledDoseId(id: string, medicationId: string): boolean {
   return id.startsWith(medicationId.slice(0, PREFIX_LENGTH));
 }
 
 /** Returns the wall time of a daily or weekly dose, in whichever time zone it was logged. */
 export function getLoggedWallTime(log: DoseLog): number | undefined {
-  if (!hasScheduledDoseId(log)) return undefined;
+  if (!isScheduledDoseId(log.id, log.medicationId)) return undefined;
   const key = (parseSuffix(log.id) ^ parseSuffix(log.medicationId)) >>> 0;
   return key % 2 === WALL_CLOCK_KIND ? (key / 2) * MINUTE_MS : undefined;
 }

@@ -1,6 +1,6 @@
 import type { DoseLog, Medication } from '../records';
-import type { Dose } from './doses';
-import { MINUTE_MS } from './wall-clock';
+import { isRecorded, type Dose } from './doses';
+import { DAY_MS, fromWallTime, getWallDay, HOUR_MS, MINUTE_MS, parseTimeOfDay } from './wall-clock';
 
 export const SNOOZE_MINUTES = 15;
 
@@ -35,4 +35,21 @@ export function createDoseLog(
 export function createAsNeededDose(medication: Medication, id: string, time: number): Dose {
   const { doseAmount, doseUnit } = medication;
   return { id, time, doseAmount, doseUnit, medication, log: undefined };
+}
+
+/** Returns the log that reverts any action on `dose`. A snooze is not restored. */
+export function createUndoLog(dose: Dose, now: number): DoseLogFields {
+  return dose.log && isRecorded(dose.log) ? dose.log : createDoseLog(dose, 'cleared', now);
+}
+
+/**
+ * Returns when `dose` was taken, given only the time of day "HH:mm": on the dose's day, or across
+ * midnight if that is near the dose. Returns undefined if that is later than `now`.
+ */
+export function resolveTakenTime(dose: Dose, timeString: string, now: number): number | undefined {
+  const wallTime = getWallDay(dose.time) + parseTimeOfDay(timeString);
+  const nearbyTimes = [wallTime + DAY_MS, wallTime - DAY_MS]
+    .map(fromWallTime)
+    .filter((time) => Math.abs(time - dose.time) <= 8 * HOUR_MS);
+  return [...nearbyTimes, fromWallTime(wallTime)].find((time) => time <= now);
 }

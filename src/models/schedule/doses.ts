@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 
 import { getMedicationName, type DoseLog, type Medication } from '../records';
-import { getLoggedWallTime } from './dose-id';
+import { getLoggedWallTime, isScheduledDoseId } from './dose-id';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { listPeriods } from './periods';
 import { DAY_MS, fromWallTime, HOUR_MS, type TimeRange } from './wall-clock';
@@ -26,8 +26,12 @@ export function isRecorded(log: DoseLog | undefined): boolean {
   return log?.status === 'taken' || log?.status === 'skipped';
 }
 
+export function isAsNeededDose({ id, medication }: Dose): boolean {
+  return !isScheduledDoseId(id, medication.id);
+}
+
 /** Returns the dose of `log`. A daily or weekly one keeps its day and time after travel. */
-export function createLoggedDose(medication: Medication, log: DoseLog): Dose {
+function createLoggedDose(medication: Medication, log: DoseLog): Dose {
   const wallTime = getLoggedWallTime(log);
   const time = wallTime === undefined ? Date.parse(log.scheduledAt) : fromWallTime(wallTime);
   return { id: log.id, time, doseAmount: log.doseAmount, doseUnit: log.doseUnit, medication, log };
@@ -64,7 +68,8 @@ export function listDoses(medications: Medication[], logs: DoseLog[], range: Tim
     .sort((first, second) => first.time - second.time);
 }
 
-function getReminderTime({ log, time }: Dose): number {
+/** Returns the end of the dose's snooze, or else its scheduled time. */
+export function getReminderTime({ log, time }: Dose): number {
   return log?.snoozedUntil ? Math.max(time, Date.parse(log.snoozedUntil)) : time;
 }
 

@@ -1,16 +1,18 @@
-export { hasScheduledDoseId } from './dose-id';
 export {
   createAsNeededDose,
   createDoseLog,
+  createUndoLog,
+  resolveTakenTime,
   SNOOZE_MINUTES,
   type DoseAction,
   type DoseLogFields,
   type LoggableDose,
 } from './dose-logs';
 export {
-  createLoggedDose,
   getDoseState,
   getLogRange,
+  getReminderTime,
+  isAsNeededDose,
   isRecorded,
   listDoses,
   listUpcomingDoses,
@@ -19,7 +21,7 @@ export {
   type DoseState,
   type UpcomingDose,
 } from './doses';
-export type { ScheduleFields } from './periods';
+export { getScheduleStart, isInUse, type ScheduleFields } from './periods';
 export { applyScheduleEdit, type ScheduleEdit } from './schedule-edit';
 export {
   createDayRange,

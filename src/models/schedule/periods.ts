@@ -6,6 +6,7 @@ import {
   createWallBoundary,
   DAY_MS,
   fromWallTime,
+  getWallDay,
   MINUTE_MS,
   parseTimeOfDay,
   parseWallDay,
@@ -76,4 +77,18 @@ export function listPeriods(fields: ScheduleFields): Period[] {
   if (hasDoses) periods.push({ start, dosing });
   if (hasDoses && end) periods.push(createPause(end, dosing));
   return periods;
+}
+
+/** Returns the time before which the medication has no dose. */
+export function getScheduleStart(fields: ScheduleFields): number {
+  return Math.min(...listPeriods(fields).map(({ start }) => start.time));
+}
+
+/** Returns whether the medication is not stopped and its dates include the day of `now`. */
+export function isInUse(
+  { active, startDate, endDate }: Pick<Medication, 'active' | 'startDate' | 'endDate'>,
+  now: number,
+): boolean {
+  const today = getWallDay(now);
+  return active && parseWallDay(startDate) <= today && (!endDate || parseWallDay(endDate) >= today);
 }

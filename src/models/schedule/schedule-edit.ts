@@ -5,6 +5,7 @@ import { MISSED_AFTER_MS } from './doses';
 import {
   createPause,
   getDosing,
+  isInUse,
   listPeriods,
   toSchedule,
   type Dosing,
@@ -96,11 +97,6 @@ function closePeriods(periods: Period[], { previousEnd, start }: Transition): Pe
   );
 }
 
-function includesToday({ active, startDate, endDate }: ScheduleEdit, now: number): boolean {
-  const today = getWallDay(now);
-  return active && parseWallDay(startDate) <= today && (!endDate || parseWallDay(endDate) >= today);
-}
-
 /**
  * Returns the schedule fields to store for a new, edited, stopped or resumed medication.
  *
@@ -116,7 +112,7 @@ export function applyScheduleEdit(
   const dosing = createDosing(edit, context);
   const currentMinute = createBoundary(now);
   const transition =
-    previous && includesToday(edit, now)
+    previous && isInUse(edit, now)
       ? selectTransition({ previous, logs, dosing, now })
       : { previousEnd: currentMinute, start: currentMinute };
   const periods = previous ? applyAmount(listPeriods(previous), dosing, now) : [];

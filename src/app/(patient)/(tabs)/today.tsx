@@ -1,1 +1,1 @@
-export { Screen as default } from '@/ui/components';
+export { TodayScreen as default } from '@/ui/today/today-screen';

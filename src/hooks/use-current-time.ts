@@ -1,0 +1,19 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { MINUTE_MS } from '@/models/schedule';
+
+import { useResumeEffect } from './use-app-activity';
+
+/** Returns the time, updated each minute and on a return from the background, where timers stop. */
+export function useCurrentTime(): number {
+  const [now, setNow] = useState(Date.now);
+
+  useResumeEffect(useCallback(() => setNow(Date.now()), []));
+
+  useEffect(() => {
+    const timer = setTimeout(() => setNow(Date.now()), MINUTE_MS - (now % MINUTE_MS));
+    return () => clearTimeout(timer);
+  }, [now]);
+
+  return now;
+}

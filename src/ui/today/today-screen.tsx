@@ -1,0 +1,127 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDoseActions } from '@/hooks/use-dose-actions';
+import { useSession, useUser } from '@/hooks/use-session';
+import { useHasSynced } from '@/hooks/use-stored-data';
+import { useToday } from '@/hooks/use-today';
+import { isolateText, useFormatters } from '@/i18n';
+import { getFirstName } from '@/models/first-name';
+import { fromWallTime, getWallDay } from '@/models/schedule';
+import { getDayPeriod } from '@/models/today';
+import { Button, EmptyState, ListScreen, Screen } from '@/ui/components';
+import { DoseSheet } from '@/ui/history/dose-sheet';
+import { FirstSyncState } from '@/ui/medications/first-sync-state';
+
+import { AsNeededSection } from './as-needed-section';
+import { DaySummary } from './day-summary';
+import { DoseGroupSection } from './dose-group-section';
+import { RedAlertBanners } from './red-alert-banners';
+import { WeekStrip } from './week-strip';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { sync } = useSession();
+  const { displayName } = useUser();
+  const hasSynced = useHasSynced();
+  const actions = useDoseActions();
+  const { now, hasMedications, week, selectedDay, selectDay, agenda, asNeededMedications } =
+    useToday();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [selectedDoseId, setSelectedDoseId] = useState<string>();
+  const selectedDose = week.flatMap(({ doses }) => doses).find(({ id }) => id === selectedDoseId);
+  const isToday = selectedDay === getWallDay(now);
+  const selectedDate = new Date(fromWallTime(selectedDay));
+  const greeting = t(`today.greeting.${getDayPeriod(now)}`, {
+    name: isolateText(getFirstName(displayName)),
+  });
+
+  async function refreshRecords(): Promise<void> {
+    setIsRefreshing(true);
+    await sync.requestSync();
+    setIsRefreshing(false);
+  }
+
+  if (!hasMedications) {
+    return (
+      <Screen
+        overline={greeting}
+        title={t('today.title')}
+        onRefresh={refreshRecords}
+        isRefreshing={isRefreshing}
+      >
+        {hasSynced ? (
+          <EmptyState
+            illustration="today"
+            title={t('today.emptyTitle')}
+            message={t('today.emptyMessage')}
+            action={{
+              label: t('today.addMedication'),
+              icon: 'add',
+              onPress: () => router.push('/medication/new'),
+            }}
+          />
+        ) : (
+          <FirstSyncState />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <>
+      <ListScreen
+        hasSafetyNotice
+        overline={isToday ? greeting : formatDate(selectedDate, 'monthDay')}
+        title={isToday ? t('today.title') : formatDate(selectedDate, 'weekday')}
+        headerAction={
+          !isToday && (
+            <Button
+              label={t('today.title')}
+              aria-label={t('today.backToToday')}
+              variant="secondary"
+              size="small"
+              onPress={() => selectDay(getWallDay(now))}
+            />
+          )
+        }
+        onRefresh={refreshRecords}
+        isRefreshing={isRefreshing}
+        listHeader={
+          <>
+            <RedAlertBanners />
+            <DaySummary agenda={agenda} isToday={isToday} />
+            <WeekStrip week={week} selectedDay={selectedDay} onSelectDay={selectDay} />
+          </>
+        }
+        data={agenda.groups}
+        keyExtractor={({ time }) => String(time)}
+        renderItem={({ item }) => (
+          <DoseGroupSection
+            group={item}
+            selectedDay={selectedDay}
+            now={now}
+            actions={actions}
+            onSelectDose={({ id }) => setSelectedDoseId(id)}
+          />
+        )}
+        listFooter={
+          isToday ? (
+            <AsNeededSection items={asNeededMedications} now={now} actions={actions} />
+          ) : null
+        }
+      />
+      {selectedDose && (
+        <DoseSheet
+          hasMedicationLink
+          dose={selectedDose}
+          now={now}
+          actions={actions}
+          onClose={() => setSelectedDoseId(undefined)}
+        />
+      )}
+    </>
+  );
+}
