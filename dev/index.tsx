@@ -7,6 +7,8 @@ import { App } from '@/app-root';
 import { createDeviceServices } from '@/services/services';
 
 import { BrowserFrame } from './browser/browser-frame';
+import { BrowserNotification } from './browser/browser-notification';
+import { BrowserNotificationCenter } from './browser/browser-notification-center';
 import { createBrowserServices } from './browser/browser-services';
 
 const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
@@ -24,12 +26,14 @@ function createPhoneRoot(): () => ReactElement {
 function createBrowserRoot(): () => ReactElement {
   // Playwright sets the port in localStorage, so that one export works with any API port.
   const port = localStorage.getItem('dev.apiPort') ?? apiPort;
-  const services = createBrowserServices(`http://${location.hostname}:${port}`);
+  const notificationCenter = new BrowserNotificationCenter();
+  const services = createBrowserServices(`http://${location.hostname}:${port}`, notificationCenter);
 
   return function BrowserRoot() {
     return (
       <BrowserFrame direction={services.layoutDirection.getDirection()}>
         <App services={services} />
+        <BrowserNotification center={notificationCenter} />
       </BrowserFrame>
     );
   };

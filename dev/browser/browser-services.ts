@@ -1,6 +1,8 @@
 import noop from 'lodash/noop';
 
 import type { NetworkState } from '@/services/network-state';
+import type { NotificationCenter } from '@/services/reminders/notification-center';
+import { createReminders } from '@/services/reminders/reminders';
 import type { SecureStorage } from '@/services/secure-storage';
 import type { Services } from '@/services/services';
 
@@ -26,7 +28,10 @@ const networkState: NetworkState = {
   },
 };
 
-export function createBrowserServices(apiUrl: string): Services {
+export function createBrowserServices(
+  apiUrl: string,
+  notificationCenter: NotificationCenter,
+): Services {
   return {
     apiUrl,
     dateTimePicker: { presentation: 'inline', Picker: BrowserPicker },
@@ -34,6 +39,7 @@ export function createBrowserServices(apiUrl: string): Services {
     haptics: { playFeedback: noop },
     layoutDirection: createBrowserLayoutDirection(),
     networkState,
+    reminders: createReminders(notificationCenter),
     secureStorage,
   };
 }

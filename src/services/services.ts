@@ -3,6 +3,8 @@ import { deviceDocumentViewer, type DocumentViewer } from './document-viewer';
 import { deviceHaptics, type Haptics } from './haptics';
 import { deviceLayoutDirection, type LayoutDirection } from './layout-direction';
 import { deviceNetworkState, type NetworkState } from './network-state';
+import { createDeviceNotificationCenter } from './reminders/device-notification-center';
+import { createReminders, type Reminders } from './reminders/reminders';
 import { deviceSecureStorage, type SecureStorage } from './secure-storage';
 
 /** Everything that the app needs from its environment. The entry point provides it. */
@@ -13,6 +15,7 @@ export interface Services {
   haptics: Haptics;
   layoutDirection: LayoutDirection;
   networkState: NetworkState;
+  reminders: Reminders;
   secureStorage: SecureStorage;
 }
 
@@ -24,6 +27,7 @@ export function createDeviceServices(apiUrl: string): Services {
     haptics: deviceHaptics,
     layoutDirection: deviceLayoutDirection,
     networkState: deviceNetworkState,
+    reminders: createReminders(createDeviceNotificationCenter()),
     secureStorage: deviceSecureStorage,
   };
 }

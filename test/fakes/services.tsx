@@ -9,6 +9,8 @@ import type { NetworkState } from '@/services/network-state';
 import type { SecureStorage } from '@/services/secure-storage';
 import type { Services } from '@/services/services';
 
+import { createFakeReminders } from './reminders';
+
 export interface FakeNetworkState extends NetworkState {
   setIsOnline(isOnline: boolean): void;
 }
@@ -62,6 +64,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     haptics: { playFeedback: jest.fn() },
     layoutDirection: createFakeLayoutDirection(),
     networkState: createFakeNetworkState(),
+    reminders: createFakeReminders(),
     secureStorage: createFakeSecureStorage(),
     ...overrides,
   };

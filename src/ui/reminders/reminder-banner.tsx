@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNeedsReminders } from '@/hooks/reminders/use-needs-reminders';
+import { useReminderPermission } from '@/hooks/reminders/use-reminder-permission';
+import { hasOpenedExactAlarmSettingsKey } from '@/hooks/reminders/value-keys';
+import { useStoredValue } from '@/hooks/use-stored-data';
+import { useServices } from '@/providers/services-provider';
+import { Banner } from '@/ui/components';
+
+import { useSystemSettings } from './use-system-settings';
+
+/** Names the phone setting that blocks or delays reminders, and renders nothing if none does. */
+export function ReminderBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { reminders } = useServices();
+  const { status } = useReminderPermission();
+  const { enableNotifications, openExactAlarmSettings } = useSystemSettings();
+  const needsReminders = useNeedsReminders();
+  const hasOpenedExactAlarmSettings = useStoredValue(hasOpenedExactAlarmSettingsKey);
+
+  if (!needsReminders || !status) return null;
+
+  if (status !== 'granted') {
+    return (
+      <Banner
+        icon="notifications-off-outline"
+        title={t('reminders.status.off')}
+        message={t('reminders.banner.message')}
+        action={{ label: t(`reminders.enable.${status}`), onPress: enableNotifications }}
+      />
+    );
+  }
+
+  // Android 14 denies exact alarms by default, and expo-notifications cannot read that permission.
+  if (reminders.hasExactAlarmSetting && !hasOpenedExactAlarmSettings) {
+    return (
+      <Banner
+        icon="alarm-outline"
+        title={t('reminders.exactAlarm.bannerTitle')}
+        message={t('reminders.exactAlarm.message')}
+        action={{ label: t('reminders.enable.denied'), onPress: openExactAlarmSettings }}
+      />
+    );
+  }
+
+  return null;
+}
