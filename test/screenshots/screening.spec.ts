@@ -67,7 +67,7 @@ test('Screen tab', async ({ page, context, t, captureScreen }) => {
   await expect(page.getByRole('dialog').getByText(t('screening.field.consequence'))).toBeVisible();
   await page.waitForTimeout(400);
   await captureScreen('screen-pair-sheet');
-  await page.getByRole('button', { name: t('common.close') }).click();
+  await page.getByRole('button', { name: t('common.close'), exact: true }).click();
 
   await context.setOffline(true);
   await page
@@ -148,7 +148,7 @@ test('Search and Product Detail', async ({ page, context, t, captureScreen }) =>
   await page.getByRole('button', { name: t('products.variants') }).click();
   await page.waitForTimeout(400);
   await captureScreen('product-variants');
-  await page.getByRole('button', { name: t('common.close') }).click();
+  await page.getByRole('button', { name: t('common.close'), exact: true }).click();
 
   await page.getByRole('button', { name: t('common.back') }).click();
   await context.setOffline(true);
