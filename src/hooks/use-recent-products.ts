@@ -18,7 +18,7 @@ const recentProductIdsKey: ValueKey<string[]> = {
 };
 
 /** Moves `productId` to the front, and deletes the stored copies of the products it evicts. */
-export async function recordProductView(values: ValueStore, productId: string): Promise<void> {
+async function recordProductView(values: ValueStore, productId: string): Promise<void> {
   const ids = uniq([productId, ...(values.getValue(recentProductIdsKey) ?? [])]);
   const evictedIds = ids.slice(MAXIMUM_RECENT_PRODUCT_COUNT);
   await Promise.all([

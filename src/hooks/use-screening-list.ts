@@ -3,8 +3,8 @@ import unionBy from 'lodash/unionBy';
 import type { ProductSummary } from '@/api/generated';
 import { useScreeningListState } from '@/providers/screening-list-provider';
 
-/** The server's limit for one screening. */
-export const MAXIMUM_SCREENED_PRODUCT_COUNT = 100;
+/** The grid grows with the square of the list: 30 products make 435 cells. */
+export const MAXIMUM_SCREENED_PRODUCT_COUNT = 30;
 
 export interface ScreeningList {
   products: ProductSummary[];

@@ -50,7 +50,7 @@ test('a variant replaces the product on Product Detail', async ({ page }) => {
   await openApp(page, doctor, `/product/${id}`);
 
   await page.getByRole('button', { name: 'Other strengths and forms' }).click();
-  await page.getByRole('button', { name: 'By injection' }).first().click();
+  await page.getByRole('dialog').getByRole('button', { name: 'By injection' }).first().click();
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByText('By injection')).toBeVisible();

@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
+import uniq from 'lodash/uniq';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProductDetail } from '@/api/generated';
-import { useFormatters } from '@/i18n';
+import { isolateText, useFormatters } from '@/i18n';
 import { ListRow, RowGroup, Sheet, Tag, ValueRow } from '@/ui/components';
 import { ProductRow } from '@/ui/product-search/product-row';
 
@@ -14,6 +15,7 @@ export function ProductPresentation({ product }: { product: ProductDetail }): Re
   const router = useRouter();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { strength, doseForm, route, variants } = product;
+  const variantStrengths = uniq(variants.flatMap((variant) => variant.strength || []));
 
   function openVariant(id: string): void {
     setIsSheetVisible(false);
@@ -29,6 +31,7 @@ export function ProductPresentation({ product }: { product: ProductDetail }): Re
         {variants.length > 0 && (
           <ListRow
             title={t('products.variants')}
+            subtitle={variantStrengths.map(isolateText).join(' · ')}
             value={formatNumber(variants.length)}
             onPress={() => setIsSheetVisible(true)}
           />

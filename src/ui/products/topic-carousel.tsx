@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type FlatList } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import {
   Carousel,
@@ -10,17 +10,10 @@ import {
 } from 'react-native-reanimated-carousel';
 
 import type { ProductDetail, SectionType } from '@/api/generated';
-import {
-  Card,
-  Chip,
-  ChipGroup,
-  IconTile,
-  SectionHeading,
-  Text,
-  type IconName,
-} from '@/ui/components';
+import { Card, IconTile, SectionHeading, Text, type IconName } from '@/ui/components';
 import { colors, radii, spacing } from '@/ui/tokens';
 
+import { TopicChips } from './topic-chips';
 import { TopicContent } from './topic-content';
 
 const topicIcons: Record<SectionType, IconName> = {
@@ -40,8 +33,6 @@ const topicIcons: Record<SectionType, IconName> = {
 
 const UNMEASURED_PAGE_HEIGHT = 120;
 const SWIPE_THRESHOLD = 12;
-/** More chips wrap, because a swipe would otherwise select one that is scrolled out of view. */
-const MAXIMUM_SINGLE_LINE_TOPIC_COUNT = 4;
 
 /** Leaves vertical drags to the screen's scroll view. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
@@ -68,6 +59,7 @@ export function TopicCarousel({
   const { t } = useTranslation();
   const initialIndex = initialTopic ? Math.max(topics.indexOf(initialTopic), 0) : 0;
   const carouselRef = useRef<CarouselRef>(null);
+  const chipsRef = useRef<FlatList<SectionType>>(null);
   const progress = useSharedValue(initialIndex);
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const [pageHeights, setPageHeights] = useState<Record<number, number>>({});
@@ -76,6 +68,12 @@ export function TopicCarousel({
   function selectPage(index: number): void {
     setSelectedIndex(index);
     carouselRef.current?.scrollTo({ index, animated: false });
+  }
+
+  function selectSwipedPage(index: number): void {
+    if (index === selectedIndex) return;
+    setSelectedIndex(index);
+    chipsRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
   }
 
   function renderPage({ item: topic, index }: { item: SectionType; index: number }): ReactElement {
@@ -100,17 +98,12 @@ export function TopicCarousel({
   return (
     <>
       <SectionHeading title={title} />
-      <ChipGroup isScrollable={topics.length <= MAXIMUM_SINGLE_LINE_TOPIC_COUNT}>
-        {topics.map((topic, index) => (
-          <Chip
-            key={topic}
-            role="radio"
-            label={t(`products.topic.${topic}`)}
-            isSelected={index === selectedIndex}
-            onPress={() => selectPage(index)}
-          />
-        ))}
-      </ChipGroup>
+      <TopicChips
+        ref={chipsRef}
+        topics={topics}
+        selectedIndex={selectedIndex}
+        onSelect={selectPage}
+      />
       <Card style={styles.card}>
         <View onLayout={({ nativeEvent: { layout } }) => setPageWidth(layout.width || pageWidth)}>
           <Carousel
@@ -121,9 +114,9 @@ export function TopicCarousel({
             defaultIndex={initialIndex}
             itemSize={pageWidth}
             progress={progress}
-            onSnapToItem={setSelectedIndex}
+            onSnapToItem={selectSwipedPage}
             onConfigurePanGesture={configurePanGesture}
-            style={{ height: pageHeights[selectedIndex] || UNMEASURED_PAGE_HEIGHT }}
+            style={{ width: pageWidth, height: pageHeights[selectedIndex] || UNMEASURED_PAGE_HEIGHT }}
           />
         </View>
         {topics.length > 1 && (

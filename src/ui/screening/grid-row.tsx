@@ -11,6 +11,7 @@ import { PairMark } from './pair-mark';
 
 export const CELL_SIZE = controlHeights.small;
 export const CELL_GAP = spacing.xs;
+export const LABEL_WIDTH = 96;
 
 interface GridCellProps {
   pair: MedicinePair;
@@ -40,7 +41,7 @@ export function GridCell({ pair, onPress }: GridCellProps): ReactElement {
 
 interface GridRowLabelProps {
   row: GridRow;
-  /** Limits the label to the height of a cell, so that it aligns with a separately scrolled row. */
+  /** Limits the label to two lines, so that it aligns with a separately scrolled row. */
   isPinned?: boolean;
 }
 
@@ -55,10 +56,7 @@ export function GridRowLabel({ row, isPinned = false }: GridRowLabelProps): Reac
   ]
     .filter(Boolean)
     .join('. ');
-  const pinnedTextProps = isPinned && {
-    numberOfLines: isSubject ? 2 : 1,
-    maxFontSizeMultiplier: 1,
-  };
+  const pinnedLineCount = isSubject ? 2 : 1;
 
   return (
     <View
@@ -68,7 +66,7 @@ export function GridRowLabel({ row, isPinned = false }: GridRowLabelProps): Reac
       style={isPinned ? styles.pinnedLabel : styles.label}
     >
       <Text
-        {...pinnedTextProps}
+        numberOfLines={isPinned ? pinnedLineCount : undefined}
         variant={isPinned ? 'caption' : 'label'}
         weight="semibold"
         style={styles.name}
@@ -76,7 +74,7 @@ export function GridRowLabel({ row, isPinned = false }: GridRowLabelProps): Reac
         {name}
       </Text>
       {!isSubject && (
-        <Text {...pinnedTextProps} variant="caption" color={colors.textSecondary}>
+        <Text variant="caption" color={colors.textSecondary}>
           {t('screening.grid.current')}
         </Text>
       )}
@@ -93,6 +91,6 @@ const styles = StyleSheet.create({
     columnGap: 6,
     marginStart: spacing.xs,
   },
-  pinnedLabel: { height: CELL_SIZE, justifyContent: 'center' },
-  name: { flexShrink: 1 },
+  pinnedLabel: { flex: 1, alignItems: 'flex-start' },
+  name: { flexShrink: 1, maxWidth: '100%' },
 });

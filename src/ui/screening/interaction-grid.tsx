@@ -1,29 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ScreeningResult } from '@/api/generated';
 import {
   buildInteractionGrid,
   createPairKey,
   PAIR_STATES,
-  type GridRow,
   type MedicinePair,
 } from '@/models/interaction-grid';
 import { Card, SectionHeading, Text } from '@/ui/components';
 import { colors, spacing } from '@/ui/tokens';
 
-import { CELL_GAP, CELL_SIZE, GridCell, GridRowLabel } from './grid-row';
+import { CELL_GAP, CELL_SIZE, GridCell, GridRowLabel, LABEL_WIDTH } from './grid-row';
 import { PairMark } from './pair-mark';
 import { PairSheet } from './pair-sheet';
+import { ScrollingGrid, type GridLayoutProps } from './scrolling-grid';
 
-const LABEL_WIDTH = 96;
 const HORIZONTAL_PADDING = 2 * (spacing.screen + spacing.md);
-
-interface GridLayoutProps {
-  rows: GridRow[];
-  renderCell: (pair: MedicinePair) => ReactElement;
-}
 
 /** Each name ends its own row and heads the column below it. */
 function FittedGrid({ rows, renderCell }: GridLayoutProps): ReactElement {
@@ -36,46 +30,6 @@ function FittedGrid({ rows, renderCell }: GridLayoutProps): ReactElement {
         </View>
       ))}
     </View>
-  );
-}
-
-/** Row names stay pinned while the cells, and the names that head their columns, scroll. */
-function ScrollingGrid({ rows, renderCell }: GridLayoutProps): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <>
-      <Text variant="caption" color={colors.textSecondary}>
-        {t('screening.grid.scrollHint')}
-      </Text>
-      <View style={styles.scrollingGrid}>
-        <View style={[styles.rows, styles.pinnedColumn]}>
-          {rows.map((row) => (
-            <GridRowLabel key={row.medicine.subjectId} row={row} isPinned />
-          ))}
-        </View>
-        <ScrollView horizontal persistentScrollbar>
-          <View style={styles.rows}>
-            {rows.map(({ medicine, pairs }, rowIndex) => (
-              <View key={medicine.subjectId} style={[styles.row, styles.scrollingRow]}>
-                {pairs.map(renderCell)}
-                {medicine.isSubject && rowIndex < rows.length - 1 && (
-                  <Text
-                    aria-hidden
-                    variant="caption"
-                    numberOfLines={1}
-                    color={colors.textSecondary}
-                    style={styles.columnName}
-                  >
-                    {medicine.name}
-                  </Text>
-                )}
-              </View>
-            ))}
-          </View>
-        </ScrollView>
-      </View>
-    </>
   );
 }
 
@@ -133,10 +87,6 @@ const styles = StyleSheet.create({
   card: { padding: spacing.md },
   rows: { gap: CELL_GAP },
   row: { flexDirection: 'row', alignItems: 'center', gap: CELL_GAP },
-  scrollingGrid: { flexDirection: 'row', gap: spacing.sm },
-  scrollingRow: { height: CELL_SIZE },
-  pinnedColumn: { width: LABEL_WIDTH },
-  columnName: { alignSelf: 'flex-end', marginStart: spacing.xs },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

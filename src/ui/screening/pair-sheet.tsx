@@ -20,13 +20,13 @@ export function PairSheet({ pair, onClose }: PairSheetProps): ReactElement {
   const medicines = [pair.first, pair.second];
   const unassessedNames = medicines.flatMap(({ name, isAssessed }) => (isAssessed ? [] : name));
 
+  const title =
+    pair.findings.length > 0
+      ? t('screening.findingCount', { count: pair.findings.length })
+      : joinNames(medicines.map(({ name }) => name));
+
   return (
-    <Sheet
-      isVisible
-      hasSafetyNotice
-      title={joinNames(medicines.map(({ name }) => name))}
-      onClose={onClose}
-    >
+    <Sheet isVisible hasSafetyNotice title={title} onClose={onClose}>
       {pair.findings.map((finding) => (
         <FindingCard key={finding.id} isInitiallyExpanded finding={finding} medicines={medicines} />
       ))}

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ProductSummary, ScreeningResult } from '@/api/generated';
 import { MAXIMUM_SCREENED_PRODUCT_COUNT, useScreeningList } from '@/hooks/use-screening-list';
@@ -12,6 +12,10 @@ import { Banner, Button, ChipGroup, IconButton, Text, Touchable, useToast } from
 import { SafetyIcon } from '@/ui/safety';
 import { colors, radii, shadows, spacing } from '@/ui/tokens';
 
+/** A longer list shows its latest additions, so that the result stays in view. */
+const COLLAPSED_PRODUCT_COUNT = 6;
+const MINIMUM_CHIP_WIDTH = 132;
+
 interface ProductChipProps {
   product: ProductSummary;
   state: AlertState;
@@ -21,9 +25,10 @@ interface ProductChipProps {
 function ProductChip({ product, state, onRemove }: ProductChipProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const { fontScale } = useWindowDimensions();
 
   return (
-    <View style={styles.chip}>
+    <View style={[styles.chip, { flexBasis: MINIMUM_CHIP_WIDTH * fontScale }]}>
       <Touchable onPress={() => router.push(`/product/${product.id}`)} style={styles.product}>
         <SafetyIcon state={state} size={18} />
         <View style={styles.names}>
@@ -58,6 +63,9 @@ export function ScreeningListEditor({ result, onAdd }: ScreeningListEditorProps)
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { products, isFull, addProducts, removeProducts } = useScreeningList();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hiddenCount = products.length - COLLAPSED_PRODUCT_COUNT;
+  const visibleProducts = isExpanded ? products : products.slice(-COLLAPSED_PRODUCT_COUNT);
 
   function removeWithUndo(removedProducts: ProductSummary[], message: string): void {
     removeProducts(removedProducts.map(({ id }) => id));
@@ -89,7 +97,7 @@ export function ScreeningListEditor({ result, onAdd }: ScreeningListEditorProps)
         <Banner message={t('screening.listFull', { limit: MAXIMUM_SCREENED_PRODUCT_COUNT })} />
       )}
       <ChipGroup>
-        {products.map((product) => (
+        {visibleProducts.map((product) => (
           <ProductChip
             key={product.id}
             product={product}
@@ -103,6 +111,15 @@ export function ScreeningListEditor({ result, onAdd }: ScreeningListEditorProps)
           />
         ))}
       </ChipGroup>
+      {hiddenCount > 0 && (
+        <Button
+          variant="muted"
+          size="small"
+          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+          label={isExpanded ? t('screening.showFewer') : t('screening.showMore', { hiddenCount })}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
     </>
   );
 }
@@ -121,11 +138,10 @@ const styles = StyleSheet.create({
   },
   product: {
     flexDirection: 'row',
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingStart: spacing.md,
+    gap: 6,
+    paddingStart: 10,
     paddingVertical: spacing.xs,
   },
   names: { flexShrink: 1 },

@@ -14,7 +14,9 @@ const MAXIMUM_LEADING_GRID_ROW_COUNT = 6;
 /** Shows a live or frozen result, as direct children of a `Screen` with the standing notice. */
 export function ScreeningResultView({ result }: { result: ScreeningResult }): ReactElement {
   const medicineCount = result.medicines.length;
-  const isGridFirst = medicineCount <= MAXIMUM_LEADING_GRID_ROW_COUNT;
+  // The grid has no cell for an allergy or a condition, so such a worst finding comes before it.
+  const isWorstFindingInGrid = result.findings[0]?.otherSubjectId !== null;
+  const isGridFirst = isWorstFindingInGrid && medicineCount <= MAXIMUM_LEADING_GRID_ROW_COUNT;
   const grid = medicineCount > 1 && <InteractionGrid result={result} />;
 
   return (

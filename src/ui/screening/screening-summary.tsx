@@ -8,6 +8,9 @@ import { Text } from '@/ui/components';
 
 import { StatusPanel } from './status-panel';
 
+/** The list below the findings has the rest. */
+const MAXIMUM_NAMED_GAP_COUNT = 3;
+
 export function ScreeningSummary({ result }: { result: ScreeningResult }): ReactElement {
   const { t } = useTranslation();
   const { formatList } = useFormatters();
@@ -18,6 +21,10 @@ export function ScreeningSummary({ result }: { result: ScreeningResult }): React
     ...unresolvedEntries.flatMap(({ nameEn }) => nameEn ?? []),
     ...withheldSections.map((section) => t(`profile.section.${section}`)),
   ];
+
+  const omittedCount = gapNames.length - MAXIMUM_NAMED_GAP_COUNT;
+  const namedGaps = gapNames.slice(0, MAXIMUM_NAMED_GAP_COUNT);
+  if (omittedCount > 0) namedGaps.push(t('screening.moreGaps', { omittedCount }));
 
   function describeResult(): string {
     if (!hasComparison(result)) return t('screening.nothingToCompare');
@@ -31,7 +38,7 @@ export function ScreeningSummary({ result }: { result: ScreeningResult }): React
     <StatusPanel state={state} message={describeResult()}>
       {gapNames.length > 0 && (
         <Text variant="caption" weight="medium">
-          {t('screening.gapSummary', { names: formatList(gapNames) })}
+          {t('screening.gapSummary', { names: formatList(namedGaps) })}
         </Text>
       )}
     </StatusPanel>

@@ -31,6 +31,7 @@ export default function ProductDetailScreen(): ReactElement {
 
   return (
     <Screen
+      key={product.id}
       hasBackButton
       hasSafetyNotice={!!patientId}
       title={product.tradeName}
