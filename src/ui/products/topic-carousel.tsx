@@ -33,6 +33,7 @@ const topicIcons: Record<SectionType, IconName> = {
 
 const UNMEASURED_PAGE_HEIGHT = 120;
 const SWIPE_THRESHOLD = 12;
+const SNAP_MOMENTUM_SECONDS = 0.15;
 
 /** Leaves vertical drags to the screen's scroll view. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
@@ -111,6 +112,9 @@ export function TopicCarousel({
             data={topics}
             renderItem={renderPage}
             loop={false}
+            // The "page" mode returns a slow drag to its page, however far it went.
+            snapMode="nearest"
+            snapMomentum={SNAP_MOMENTUM_SECONDS}
             defaultIndex={initialIndex}
             itemSize={pageWidth}
             progress={progress}
