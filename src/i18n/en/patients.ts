@@ -1,1 +1,28 @@
-export const patients = {} as const;
+export const patients = {
+  subtitle: 'Profiles shared with you',
+  search: 'Search by name',
+  count_one: '{{count}} patient',
+  count_other: '{{count}} patients',
+  emptyTitle: 'No patients yet',
+  emptyMessage:
+    'Patients share their profile from their own app, using your licence number: {{licenceNo}}',
+  noMatchTitle: 'No patient with this name',
+  noMatchMessage: 'Try part of the name, in the language they signed up with.',
+  offlineMessage: 'Patient information isn’t stored on this phone. Connect to see it.',
+  outdated: 'This may be out of date',
+  allShared: 'All sections shared',
+  someShared: '{{sharedCount}} of {{totalCount}} sections shared',
+  onlyShared: '{{names}} only',
+  until: 'Until {{date}}',
+  notShared: 'Not shared with you',
+  notSharedMessage: '{{names}}. Safety checks leave these out, so ask the patient.',
+  moreFindings_one: '{{count}} more finding',
+  moreFindings_other: '{{count}} more findings',
+  noLongerChecked: 'Stopped, and no longer part of safety checks.',
+  startDate: 'Start date',
+  endDate: 'End date',
+  seeAll: 'See all',
+  accessEndedMessage:
+    'This patient no longer shares their profile with you. They can share it again from their app.',
+  backToPatients: 'Back to patients',
+} as const;

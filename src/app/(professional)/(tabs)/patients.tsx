@@ -1,1 +1,1 @@
-export { Screen as default } from '@/ui/components';
+export { PatientListScreen as default } from '@/ui/patients/patient-list-screen';

@@ -1,0 +1,165 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PrescriptionItem } from '@/api/generated';
+import { queryKeys } from '@/hooks/query-keys';
+import { usePrescriptionDraft } from '@/hooks/use-prescription-draft';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
+import { useScreening } from '@/hooks/use-screening';
+import { isItemComplete, MAXIMUM_ITEM_COUNT } from '@/models/prescription';
+import { Banner, Button, EmptyState, Screen, useToast } from '@/ui/components';
+import { DiscardSheet, useDiscardGuard } from '@/ui/forms';
+import { ScreeningPanel } from '@/ui/screening/screening-panel';
+import { spacing } from '@/ui/tokens';
+
+import { AccessEndedBanner } from './access-ended-banner';
+import { DeleteDraftButton } from './delete-draft-button';
+import { DraftFooter } from './draft-footer';
+import { DraftItems } from './draft-items';
+import { FinaliseSheet } from './finalise-sheet';
+import { ItemCard } from './item-card';
+
+interface DraftEditorProps {
+  id: string;
+  patientId: string | undefined;
+  subtitle: string | undefined;
+  /** Undefined until the first save. */
+  savedItems: PrescriptionItem[] | undefined;
+  hasAccessEnded: boolean;
+  /** True when another device deleted the draft. Saving creates it again. */
+  isDeleted: boolean;
+}
+
+export function DraftEditor({
+  id,
+  patientId,
+  subtitle,
+  savedItems,
+  hasAccessEnded,
+  isDeleted,
+}: DraftEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { showToast } = useToast();
+  const draft = usePrescriptionDraft(id, patientId, savedItems);
+  const { items } = draft;
+  const screening = useScreening(
+    hasAccessEnded ? [] : items.map(({ productId }) => productId),
+    patientId,
+  );
+  useRefetchOnFocus(queryKeys.screenings);
+  const { discardSheetProps, allowLeaving } = useDiscardGuard(draft.hasUnsavedChanges);
+  const [openSheet, setOpenSheet] = useState<'picker' | 'finalise' | null>(null);
+  const [isValidated, setIsValidated] = useState(false);
+  const isComplete = items.every(isItemComplete);
+
+  function closeScreen(message: string): void {
+    allowLeaving();
+    showToast({ message });
+    if (router.canGoBack()) router.back();
+    else router.replace('/prescriptions');
+  }
+
+  function openPicker(): void {
+    if (items.length < MAXIMUM_ITEM_COUNT) setOpenSheet('picker');
+    else showToast({ message: t('screening.listFull', { limit: MAXIMUM_ITEM_COUNT }) });
+  }
+
+  function requestFinalisation(): void {
+    setIsValidated(!isComplete);
+    if (!isComplete) return;
+    // An edit pins the items, so another device's save cannot replace those under review.
+    draft.updateItems((current) => current);
+    setOpenSheet('finalise');
+  }
+
+  const deleteButton = savedItems && (
+    <DeleteDraftButton
+      deleteDraft={draft.deleteDraft}
+      onDeleted={() => closeScreen(t('prescriptions.delete.done'))}
+    />
+  );
+
+  if (hasAccessEnded) {
+    return (
+      <Screen hasBackButton title={t('prescriptions.title')} headerAction={deleteButton}>
+        <AccessEndedBanner />
+        {items.map((item) => (
+          <ItemCard key={item.productId} item={item} patientId={undefined} state={null} />
+        ))}
+        <DiscardSheet {...discardSheetProps} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      hasBackButton
+      hasSafetyNotice
+      title={t('prescriptions.title')}
+      subtitle={subtitle}
+      headerAction={
+        <View style={styles.actions}>
+          {deleteButton}
+          {items.length > 0 && (
+            <Button
+              size="small"
+              icon="add"
+              label={t('common.add')}
+              aria-label={t('screening.addMedicine')}
+              onPress={openPicker}
+            />
+          )}
+        </View>
+      }
+      footer={
+        items.length > 0 && (
+          <DraftFooter
+            draft={draft}
+            validationMessage={
+              isValidated && !isComplete ? t('prescriptions.incomplete') : undefined
+            }
+            onSaved={() => closeScreen(t('prescriptions.saved'))}
+            onFinalise={requestFinalisation}
+          />
+        )
+      }
+    >
+      {isDeleted && <Banner tone="neutral" message={t('prescriptions.deletedElsewhere')} />}
+      {draft.hasConflict && (
+        <Banner
+          icon="phone-portrait-outline"
+          message={t('prescriptions.changedElsewhere')}
+          action={{ label: t('prescriptions.useOtherVersion'), onPress: draft.discardChanges }}
+        />
+      )}
+      {items.length === 0 && (
+        <EmptyState
+          illustration="screening"
+          title={t('prescriptions.firstItemTitle')}
+          message={t(patientId ? 'prescriptions.firstItemMessage' : 'screening.emptyMessage')}
+          action={{ label: t('screening.addMedicine'), icon: 'add', onPress: openPicker }}
+        />
+      )}
+      <DraftItems
+        draft={draft}
+        patientId={patientId}
+        result={screening.result}
+        isValidated={isValidated}
+        isPickerVisible={openSheet === 'picker'}
+        onClosePicker={() => setOpenSheet(null)}
+      />
+      <ScreeningPanel screening={screening} />
+      {openSheet === 'finalise' && (
+        <FinaliseSheet draft={draft} screening={screening} onClose={() => setOpenSheet(null)} />
+      )}
+      <DiscardSheet {...discardSheetProps} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
