@@ -12,6 +12,16 @@ jest.mock(
 );
 // The app loads its fonts before it renders. Otherwise each icon would load them asynchronously.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+// expo-router's testing library installs this mock, which lacks the hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+// jest-expo's mock of the native module returns undefined.
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: jest.requireActual('node:crypto').randomUUID,
+}));
 
 setUpTests();
 Object.assign(globalThis, { WebSocket: FakeWebSocket });

@@ -1,3 +1,5 @@
+import omit from 'lodash/omit';
+
 import type {
   Finding,
   PrescriptionItemRequest,
@@ -25,11 +27,11 @@ export class FakeProfessionalServer {
     const { api } = this;
     api.setRoute('GET /vocabulary', () => createPage([]));
     api.setRoute('GET /products', () => createPage([this.product]));
-    api.setRoute('GET /patients', () => createPage(this.isGranted ? [this.patient] : []));
+    api.setRoute('GET /patients', () => createPage(this.isGranted ? [omit(this.patient, 'entries', 'medications', 'assessments')] : []));
     api.setRoute('GET /patients/:id', () => this.requirePatient());
     api.setRoute('POST /screen', () => this.screenProduct());
     api.setRoute('GET /prescriptions', () =>
-      createPage([...this.prescriptions.keys()].map((id) => this.getPrescription(id))),
+      createPage([...this.prescriptions.keys()].map((id) => omit(this.getPrescription(id), 'result'))),
     );
     api.setRoute('GET /prescriptions/:id', ({ id }) => this.getPrescription(id));
     api.setRoute('PUT /prescriptions/:id', (request) => this.saveDraft(request));
