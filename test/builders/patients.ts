@@ -28,7 +28,13 @@ export function buildPrescriptionItem(
   product: ProductSummary,
   overrides: Partial<PrescriptionItem> = {},
 ): PrescriptionItem {
-  return { productId: product.id, product, dose: '1 tablet', frequency: 'Once a day', ...overrides };
+  return {
+    productId: product.id,
+    product,
+    dose: '1 tablet',
+    frequency: 'Once a day',
+    ...overrides,
+  };
 }
 
 export function buildPrescription(

@@ -65,7 +65,9 @@ test('acceptance check 8: a finding lists both substances, the severity and the 
   await expect(finding).toContainText(/Clarithromycin/);
   await expect(finding).toContainText(/Simvastatin/);
   await expect(finding).toContainText('Contraindicated');
-  await expect(page.getByText('Precaution', { exact: true }).locator('..')).toContainText(/statin/i);
+  await expect(page.getByText('Precaution', { exact: true }).locator('..')).toContainText(
+    /statin/i,
+  );
 });
 
 test("finalising freezes the findings and leaves the patient's list alone", async ({ page, t }) => {

@@ -8,7 +8,11 @@ import type {
   ScreeningResult,
   SharedPatient,
 } from '@/api/generated';
-import { buildPrescription, buildPrescriptionItem, buildSharedPatient } from '@test/builders/patients';
+import {
+  buildPrescription,
+  buildPrescriptionItem,
+  buildSharedPatient,
+} from '@test/builders/patients';
 import { buildProduct } from '@test/builders/records';
 import { buildAssessment, buildScreeningResult } from '@test/builders/screening';
 
@@ -27,11 +31,17 @@ export class FakeProfessionalServer {
     const { api } = this;
     api.setRoute('GET /vocabulary', () => createPage([]));
     api.setRoute('GET /products', () => createPage([this.product]));
-    api.setRoute('GET /patients', () => createPage(this.isGranted ? [omit(this.patient, 'entries', 'medications', 'assessments')] : []));
+    api.setRoute('GET /patients', () =>
+      createPage(
+        this.isGranted ? [omit(this.patient, 'entries', 'medications', 'assessments')] : [],
+      ),
+    );
     api.setRoute('GET /patients/:id', () => this.requirePatient());
     api.setRoute('POST /screen', () => this.screenProduct());
     api.setRoute('GET /prescriptions', () =>
-      createPage([...this.prescriptions.keys()].map((id) => omit(this.getPrescription(id), 'result'))),
+      createPage(
+        [...this.prescriptions.keys()].map((id) => omit(this.getPrescription(id), 'result')),
+      ),
     );
     api.setRoute('GET /prescriptions/:id', ({ id }) => this.getPrescription(id));
     api.setRoute('PUT /prescriptions/:id', (request) => this.saveDraft(request));
