@@ -14,8 +14,9 @@ import {
 import { buildFinding, buildGap } from '@test/builders/screening';
 import { createPage, failWith, FakeApi } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
+import { pressControl } from '@test/press-control';
 import type { RenderOptions } from '@test/render';
-import { flushTimers, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 
 let api: FakeApi;
 let server: FakePatientServer;
@@ -30,11 +31,6 @@ beforeEach(() => {
 async function renderProfile(entries: ProfileEntry[] = [], options?: RenderOptions): Promise<void> {
   for (const entry of entries) server.profileEntries.set(entry.id, entry);
   await renderApp(api, buildUser(), { initialUrl: '/profile', ...options });
-}
-
-async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushTimers();
 }
 
 async function chooseFreeText(text: string): Promise<void> {

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { GrantResponse } from '@/api/generated';
 import { buildGrant, buildProfessional } from '@test/builders/profile';
 import { buildUser } from '@test/builders/records';
 import { createPage, failWith, FakeApi, type RouteHandler } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
+import { pressControl } from '@test/press-control';
 import { flushTimers, renderApp } from '@test/render-app';
 
 const professional = buildProfessional();
@@ -24,11 +25,6 @@ beforeEach(() => {
   api.setRoute('GET /professionals/lookup', () => professional);
   api.setRoute('PUT /grants/:id', storeGrant);
 });
-
-async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushTimers();
-}
 
 async function findProfessional(): Promise<void> {
   await renderApp(api, buildUser(), { initialUrl: '/sharing' });
@@ -50,8 +46,7 @@ async function openActiveGrant(): Promise<void> {
 
 async function confirmRevocation(): Promise<void> {
   await pressControl('Stop sharing');
-  const [, confirmButton] = screen.getAllByRole('button', { name: 'Stop sharing' });
-  fireEvent.press(confirmButton ?? screen.getByRole('button', { name: 'Stop sharing' }));
+  fireEvent.press(within(screen.getByLabelText('Stop sharing?')).getByText('Stop sharing'));
   await flushTimers();
 }
 

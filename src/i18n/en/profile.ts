@@ -83,8 +83,8 @@ export const profile = {
   },
   gap: {
     entryLabel: '{{name}}, not recognized',
-    summary_one: '{{count}} name isn’t recognized. Tap it to fix it.',
-    summary_other: '{{count}} names aren’t recognized. Tap each to fix it.',
+    summary_one: '{{count}} name isn’t recognized. Tap it to review.',
+    summary_other: '{{count}} names aren’t recognized. Tap each to review.',
     title: 'We don’t recognize this name',
     notAssessed:
       'We can’t check your medicines against it. Those with no other alert show “Not assessed” until it’s matched.',

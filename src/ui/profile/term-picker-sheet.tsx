@@ -111,9 +111,7 @@ export function TermPickerSheet({
         contentContainerStyle={styles.listContent}
         ListHeaderComponent={isSearching ? null : browseHeader}
         ListEmptyComponent={
-          isSearching ? (
-            <Text color={colors.textSecondary}>{t('profile.picker.noMatch')}</Text>
-          ) : null
+          freeLabel ? <Text color={colors.textSecondary}>{t('profile.picker.noMatch')}</Text> : null
         }
         renderItem={({ item: { term, synonym } }) => (
           <RowGroup>

@@ -12,7 +12,7 @@ interface VocabularyTerms {
   quickPicks: EntryTerm[];
 }
 
-/** Returns the items of `index` in the current language, in alphabetical order. */
+/** Returns the items of `index` in the current language. `allTerms` is alphabetical. */
 export function useVocabularyTerms(index: IndexedItem[], kind: ProfileKind): VocabularyTerms {
   const { selectLocalizedText } = useFormatters();
 
@@ -26,7 +26,11 @@ export function useVocabularyTerms(index: IndexedItem[], kind: ProfileKind): Voc
     );
     return {
       allTerms: options.map(({ term }) => term),
-      quickPicks: options.filter(({ isQuickPick }) => isQuickPick).map(({ term }) => term),
+      // Chips of similar length wrap into fewer lines.
+      quickPicks: sortBy(
+        options.filter(({ isQuickPick }) => isQuickPick).map(({ term }) => term),
+        ({ label }) => label.length,
+      ),
     };
   }, [index, kind, selectLocalizedText]);
 }

@@ -17,6 +17,7 @@ import { DiscardSheet, useAppForm, useDiscardGuard } from '@/ui/forms';
 import { ProfessionalCard } from './professional-card';
 import { RevokeButton } from './revoke-button';
 import { SectionChecklist } from './section-checklist';
+import { TermsSummary } from './terms-summary';
 import { useSaveFailureMessage } from './use-save-failure-message';
 
 interface GrantFormProps {
@@ -51,12 +52,10 @@ export function GrantForm({ grantId, professional, grant }: GrantFormProps): Rea
         () => haptics.playFeedback('warning'),
       ),
   });
-  const hasUnsavedChanges = useStore(
-    form.store,
-    ({ values }) =>
-      values.expiresAt !== defaultValues.expiresAt ||
-      xor(values.sections, defaultValues.sections).length > 0,
-  );
+  const terms = useStore(form.store, ({ values }) => values);
+  const hasUnsavedChanges =
+    terms.expiresAt !== defaultValues.expiresAt ||
+    xor(terms.sections, defaultValues.sections).length > 0;
   const { discardSheetProps, allowLeaving } = useDiscardGuard(hasUnsavedChanges);
 
   function closeForm(message: string): void {
@@ -81,7 +80,11 @@ export function GrantForm({ grantId, professional, grant }: GrantFormProps): Rea
       }
       footer={
         <form.AppForm>
-          {saveGrant.isError && <FieldError message={getFailureMessage(saveGrant.error)} />}
+          {saveGrant.isError ? (
+            <FieldError message={getFailureMessage(saveGrant.error)} />
+          ) : (
+            <TermsSummary terms={terms} />
+          )}
           <form.SubmitButton label={t(grant ? 'sharing.form.save' : 'sharing.form.share')} />
         </form.AppForm>
       }
