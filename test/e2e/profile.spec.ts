@@ -20,7 +20,7 @@ test('recording an allergy links to the medication that it makes red', async ({ 
 test('confirming a suggestion resolves a misspelled allergy', async ({ page, t }) => {
   const patient = await signUpAccount();
   await openApp(page, patient, '/profile');
-  await recordProfileEntry(page, t, 'allergy', 'penicilin');
+  await recordProfileEntry(page, t, 'allergy', 'penicilin', t('profile.picker.useTextHint'));
 
   await page.getByRole('button', { name: 'penicilin, not recognized' }).click();
   await page.getByRole('button', { name: /I meant .Penicillins/ }).click();

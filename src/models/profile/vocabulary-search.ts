@@ -21,12 +21,29 @@ export interface VocabularyMatch {
 }
 
 const MINIMUM_INFIX_LENGTH = 3;
+const MINIMUM_TYPO_LENGTH = 6;
+
+/** Returns whether one letter was added, omitted or replaced, or two were swapped. */
+function isOneTypoApart(name: string, query: string): boolean {
+  if (Math.abs(name.length - query.length) > 1) return false;
+  let index = 0;
+  while (index < name.length && name[index] === query[index]) index += 1;
+
+  const [nameEnd, queryEnd] = [name.slice(index), query.slice(index)];
+  const swappedEnd = queryEnd.charAt(1) + queryEnd.charAt(0) + queryEnd.slice(2);
+  return (
+    [queryEnd.slice(1), swappedEnd].includes(nameEnd) ||
+    [queryEnd, queryEnd.slice(1)].includes(nameEnd.slice(1))
+  );
+}
 
 /** Best first. */
 const MATCHERS: ((name: string, query: string) => boolean)[] = [
   (name, query) => name === query,
   (name, query) => name.startsWith(query),
   (name, query) => query.split(' ').every((word) => ` ${name}`.includes(` ${word}`)),
+  // Before infixes, so that "penicilin" offers the whole class before one of its members.
+  (name, query) => query.length >= MINIMUM_TYPO_LENGTH && isOneTypoApart(name, query),
   (name, query) => query.length >= MINIMUM_INFIX_LENGTH && name.includes(query),
   // "amoxicillin rash" finds amoxicillin.
   (name, query) => name.length > MINIMUM_INFIX_LENGTH && ` ${query} `.includes(` ${name} `),

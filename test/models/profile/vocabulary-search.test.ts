@@ -23,6 +23,10 @@ test.each([
   ['with an article that it lacks', 'الانيميا', 'D55.0'],
   ['from its first letters', 'الس', 'exact'],
   ['with its words in another order', 'diabetes type ٢', 'word'],
+  ['with a letter omitted', 'diabtes', 'exact'],
+  ['with a letter added', 'diabeetes', 'exact'],
+  ['with a letter replaced', 'diabetis', 'exact'],
+  ['with two letters swapped', 'daibetes', 'exact'],
   ['inside a longer phrase', 'mild g6pd deficiency', 'D55.0'],
 ])('a name is found %s', (_variant, query, expectedCode) => {
   expect(searchCodes(query)[0]).toBe(expectedCode);
