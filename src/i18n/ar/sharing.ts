@@ -18,7 +18,6 @@ export const sharing = {
   sharedToast: 'تمت المشاركة مع {{name}}',
   changedToast: 'تم تحديث المشاركة مع {{name}}',
   revokedToast: 'أُوقفت المشاركة مع {{name}}',
-  role: { doctor: 'طبيب', pharmacist: 'صيدلي' },
   lookup: {
     title: 'ابحث عن طبيبك أو الصيدلي',
     licenceNo: 'رقم الترخيص',

@@ -19,7 +19,6 @@ export const sharing = {
   sharedToast: 'Shared with {{name}}',
   changedToast: 'Access updated for {{name}}',
   revokedToast: 'Stopped sharing with {{name}}',
-  role: { doctor: 'Doctor', pharmacist: 'Pharmacist' },
   lookup: {
     title: 'Find your doctor or pharmacist',
     licenceNo: 'Licence number',

@@ -24,7 +24,7 @@ export function ProfessionalCard({
         {...rowProps}
         leading={<Avatar name={displayName} />}
         title={displayName}
-        subtitle={`${t(`sharing.role.${role}`)} · ${isolateText(licenceNo)}`}
+        subtitle={`${t(`account.role.${role}`)} · ${isolateText(licenceNo)}`}
       />
     </RowGroup>
   );
