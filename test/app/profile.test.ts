@@ -14,7 +14,6 @@ import {
 import { buildFinding, buildGap } from '@test/builders/screening';
 import { createPage, failWith, FakeApi } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
-import '@test/fakes/native-modules';
 import { pressControl } from '@test/press-control';
 import type { RenderOptions } from '@test/render';
 import { renderApp } from '@test/render-app';

@@ -5,7 +5,6 @@ import { buildGrant, buildProfessional } from '@test/builders/profile';
 import { buildUser } from '@test/builders/records';
 import { createPage, failWith, FakeApi, type RouteHandler } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
-import '@test/fakes/native-modules';
 import { pressControl } from '@test/press-control';
 import { flushTimers, renderApp } from '@test/render-app';
 
