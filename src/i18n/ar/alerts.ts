@@ -1,1 +1,30 @@
-export const alerts = {} as const;
+export const alerts = {
+  type: {
+    safetyCommunication: 'رسالة سلامة دوائية',
+    riskMinimizationMaterial: 'مادة للحد من المخاطر',
+  },
+  patient: {
+    subtitle: 'مستجدات السلامة الخاصة بأدويتك',
+    emptyMessage: 'عندما يُنشر جديد عن سلامة أحد أدويتك، ستجده هنا.',
+    advice: 'استشر طبيبك أو الصيدلي قبل إيقاف أي دواء أو تغييره.',
+  },
+  professional: {
+    subtitle: 'مستجدات السلامة لجميع الأدوية',
+    emptyMessage: 'تظهر هنا رسائل السلامة الدوائية ومواد الحد من المخاطر فور نشرها.',
+  },
+  emptyTitle: 'لا تنبيهات بعد',
+  medicationHeading: 'تنبيهات عن هذا الدواء',
+  unread: 'غير مقروء',
+  open: 'فتح المستند',
+  updatedOn: 'حُدِّث في {{date}}',
+  moreMedicines_zero: 'لا أدوية أخرى',
+  moreMedicines_one: 'دواء آخر',
+  moreMedicines_two: 'دواءان آخران',
+  moreMedicines_few: '{{count}} أدوية أخرى',
+  moreMedicines_many: '{{count}} دواءً آخر',
+  moreMedicines_other: '{{count}} دواء آخر',
+  offline: 'لا يوجد اتصال. قد لا تظهر أحدث التنبيهات.',
+  outdated: 'تعذّر تحديث القائمة. قد لا تظهر أحدث التنبيهات.',
+  needsNetwork: 'اتصل بالإنترنت لفتح هذا المستند.',
+  openFailed: 'تعذّر فتح المستند. حاول مرة أخرى.',
+} as const;
