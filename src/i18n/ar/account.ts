@@ -26,6 +26,7 @@ export const account = {
     unsavedTitle_many: '{{count}} تعديلًا لم يصل إلى حسابك',
     unsavedTitle_other: '{{count}} تعديل لم يصل إلى حسابك',
     unsavedMessage: 'تسجيل الخروج يمحو ما لم يُحفظ إلا على هذا الهاتف. ابقَ في حسابك لتحتفظ به.',
+    saving: 'جارٍ حفظ تعديلاتك…',
     discard: 'تجاهل وتسجيل الخروج',
     stay: 'البقاء في الحساب',
   },
@@ -43,10 +44,15 @@ export const account = {
       prescriptions: 'وصفاتك ومسوّداتك',
     },
     retainedTitle: 'ما الذي يبقى',
-    retainedForPatient:
+    retained: {
+reports:
       'يبقى من بلاغاتك عن الأعراض الجانبية: الدواء والخطورة والنتيجة وشهر البداية والرقم المرجعي وتاريخ الاستلام. ويُحذف منها وصفك وكل ما يربطها بك.',
-    retainedForProfessional: 'يحتفظ مرضاك بملفاتهم وأدويتهم.',
-    passwordHint: 'أدخل كلمة المرور لتأكيد هويتك.',
+    patientData: 'يحتفظ مرضاك بملفاتهم وأدويتهم.',
+content: 'يبقى المحتوى الذي نشرته متاحًا.',
+},
+continue: 'متابعة الحذف',
+confirmTitle: 'هل تريد حذف هذا الحساب؟',
+passwordHint: 'أدخل كلمة المرور لتأكيد هويتك.',
     submit: 'حذف حسابي',
   },
   restriction: {

@@ -28,6 +28,7 @@ export const account = {
     unsavedTitle_other: '{{count}} changes aren’t in your account yet',
     unsavedMessage:
       'Signing out erases anything that is only on this phone. Stay signed in to keep it.',
+    saving: 'Saving your changes…',
     discard: 'Discard and sign out',
     stay: 'Stay signed in',
   },
@@ -45,10 +46,15 @@ export const account = {
       prescriptions: 'Your prescriptions and drafts',
     },
     retainedTitle: 'What stays',
-    retainedForPatient:
+    retained: {
+reports:
       'Reaction reports you sent keep the medicine, seriousness, outcome, month of onset, reference and date received. They lose your description and any link to you.',
-    retainedForProfessional: 'Your patients keep their own profiles and medications.',
-    passwordHint: 'Enter your password to confirm it’s you.',
+    patientData: 'Your patients keep their own profiles and medications.',
+content: 'The content you published stays available.',
+},
+continue: 'Continue to delete',
+confirmTitle: 'Delete this account?',
+passwordHint: 'Enter your password to confirm it’s you.',
     submit: 'Delete my account',
   },
   restriction: {

@@ -1,1 +1,52 @@
-export const sync = {} as const;
+export const sync = {
+  title: 'Sync status',
+  state: {
+    offline: 'You’re offline',
+    failed: 'Couldn’t sync',
+    syncing: 'Syncing…',
+    synced: 'Everything is saved',
+  },
+  refusedCount_one: '{{count}} change not saved',
+  refusedCount_other: '{{count}} changes not saved',
+  waitingCount_one: '{{count}} change waiting',
+  waitingCount_other: '{{count}} changes waiting',
+  explanation: {
+    refused: 'What’s listed below is only on this phone. Open it to fix it, try again, or discard it.',
+    offline: 'You can keep using Tiryaq. Changes stay on this phone and sync when you reconnect.',
+    failed: 'Your changes are kept on this phone, and we’ll keep trying.',
+    syncing: 'We’re bringing this phone and your account up to date.',
+    synced: 'Changes are saved on this phone first, then sync to your account by themselves.',
+  },
+  lastSynced: 'Last synced {{time}}',
+  neverSynced: 'Not synced on this phone yet',
+  syncNow: 'Sync now',
+  emptyTitle: 'No changes waiting',
+  refusedTitle: 'Not saved',
+  waitingTitle: 'Waiting to sync',
+  edit: {
+    entrySaved: '{{section}} · added or edited',
+    entryDeleted: '{{section}} · deleted',
+    medicationSaved: 'Medication · added or edited',
+    medicationDeleted: 'Medication · deleted',
+    unknownMedication: 'A medication no longer in your list',
+    report: 'Reaction report',
+    dose: {
+      taken: 'Dose taken · {{time}}',
+      skipped: 'Dose skipped · {{time}}',
+      missed: 'Dose missed · {{time}}',
+      pending: 'Dose snoozed or undone · {{time}}',
+      deleted: 'Dose record removed · {{time}}',
+    },
+  },
+  retryNamed: 'Try again: {{name}}',
+  retryResult: {
+    saved: 'Saved to your account',
+    refused: 'It still couldn’t be saved',
+    waiting: 'We’ll send it as soon as we can',
+  },
+  discardNamed: 'Discard: {{name}}',
+  discardTitle: 'Discard this change?',
+  discardMessage:
+    'Your change to {{name}} will be erased from this phone. Only what’s already in your account stays.',
+  discardReportMessage: 'Your report about {{name}} will be erased and won’t be sent.',
+} as const;
