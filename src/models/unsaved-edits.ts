@@ -1,5 +1,7 @@
 import partition from 'lodash/partition';
 
+import { isDeleted, type DoseLog } from './records';
+
 interface Edit {
   record: { id: string };
   failureCode?: string;
@@ -41,4 +43,13 @@ export function getSyncState({
   if (!isOnline) return 'offline';
   if (failureCode) return 'failed';
   return edits.waiting.length > 0 || !hasSynced ? 'syncing' : 'synced';
+}
+
+export type DoseAction = 'taken' | 'skipped' | 'missed' | 'snoozed' | 'undone';
+
+/** Returns what the user did to produce `log`. */
+export function getDoseAction(log: DoseLog): DoseAction {
+  if (isDeleted(log)) return 'undone';
+  if (log.status !== 'pending') return log.status;
+  return log.snoozedUntil ? 'snoozed' : 'undone';
 }

@@ -47,14 +47,14 @@ export const account = {
     },
     retainedTitle: 'What stays',
     retained: {
-reports:
-      'Reaction reports you sent keep the medicine, seriousness, outcome, month of onset, reference and date received. They lose your description and any link to you.',
-    patientData: 'Your patients keep their own profiles and medications.',
-content: 'The content you published stays available.',
-},
-continue: 'Continue to delete',
-confirmTitle: 'Delete this account?',
-passwordHint: 'Enter your password to confirm it’s you.',
+      reports:
+        'Reaction reports you sent keep the medicine, seriousness, outcome, month of onset, reference and date received. They lose your description and any link to you.',
+      patientData: 'Your patients keep their own profiles and medications.',
+      content: 'The content you published stays available.',
+    },
+    continue: 'Continue to delete',
+    confirmTitle: 'Delete this account?',
+    passwordHint: 'Enter your password to confirm it’s you.',
     submit: 'Delete my account',
   },
   restriction: {

@@ -11,7 +11,8 @@ export const sync = {
   waitingCount_one: '{{count}} change waiting',
   waitingCount_other: '{{count}} changes waiting',
   explanation: {
-    refused: 'What’s listed below is only on this phone. Open it to fix it, try again, or discard it.',
+    refused:
+      'What’s listed below is only on this phone. Open it to fix it, try again, or discard it.',
     offline: 'You can keep using Tiryaq. Changes stay on this phone and sync when you reconnect.',
     failed: 'Your changes are kept on this phone, and we’ll keep trying.',
     syncing: 'We’re bringing this phone and your account up to date.',
@@ -34,8 +35,8 @@ export const sync = {
       taken: 'Dose taken · {{time}}',
       skipped: 'Dose skipped · {{time}}',
       missed: 'Dose missed · {{time}}',
-      pending: 'Dose snoozed or undone · {{time}}',
-      deleted: 'Dose record removed · {{time}}',
+      snoozed: 'Dose snoozed · {{time}}',
+      undone: 'Dose record undone · {{time}}',
     },
   },
   retryNamed: 'Try again: {{name}}',

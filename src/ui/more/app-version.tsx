@@ -10,7 +10,7 @@ export function AppVersion(): ReactElement {
 
   return (
     <Text variant="footnote" color={colors.textSecondary} align="center">
-      {t('more.version', { version: Constants.expoConfig?.version })}
+      {t('more.version', { version: Constants.expoConfig?.version ?? '' })}
     </Text>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecord } from '@/hooks/use-stored-data';
 import { useFormatters } from '@/i18n';
 import { getMedicationName, isDeleted } from '@/models/records';
+import { getDoseAction } from '@/models/unsaved-edits';
 import type { QueueEntry } from '@/storage/record-store';
 import type { IconName } from '@/ui/components';
 import { SECTION_ICONS } from '@/ui/profile/section-icons';
@@ -47,7 +48,7 @@ export function useEditDescription(entry: QueueEntry): EditDescription {
       return {
         icon: 'time-outline',
         name: medication ? getMedicationName(medication) : t('sync.edit.unknownMedication'),
-        detail: t(`sync.edit.dose.${isDeletion ? 'deleted' : entry.record.status}`, {
+        detail: t(`sync.edit.dose.${getDoseAction(entry.record)}`, {
           time: formatDateTime(entry.record.scheduledAt),
         }),
         path: medication ? `/medication/${medication.id}/history` : null,
