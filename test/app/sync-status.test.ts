@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { RecordStore } from '@/storage/record-store';
 import { UserStorage } from '@/storage/user-storage';
-import { buildMedication, buildUser } from '@test/builders/records';
+import { buildMedication, buildProfileEntry, buildUser } from '@test/builders/records';
 import { pressButton } from '@test/controls';
 import { failWith, FakeApi, type RouteHandler } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
@@ -68,6 +68,19 @@ describe('a refused edit', () => {
 
     expect(screen.queryByText('Fennel syrup')).toBeNull();
   });
+});
+
+test('a refused profile entry opens in the Profile tab', async () => {
+  const user = buildUser();
+  const entry = buildProfileEntry();
+  await new RecordStore(new UserStorage(user.id), new Map()).saveRecord('profileEntries', entry);
+  await renderApp(new FakeApi(), user, { initialUrl: '/more' });
+  await pressButton(/Sync status/);
+
+  await pressButton(/^Penicillins/);
+
+  expect(screen).toHavePathname('/profile');
+  expect(screen.getSearchParams()).toEqual({ entryId: entry.id });
 });
 
 describe('sign-out', () => {

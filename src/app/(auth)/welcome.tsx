@@ -51,9 +51,11 @@ export default function WelcomeScreen(): ReactElement {
         <Text variant="heading" weight="medium" align="center">
           {t('welcome.tagline')}
         </Text>
-        <Text color={colors.textSecondary} align="center" style={styles.description}>
-          {t('welcome.description')}
-        </Text>
+        {!signOutCause && (
+          <Text color={colors.textSecondary} align="center" style={styles.description}>
+            {t('welcome.description')}
+          </Text>
+        )}
       </View>
     </Screen>
   );

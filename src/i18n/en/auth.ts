@@ -41,7 +41,7 @@ export const auth = {
   },
   reset: {
     title: 'Reset your password',
-    description: 'Enter your account’s email and we’ll send you a 6-digit code.',
+    description: 'Enter your account’s email and we’ll send you a code to set a new password.',
     sendCode: 'Send code',
     enterExistingCode: 'I already have a code',
     confirmTitle: 'Check your email',

@@ -25,7 +25,7 @@ export const more = {
     advice: {
       red: 'Ask your doctor or pharmacist before changing anything. For an allergy, contact them before you take it.',
       orange: 'Ask your doctor or pharmacist what to watch for before changing anything.',
-      grey: 'Open the medicine to see why, and how to fix it.',
+      grey: 'Open the medicine to see why and fix it.',
       partial: 'Open the medicine to see what was left out.',
       green: 'Keep your profile up to date so the check stays accurate.',
     },

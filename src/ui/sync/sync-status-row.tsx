@@ -14,12 +14,14 @@ export function SyncStatusRow(): ReactElement {
   const summary = useSyncSummary();
   const headline = useSyncHeadline(summary);
   const hasRefusedEdits = summary.state === 'refused';
+  const waitingCount = summary.waiting.length;
+  const waitingText = waitingCount > 0 ? t('sync.waitingCount', { count: waitingCount }) : undefined;
 
   return (
     <ListRow
       icon={SYNC_STATE_ICONS[summary.state]}
       title={t('sync.title')}
-      subtitle={hasRefusedEdits ? undefined : headline}
+      subtitle={hasRefusedEdits ? waitingText : headline}
       onPress={() => router.push('/sync-status')}
     >
       {hasRefusedEdits && (
