@@ -15,7 +15,8 @@ export function SyncStatusRow(): ReactElement {
   const headline = useSyncHeadline(summary);
   const hasRefusedEdits = summary.state === 'refused';
   const waitingCount = summary.waiting.length;
-  const waitingText = waitingCount > 0 ? t('sync.waitingCount', { count: waitingCount }) : undefined;
+  const waitingText =
+    waitingCount > 0 ? t('sync.waitingCount', { count: waitingCount }) : undefined;
 
   return (
     <ListRow
