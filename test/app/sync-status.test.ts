@@ -80,7 +80,7 @@ test('a refused profile entry opens in the Profile tab', async () => {
   await pressButton(/^Penicillins/);
 
   expect(screen).toHavePathname('/profile');
-  expect(screen.getSearchParams()).toEqual({ entryId: entry.id });
+  expect(screen).toHaveSearchParams({ entryId: entry.id });
 });
 
 describe('sign-out', () => {
