@@ -59,6 +59,7 @@ export const reminders = {
   },
   exactAlarm: {
     title: 'Alarms & reminders',
+    subtitle: 'Allow this so that reminders arrive on time.',
     bannerTitle: 'Get reminders on time',
     message: 'Allow “Alarms & reminders” for Tiryaq, or Android may deliver them late.',
   },

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import partition from 'lodash/partition';
 
-import type { DoseLog, Medication } from '../records';
+import { getMedicationName, type DoseLog, type Medication } from '../records';
 import {
   DAY_MS,
   listUpcomingDoses,
@@ -10,9 +10,9 @@ import {
   parseWallDay,
   type UpcomingDose,
 } from '../schedule';
-import type { Reminder, ReminderContent, ReminderPlan } from './reminder';
+import type { NamedDose, Reminder, ReminderContent, ReminderPlan } from './reminder';
 
-export const PLANNED_DAY_COUNT = 7;
+const PLANNED_DAY_COUNT = 7;
 /** iOS discards pending notifications beyond this count. */
 export const MAX_PENDING_COUNT = 64;
 /** Exceeds the longest interval between two doses, a week, by the widest time zone offset. */
@@ -24,7 +24,7 @@ export interface PlanInput {
   medications: Medication[];
   logs: DoseLog[];
   now: number;
-  formatDoses: (doses: UpcomingDose[]) => ReminderContent;
+  formatDoses: (doses: NamedDose[]) => ReminderContent;
   /** Asks the patient to open the app, so that it can schedule more reminders. */
   renewalNotice: ReminderContent;
 }
@@ -63,7 +63,7 @@ export function planReminders(input: PlanInput): ReminderPlan {
 
   const noticeTime = groups[MAX_PENDING_COUNT - 1]?.time ?? findNextDoseTime(input, end);
   const reminders: Reminder[] = groups.slice(0, MAX_PENDING_COUNT - 1).map(({ time, doses }) => ({
-    ...formatDoses(doses),
+    ...formatDoses(doses.map((dose) => ({ ...dose, name: getMedicationName(dose.medication) }))),
     id: `doses-${time}`,
     time,
     userId,

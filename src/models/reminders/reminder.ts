@@ -6,6 +6,14 @@ export interface ReminderContent {
   body: string;
 }
 
+/** What the text of a notification is made from. */
+export interface NamedDose {
+  name: string;
+  time: number;
+  doseAmount: number;
+  doseUnit: string;
+}
+
 /** One local notification. */
 export interface Reminder extends ReminderContent {
   id: string;
