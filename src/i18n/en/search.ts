@@ -1,5 +1,5 @@
 export const search = {
-  subtitle: 'Strengths, forms and safety information',
+  subtitle: 'Medicines and their safety',
   filterLabel: 'Search by',
   filter: { all: 'All', substance: 'Substance', tradeName: 'Trade name' },
   promptTitle: 'Look up a medicine',

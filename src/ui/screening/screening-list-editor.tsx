@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProductSummary, ScreeningResult } from '@/api/generated';
 import { MAXIMUM_SCREENED_PRODUCT_COUNT, useScreeningList } from '@/hooks/use-screening-list';
@@ -14,7 +14,6 @@ import { colors, radii, shadows, spacing } from '@/ui/tokens';
 
 /** A longer list shows its latest additions, so that the result stays in view. */
 const COLLAPSED_PRODUCT_COUNT = 6;
-const MINIMUM_CHIP_WIDTH = 132;
 
 interface ProductChipProps {
   product: ProductSummary;
@@ -25,10 +24,9 @@ interface ProductChipProps {
 function ProductChip({ product, state, onRemove }: ProductChipProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { fontScale } = useWindowDimensions();
 
   return (
-    <View style={[styles.chip, { flexBasis: MINIMUM_CHIP_WIDTH * fontScale }]}>
+    <View style={styles.chip}>
       <Touchable onPress={() => router.push(`/product/${product.id}`)} style={styles.product}>
         <SafetyIcon state={state} size={18} />
         <View style={styles.names}>
@@ -131,6 +129,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexGrow: 1,
     alignItems: 'center',
+    // Two columns, except that a long name takes a whole line instead of breaking.
+    minWidth: '48%',
     maxWidth: '100%',
     borderRadius: radii.md,
     backgroundColor: colors.surface,
@@ -138,7 +138,8 @@ const styles = StyleSheet.create({
   },
   product: {
     flexDirection: 'row',
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: 6,
     paddingStart: 10,
