@@ -3,6 +3,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from app.catalog.enums import TermCategory
+from app.catalog.names import TYPO_TOLERANT_LENGTHS, is_one_typo_apart
 from app.profiles.kinds import ALLERGY_KINDS, ProfileKind
 from app.screening.condition_codes import is_disease_code, list_code_lineage
 from app.screening.inputs import Catalog, Product, Section, Substance, Term
@@ -61,6 +62,17 @@ class CatalogIndex:
             for concept in self.concepts_by_name.get(name, [])
             if is_valid_for_kind(concept, kind)
         ]
+
+    def find_similar_concepts(self, spellings: Iterable[str], kind: ProfileKind) -> list[Concept]:
+        """Return the concepts valid for `kind` that have a name one typo from a spelling."""
+        names = {
+            name
+            for spelling in spellings
+            if len(spelling) in TYPO_TOLERANT_LENGTHS
+            for name in self.concepts_by_name
+            if len(name) in TYPO_TOLERANT_LENGTHS and is_one_typo_apart(name, spelling)
+        }
+        return self.find_concepts(names, kind)
 
 
 def is_valid_for_kind(concept: Concept, kind: ProfileKind) -> bool:

@@ -8,6 +8,8 @@ from uuid import UUID
 from app.catalog.enums import SectionType, Severity, TermCategory
 from app.profiles.kinds import ProfileKind, ProfileSection
 
+NOT_A_MEDICINE_CODE = "not-a-medicine"
+
 
 class Term(NamedTuple):
     id: UUID
@@ -94,6 +96,10 @@ class Entry(NamedTuple):
     label: str
     code: str | None
     updated_at: datetime
+
+    @property
+    def is_coded(self) -> bool:
+        return self.code not in (None, NOT_A_MEDICINE_CODE)
 
 
 @dataclass(frozen=True)

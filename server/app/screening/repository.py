@@ -74,7 +74,7 @@ def _load_names(session: Session, entries: list[Entry]) -> list[IndexedName]:
         return []
     labels = {variant for entry in entries for variant in list_label_variants(entry)}
     uncoded_labels = {
-        variant for entry in entries if entry.code is None for variant in list_label_variants(entry)
+        variant for entry in entries if not entry.is_coded for variant in list_label_variants(entry)
     }
     name = models.CatalogName
     exact_names = sa.select(col(name.name), col(name.owner_id)).where(

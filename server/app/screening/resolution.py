@@ -8,7 +8,7 @@ from app.core.text import lowercase_initial
 from app.profiles.kinds import ALLERGY_KINDS, ProfileKind
 from app.screening.catalog_index import CatalogIndex, Concept, is_valid_for_kind
 from app.screening.condition_codes import list_code_lineage
-from app.screening.inputs import Entry, Product, Substance, Term
+from app.screening.inputs import NOT_A_MEDICINE_CODE, Entry, Product, Substance, Term
 from app.screening.labels import (
     has_allergy_phrase,
     list_allergen_spellings,
@@ -17,7 +17,6 @@ from app.screening.labels import (
     split_label,
 )
 
-NOT_A_MEDICINE_CODE = "not-a-medicine"
 # Patients list G6PD deficiency and asthma as allergies, and angioedema as a past reaction.
 CONDITION_KIND_BY_ALLERGY_KIND = {
     ProfileKind.ALLERGY: ProfileKind.CONDITION,
@@ -125,12 +124,16 @@ def _look_up_label(label: str, kind: ProfileKind, index: CatalogIndex) -> Lookup
 
 
 def _is_non_medicine(entry: Entry, index: CatalogIndex) -> bool:
-    """Accept the mark "not a medicine" unless a word of the label names a medicine."""
+    """Accept the mark "not a medicine" unless the label names or misspells a medicine."""
     if entry.code != NOT_A_MEDICINE_CODE or entry.kind not in ALLERGY_KINDS:
         return False
+    concepts = index.find_concepts(list_label_variants(entry), entry.kind)
+    similar_concepts = index.find_similar_concepts(list_allergen_spellings(entry.label), entry.kind)
+    # Many ordinary words are one typo from some trade name.
+    concepts += [concept for concept in similar_concepts if not isinstance(concept, Product)]
     return all(
         isinstance(concept, Term) and concept.category == TermCategory.ALLERGEN
-        for concept in index.find_concepts(list_label_variants(entry), entry.kind)
+        for concept in concepts
     )
 
 

@@ -1,6 +1,5 @@
 """Near matches for an unresolved entry. They affect no color until the patient confirms one."""
 
-from app.catalog.names import TYPO_TOLERANT_LENGTHS, is_one_typo_apart
 from app.profiles.kinds import ALLERGY_KINDS
 from app.screening.catalog_index import CatalogIndex, Concept
 from app.screening.inputs import Entry, Product
@@ -27,17 +26,10 @@ def suggest_concepts(entry: Entry, index: CatalogIndex) -> list[Suggestion]:
 
 
 def _find_by_typo(entry: Entry, index: CatalogIndex) -> list[Concept]:
-    if entry.code is not None:
+    if entry.is_coded:
         return []
     list_names = list_allergen_spellings if entry.kind in ALLERGY_KINDS else list_spellings
-    spellings = [item for item in list_names(entry.label) if len(item) in TYPO_TOLERANT_LENGTHS]
-    names = {
-        name
-        for spelling in spellings
-        for name in index.concepts_by_name
-        if is_one_typo_apart(name, spelling) and len(name) in TYPO_TOLERANT_LENGTHS
-    }
-    return index.find_concepts(names, entry.kind)
+    return index.find_similar_concepts(list_names(entry.label), entry.kind)
 
 
 def _find_by_word(entry: Entry, index: CatalogIndex) -> list[Concept]:

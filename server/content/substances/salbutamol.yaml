@@ -1,7 +1,7 @@
 code: salbutamol
 nameEn: Salbutamol
 nameAr: سالبوتامول
-aliases: [albuterol, albuterol sulfate, salbutamol sulfate, salbutamol sulphate, سالبيوتامول, ألبوتيرول]
+aliases: [albuterol, albuterol sulfate, salbutamol sulfate, salbutamol sulphate, Salbutamol sulphate 0.5% respirator soln., Medical device for salbutamol capsol, سالبيوتامول, ألبوتيرول]
 assessedAdministrationRoutes: [inhaled, oral]
 sourceRef: US prescribing information for albuterol sulfate inhalation aerosol, DailyMed set f8a2c4b7-a162-48ab-90b0-350e4da25c66; US prescribing information for albuterol tablets, DailyMed set 81cdae6f-99d7-468b-9ab8-fecb1d42298d
 sourceVersion: '2025-12-16'

@@ -94,7 +94,9 @@ def test_not_a_medicine_does_not_hide_a_medicine():
     assert screen_allergy(["amoxicillin"], "Augmentin", "not-a-medicine").color == "red"
 
 
-@pytest.mark.parametrize("label", ["amoxicillin rash", "penicillin warfarin", "unlisted"])
+@pytest.mark.parametrize(
+    "label", ["amoxicillin rash", "penicillin warfarin", "unlisted", "penicilin"]
+)
 def test_not_a_medicine_is_ignored_when_the_label_mentions_a_medicine(label):
     assert screen_allergy(["amoxicillin"], label, "not-a-medicine").color == "grey"
 
