@@ -21,10 +21,6 @@ router.include_router(editor_router)
 DOCUMENT_HEADERS = {"Cache-Control": "no-cache", "X-Content-Type-Options": "nosniff"}
 
 
-class PdfResponse(FileResponse):
-    media_type = "application/pdf"
-
-
 @router.get("/communications", tags=["communications"])
 def list_communications(
     user: PatientOrProfessional, request: Request, session: DatabaseSession, page_range: Pagination
@@ -41,11 +37,16 @@ def mark_communication_read(
     store_read_receipt(session, user, id)
 
 
-@router.get("/documents/{id}.pdf", response_class=PdfResponse, tags=["communications"])
-def get_document(id: UUID, session: DatabaseSession, services: AppServices) -> PdfResponse:
+@router.get(
+    "/documents/{id}.pdf",
+    response_class=FileResponse,
+    responses={200: {"content": {"application/pdf": {}}}},
+    tags=["communications"],
+)
+def get_document(id: UUID, session: DatabaseSession, services: AppServices) -> FileResponse:
     """Serves the PDF of a published communication. It is public, so a browser needs no token."""
     statement = select_published_communications().where(Communication.document_id == id)
     path = get_document_path(services.settings.upload_directory, id)
     if session.exec(statement).first() is None or not path.is_file():
         raise ApiError(ErrorCode.NOT_FOUND, f"Document {id} is not published")
-    return PdfResponse(path, headers=DOCUMENT_HEADERS)
+    return FileResponse(path, media_type="application/pdf", headers=DOCUMENT_HEADERS)

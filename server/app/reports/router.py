@@ -19,10 +19,6 @@ router = APIRouter()
 EXPORT_BATCH_SIZE = 1000
 
 
-class CsvResponse(Response):
-    media_type = "text/csv"
-
-
 async def select_reports(
     since: Timestamp | None = None, before: Timestamp | None = None, serious: bool | None = None
 ) -> SelectOfScalar[ReactionReport]:
@@ -72,11 +68,16 @@ def list_all_reaction_reports(
     return Page(items=items, total_count=total_count)
 
 
-@router.get("/admin/reaction-reports/export", response_class=CsvResponse, tags=["admin"])
+@router.get(
+    "/admin/reaction-reports/export",
+    response_class=Response,
+    responses={200: {"content": {"text/csv": {}}}},
+    tags=["admin"],
+)
 def export_reaction_reports(
     _: Editor, session: DatabaseSession, statement: FilteredReports
-) -> CsvResponse:
+) -> Response:
     """Exports the reports received in [since, before) as CSV, latest first."""
     reports = session.exec(statement.execution_options(yield_per=EXPORT_BATCH_SIZE))
     headers = {"Content-Disposition": 'attachment; filename="reaction-reports.csv"'}
-    return CsvResponse(export_reports(reports), headers=headers)
+    return Response(export_reports(reports), media_type="text/csv", headers=headers)
