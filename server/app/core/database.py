@@ -9,6 +9,9 @@ from sqlmodel import Field, Session, SQLModel
 
 from app.core.config import DatabaseSettings
 
+# Every query is short, so compiling it or starting parallel workers costs more than it saves.
+CONNECTION_OPTIONS = "-c timezone=UTC -c jit=off -c max_parallel_workers_per_gather=0"
+
 SessionFactory = Callable[[], Session]
 
 SQLModel.metadata.naming_convention = {
@@ -32,7 +35,7 @@ def create_database_engine(settings: DatabaseSettings) -> sa.Engine:
         pool_pre_ping=True,
         # Statement parameters hold health data, and SQLAlchemy would log them with an error.
         hide_parameters=True,
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={"connect_timeout": 5, "options": CONNECTION_OPTIONS},
     )
 
 
