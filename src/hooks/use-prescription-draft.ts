@@ -23,21 +23,39 @@ export interface PrescriptionDraft {
   deleteDraft: () => Promise<void>;
 }
 
-/** Follows the saved draft until the first edit. From then on, no refetch replaces the items. */
-export function usePrescriptionDraft(
-  id: string,
-  patientId: string | undefined,
-  savedItems: PrescriptionItem[] = [],
-): PrescriptionDraft {
+interface DraftOptions {
+  id: string;
+  patientId: string | undefined;
+  savedItems: PrescriptionItem[] | undefined;
+  /** Keeps another device's save from replacing the items, even when they have no edits. */
+  isUnderReview: boolean;
+}
+
+/** Follows the saved draft, except that no refetch replaces unsaved edits. */
+export function usePrescriptionDraft({
+  id,
+  patientId,
+  savedItems = [],
+  isUnderReview,
+}: DraftOptions): PrescriptionDraft {
   const actions = usePrescriptionActions(id, patientId);
   const [edit, setEdit] = useState<LocalEdit | null>(null);
   const unedited = { items: savedItems, baseItems: savedItems };
   const { items, baseItems } = edit ?? unedited;
   const hasUnsavedChanges = !areItemsEqual(items, savedItems);
 
+  if (isUnderReview && !edit) setEdit(unedited);
+  if (!isUnderReview && edit && !hasUnsavedChanges) setEdit(null);
+
   async function saveDraft(): Promise<PrescriptionResponse> {
     const prescription = await actions.saveDraft(items);
-    setEdit({ items: prescription.items, baseItems: prescription.items });
+    setEdit((current) => {
+      const hasNewerEdit = current !== null && !areItemsEqual(current.items, items);
+      return {
+        items: hasNewerEdit ? current.items : prescription.items,
+        baseItems: prescription.items,
+      };
+    });
     return prescription;
   }
 

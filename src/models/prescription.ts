@@ -13,7 +13,6 @@ import type {
 import type { AlertState } from './alert-state';
 import { getDefaultDoseUnit, type DoseUnit } from './dose-units';
 
-export const MAXIMUM_ITEM_COUNT = 100;
 const MAXIMUM_INSTRUCTION_LENGTH = 120;
 
 const instructionSchema = z
@@ -49,6 +48,11 @@ export function listQuickDoses({
   if (!doseUnit) return [];
   const amounts = doseUnit === 'ml' ? [2.5, 5, 10] : [1, 2];
   return amounts.map((doseAmount) => ({ doseAmount, doseUnit }));
+}
+
+/** Includes the strength, without which a dose such as "1 tablet" is ambiguous. */
+export function formatProductName({ tradeName, strength }: ProductSummary): string {
+  return `${tradeName} ${strength}`.trim();
 }
 
 export function listRedFindings({ findings }: ScreeningResult): Finding[] {

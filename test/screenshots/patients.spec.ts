@@ -14,6 +14,7 @@ import { addPrescriptionItem, pickPrescriptionItem, saveDraft } from '../e2e/sup
 import { addGrant, createApprovedProfessional } from '../e2e/support/sharing';
 import { expect, test } from './fixtures';
 
+// Each test captures many screens.
 test.describe.configure({ timeout: 180_000 });
 
 async function createSharedPatient(professional: Account, language: string): Promise<Account> {
@@ -60,7 +61,7 @@ test('patient list states', async ({ page, t, captureScreen }) => {
 
   await page.route(listUrl, (route) => route.fulfill({ status: 500 }));
   await page.getByRole('button', { name: t('common.retry') }).click();
-  await expect(page.getByText(t('errors.unexpected'))).toBeVisible();
+  await expect(page.getByText(t('common.errorMessage'))).toBeVisible();
   await captureScreen('patients-error');
 });
 

@@ -10,7 +10,7 @@ export const prescriptions = {
   noneForPatient: 'لم تكتب وصفة لهذا المريض بعد.',
   notFound: 'لم تعد هذه الوصفة موجودة',
   status: { draft: 'مسودة', final: 'معتمدة' },
-  forPatient: 'باسم {{name}}',
+  forPatient: 'المريض: {{name}}',
   noPatient: 'دون مريض',
   noItems: 'لا أدوية',
   moreItems_zero: 'لا أدوية أخرى',

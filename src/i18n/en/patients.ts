@@ -5,7 +5,7 @@ export const patients = {
   count_other: '{{count}} patients',
   emptyTitle: 'No patients yet',
   emptyMessage:
-    'Patients share their profile from their own app, using your licence number: {{licenceNo}}',
+    'Patients share their profile from their own app, using your licence number:\n{{licenceNo}}',
   noMatchTitle: 'No patient with this name',
   noMatchMessage: 'Try part of the name, in the language they signed up with.',
   offlineMessage: 'Patient information isn’t stored on this phone. Connect to see it.',
@@ -14,6 +14,7 @@ export const patients = {
   someShared: '{{sharedCount}} of {{totalCount}} sections shared',
   onlyShared: '{{names}} only',
   until: 'Until {{date}}',
+  nothingRecorded: 'Nothing recorded under {{names}}.',
   notShared: 'Not shared with you',
   notSharedMessage: '{{names}}. Safety checks leave these out, so ask the patient.',
   moreFindings_one: '{{count}} more finding',

@@ -17,10 +17,16 @@ export function LoadState({ error, isRefreshing, refresh }: LoadProps): ReactEle
   const retryProps = { onRetry: refresh, isRetrying: isRefreshing };
 
   if (!error) return <SkeletonList />;
-  if (getFailureCode(error) === 'network') {
+  const code = getFailureCode(error);
+  if (code === 'network') {
     return <OfflineState {...retryProps} message={t('patients.offlineMessage')} />;
   }
-  return <ErrorState {...retryProps} message={describeFailure(error)} />;
+  return (
+    <ErrorState
+      {...retryProps}
+      message={code === 'unexpected' ? undefined : describeFailure(error)}
+    />
+  );
 }
 
 /** Marks data that stays on screen after a failed refetch. */

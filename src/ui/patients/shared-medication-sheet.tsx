@@ -39,7 +39,7 @@ export function SharedMedicationSheet({
       hasSafetyNotice
       title={getMedicationName(medication)}
       subtitle={
-        product ? `${formatSubstances(product)} · ${formatPresentation(product)}` : undefined
+        product ? `${formatSubstances(product)}\n${formatPresentation(product)}` : undefined
       }
       onClose={onClose}
     >

@@ -7,6 +7,7 @@ import { useFormatters } from '@/i18n';
 import { findAssessment, getAlertState, listSubjectFindings } from '@/models/assessment';
 import { toDateString } from '@/models/date-strings';
 import { createListItem, sortListItems, type MedicationListItem } from '@/models/medication-list';
+import { formatProductName } from '@/models/prescription';
 import { getMedicationName } from '@/models/records';
 import { Card, ListRow, RowGroup, SectionHeading, Text } from '@/ui/components';
 import { MedicineTile } from '@/ui/illustrations';
@@ -38,7 +39,9 @@ function MedicationRow({ item, patient, onPress }: MedicationRowProps): ReactEle
 
   return (
     <ListRow
-      title={getMedicationName(medication)}
+      title={
+        medication.product ? formatProductName(medication.product) : getMedicationName(medication)
+      }
       subtitle={
         isStopped && medication.endDate
           ? t('medications.stoppedOn', { date: formatDate(medication.endDate) })

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -50,19 +51,31 @@ export function SharedProfile({ patient }: { patient: SharedPatient }): ReactEle
   const { t } = useTranslation();
   const { formatList } = useFormatters();
   const sharedKinds = PROFILE_KINDS.filter((kind) => patient.sections.includes(kind));
+  // An empty allergy list is a clinical fact, so it keeps its own row.
+  const [listedKinds, emptyKinds] = partition(
+    sharedKinds,
+    (kind) => kind === 'allergy' || patient.entries.some((entry) => entry.kind === kind),
+  );
   const withheldNames = listWithheldSections(patient).map((name) => t(`profile.section.${name}`));
 
   return (
     <>
       {sharedKinds.length > 0 && (
         <RowGroup>
-          {sharedKinds.map((kind) => (
+          {listedKinds.map((kind) => (
             <SectionRow
               key={kind}
               kind={kind}
               entries={patient.entries.filter((entry) => entry.kind === kind)}
             />
           ))}
+          {emptyKinds.length > 0 && (
+            <Text variant="caption" color={colors.textSecondary} style={styles.emptyKinds}>
+              {t('patients.nothingRecorded', {
+                names: formatList(emptyKinds.map((kind) => t(`profile.section.${kind}`))),
+              })}
+            </Text>
+          )}
         </RowGroup>
       )}
       {withheldNames.length > 0 && (
@@ -85,4 +98,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1 },
+  emptyKinds: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

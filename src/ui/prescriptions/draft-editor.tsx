@@ -8,7 +8,8 @@ import { queryKeys } from '@/hooks/query-keys';
 import { usePrescriptionDraft } from '@/hooks/use-prescription-draft';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useScreening } from '@/hooks/use-screening';
-import { isItemComplete, MAXIMUM_ITEM_COUNT } from '@/models/prescription';
+import { MAXIMUM_SCREENED_PRODUCT_COUNT } from '@/hooks/use-screening-list';
+import { isItemComplete } from '@/models/prescription';
 import { Banner, Button, EmptyState, Screen, useToast } from '@/ui/components';
 import { DiscardSheet, useDiscardGuard } from '@/ui/forms';
 import { ScreeningPanel } from '@/ui/screening/screening-panel';
@@ -43,7 +44,9 @@ export function DraftEditor({
   const { t } = useTranslation();
   const router = useRouter();
   const { showToast } = useToast();
-  const draft = usePrescriptionDraft(id, patientId, savedItems);
+  const [openSheet, setOpenSheet] = useState<'picker' | 'finalise' | null>(null);
+  const isUnderReview = openSheet === 'finalise';
+  const draft = usePrescriptionDraft({ id, patientId, savedItems, isUnderReview });
   const { items } = draft;
   const screening = useScreening(
     hasAccessEnded ? [] : items.map(({ productId }) => productId),
@@ -51,35 +54,28 @@ export function DraftEditor({
   );
   useRefetchOnFocus(queryKeys.screenings);
   const { discardSheetProps, allowLeaving } = useDiscardGuard(draft.hasUnsavedChanges);
-  const [openSheet, setOpenSheet] = useState<'picker' | 'finalise' | null>(null);
   const [isValidated, setIsValidated] = useState(false);
   const isComplete = items.every(isItemComplete);
 
-  function closeScreen(message: string): void {
+  function handleDeletion(): void {
     allowLeaving();
-    showToast({ message });
+    showToast({ message: t('prescriptions.delete.done') });
     if (router.canGoBack()) router.back();
     else router.replace('/prescriptions');
   }
 
   function openPicker(): void {
-    if (items.length < MAXIMUM_ITEM_COUNT) setOpenSheet('picker');
-    else showToast({ message: t('screening.listFull', { limit: MAXIMUM_ITEM_COUNT }) });
+    if (items.length < MAXIMUM_SCREENED_PRODUCT_COUNT) setOpenSheet('picker');
+    else showToast({ message: t('screening.listFull', { limit: MAXIMUM_SCREENED_PRODUCT_COUNT }) });
   }
 
   function requestFinalisation(): void {
     setIsValidated(!isComplete);
-    if (!isComplete) return;
-    // An edit pins the items, so another device's save cannot replace those under review.
-    draft.updateItems((current) => current);
-    setOpenSheet('finalise');
+    if (isComplete) setOpenSheet('finalise');
   }
 
   const deleteButton = savedItems && (
-    <DeleteDraftButton
-      deleteDraft={draft.deleteDraft}
-      onDeleted={() => closeScreen(t('prescriptions.delete.done'))}
-    />
+    <DeleteDraftButton deleteDraft={draft.deleteDraft} onDeleted={handleDeletion} />
   );
 
   if (hasAccessEnded) {
@@ -121,7 +117,6 @@ export function DraftEditor({
             validationMessage={
               isValidated && !isComplete ? t('prescriptions.incomplete') : undefined
             }
-            onSaved={() => closeScreen(t('prescriptions.saved'))}
             onFinalise={requestFinalisation}
           />
         )
@@ -152,7 +147,7 @@ export function DraftEditor({
         onClosePicker={() => setOpenSheet(null)}
       />
       <ScreeningPanel screening={screening} />
-      {openSheet === 'finalise' && (
+      {isUnderReview && (
         <FinaliseSheet draft={draft} screening={screening} onClose={() => setOpenSheet(null)} />
       )}
       <DiscardSheet {...discardSheetProps} />

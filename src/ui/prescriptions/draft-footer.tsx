@@ -7,20 +7,18 @@ import { getFailureCode } from '@/api/errors';
 import { useFailureMessage } from '@/hooks/use-failure-message';
 import type { PrescriptionDraft } from '@/hooks/use-prescription-draft';
 import { useUser } from '@/hooks/use-session';
-import { Button, FieldError, Text, useToast } from '@/ui/components';
+import { Banner, Button, Text, useToast } from '@/ui/components';
 import { colors, spacing } from '@/ui/tokens';
 
 interface DraftFooterProps {
   draft: PrescriptionDraft;
   validationMessage: string | undefined;
-  onSaved: () => void;
   onFinalise: () => void;
 }
 
 export function DraftFooter({
   draft,
   validationMessage,
-  onSaved,
   onFinalise,
 }: DraftFooterProps): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +28,7 @@ export function DraftFooter({
 
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () => void (await draft.saveDraft()),
+    onSuccess: () => showToast({ message: t('prescriptions.saved') }),
     // The editor is gone by then, so only a toast can report it.
     onError: (failure) => {
       if (getFailureCode(failure) !== 'prescriptionFinal') return;
@@ -41,9 +40,12 @@ export function DraftFooter({
   return (
     <View style={styles.footer}>
       {error && (
-        <FieldError message={t('prescriptions.notSaved', { cause: describeFailure(error) })} />
+        <Banner
+          tone="error"
+          message={t('prescriptions.notSaved', { cause: describeFailure(error) })}
+        />
       )}
-      {!!validationMessage && <FieldError message={validationMessage} />}
+      {!!validationMessage && <Banner tone="error" message={validationMessage} />}
       {!isDoctor && (
         <Text variant="caption" color={colors.textSecondary} align="center">
           {t('prescriptions.doctorsOnly')}
@@ -55,7 +57,7 @@ export function DraftFooter({
           variant={isDoctor ? 'secondary' : 'primary'}
           label={t('prescriptions.saveDraft')}
           isLoading={isPending}
-          onPress={() => mutate(undefined, { onSuccess: onSaved })}
+          onPress={() => mutate()}
           style={styles.button}
         />
         {isDoctor && (

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import noop from 'lodash/noop';
 import xor from 'lodash/xor';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +10,12 @@ import { useFailureMessage } from '@/hooks/use-failure-message';
 import type { PrescriptionDraft } from '@/hooks/use-prescription-draft';
 import type { Screening } from '@/hooks/use-screening';
 import { useFormatters } from '@/i18n';
-import { listRedFindings } from '@/models/prescription';
+import { formatProductName, listRedFindings } from '@/models/prescription';
 import { useServices } from '@/providers/services-provider';
 import {
+  Banner,
   Button,
   CheckboxRow,
-  FieldError,
   ListRow,
   RowGroup,
   SectionHeading,
@@ -105,10 +106,11 @@ export function FinaliseSheet({ draft, screening, onClose }: FinaliseSheetProps)
       isVisible
       hasSafetyNotice
       title={t('prescriptions.finalise.title')}
-      onClose={onClose}
+      // An edit made during the request would be missing from the final prescription.
+      onClose={isPending ? noop : onClose}
       footer={
         <>
-          {!!errorMessage && <FieldError message={errorMessage} />}
+          {!!errorMessage && <Banner tone="error" message={errorMessage} />}
           <Button
             size="medium"
             label={t('prescriptions.finalise.confirm')}
@@ -141,7 +143,7 @@ export function FinaliseSheet({ draft, screening, onClose }: FinaliseSheetProps)
         {draft.items.map((item) => (
           <ListRow
             key={item.productId}
-            title={`${item.product.tradeName} ${item.product.strength}`}
+            title={formatProductName(item.product)}
             subtitle={formatInstructions(item)}
           />
         ))}

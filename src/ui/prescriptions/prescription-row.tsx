@@ -6,8 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import type { PrescriptionSummary } from '@/api/generated';
 import { useFormatters } from '@/i18n';
 import { getPrescriptionState } from '@/models/prescription';
-import { ListRow, Tag } from '@/ui/components';
+import { ListRow, Tag, Text } from '@/ui/components';
 import { SafetyBadge } from '@/ui/safety';
+import { colors } from '@/ui/tokens';
 
 const MAXIMUM_NAME_COUNT = 3;
 
@@ -39,7 +40,7 @@ export function PrescriptionRow({
   return (
     <ListRow
       title={isPatientNamed ? patientText : medicines}
-      subtitle={isPatientNamed ? `${medicines}\n${date}` : date}
+      subtitle={isPatientNamed ? medicines : undefined}
       onPress={() => router.push(`/prescription/${id}`)}
     >
       <View style={styles.tags}>
@@ -49,6 +50,9 @@ export function PrescriptionRow({
           tone={status === 'final' ? 'brand' : 'neutral'}
         />
         {state && <SafetyBadge state={state} />}
+        <Text variant="caption" color={colors.textSecondary}>
+          {date}
+        </Text>
       </View>
     </ListRow>
   );
