@@ -13,7 +13,12 @@ interface LocalEdit {
 
 export interface PrescriptionDraft {
   items: PrescriptionItem[];
+  /** False until the first save. */
+  isSaved: boolean;
   hasUnsavedChanges: boolean;
+  /** While true, another device's save replaces no items, even unedited ones. */
+  isUnderReview: boolean;
+  setIsUnderReview: (isUnderReview: boolean) => void;
   /** True when another device saved different items while these were being edited. */
   hasConflict: boolean;
   updateItems: (update: (items: PrescriptionItem[]) => PrescriptionItem[]) => void;
@@ -23,21 +28,17 @@ export interface PrescriptionDraft {
   deleteDraft: () => Promise<void>;
 }
 
-interface DraftOptions {
-  id: string;
-  patientId: string | undefined;
-  savedItems: PrescriptionItem[] | undefined;
-  /** Keeps another device's save from replacing the items, even when they have no edits. */
-  isUnderReview: boolean;
-}
-
-/** Follows the saved draft, except that no refetch replaces unsaved edits. */
-export function usePrescriptionDraft({
-  id,
-  patientId,
-  savedItems = [],
-  isUnderReview,
-}: DraftOptions): PrescriptionDraft {
+/**
+ * Follows the saved draft, except that no refetch replaces unsaved edits. Call it in the component
+ * that queries `prescription`: a child can render with an older copy, and would drop an edit.
+ */
+export function usePrescriptionDraft(
+  id: string,
+  patientId: string | undefined,
+  prescription: PrescriptionResponse | undefined,
+): PrescriptionDraft {
+  const savedItems = prescription?.items ?? [];
+  const [isUnderReview, setIsUnderReview] = useState(false);
   const actions = usePrescriptionActions(id, patientId);
   const [edit, setEdit] = useState<LocalEdit | null>(null);
   const unedited = { items: savedItems, baseItems: savedItems };
@@ -48,20 +49,23 @@ export function usePrescriptionDraft({
   if (!isUnderReview && edit && !hasUnsavedChanges) setEdit(null);
 
   async function saveDraft(): Promise<PrescriptionResponse> {
-    const prescription = await actions.saveDraft(items);
+    const savedDraft = await actions.saveDraft(items);
     setEdit((current) => {
       const hasNewerEdit = current !== null && !areItemsEqual(current.items, items);
       return {
-        items: hasNewerEdit ? current.items : prescription.items,
-        baseItems: prescription.items,
+        items: hasNewerEdit ? current.items : savedDraft.items,
+        baseItems: savedDraft.items,
       };
     });
-    return prescription;
+    return savedDraft;
   }
 
   return {
     items,
+    isSaved: prescription !== undefined,
     hasUnsavedChanges,
+    isUnderReview,
+    setIsUnderReview,
     hasConflict: hasUnsavedChanges && !areItemsEqual(baseItems, savedItems),
     updateItems: (update) =>
       setEdit((previous) => {

@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PrescriptionItem } from '@/api/generated';
 import { queryKeys } from '@/hooks/query-keys';
-import { usePrescriptionDraft } from '@/hooks/use-prescription-draft';
+import type { PrescriptionDraft } from '@/hooks/use-prescription-draft';
 import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useScreening } from '@/hooks/use-screening';
 import { MAXIMUM_SCREENED_PRODUCT_COUNT } from '@/hooks/use-screening-list';
@@ -23,30 +22,25 @@ import { FinaliseSheet } from './finalise-sheet';
 import { ItemCard } from './item-card';
 
 interface DraftEditorProps {
-  id: string;
+  draft: PrescriptionDraft;
   patientId: string | undefined;
   subtitle: string | undefined;
-  /** Undefined until the first save. */
-  savedItems: PrescriptionItem[] | undefined;
   hasAccessEnded: boolean;
   /** True when another device deleted the draft. Saving creates it again. */
   isDeleted: boolean;
 }
 
 export function DraftEditor({
-  id,
+  draft,
   patientId,
   subtitle,
-  savedItems,
   hasAccessEnded,
   isDeleted,
 }: DraftEditorProps): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { showToast } = useToast();
-  const [openSheet, setOpenSheet] = useState<'picker' | 'finalise' | null>(null);
-  const isUnderReview = openSheet === 'finalise';
-  const draft = usePrescriptionDraft({ id, patientId, savedItems, isUnderReview });
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { items } = draft;
   const screening = useScreening(
     hasAccessEnded ? [] : items.map(({ productId }) => productId),
@@ -65,16 +59,16 @@ export function DraftEditor({
   }
 
   function openPicker(): void {
-    if (items.length < MAXIMUM_SCREENED_PRODUCT_COUNT) setOpenSheet('picker');
+    if (items.length < MAXIMUM_SCREENED_PRODUCT_COUNT) setIsPickerVisible(true);
     else showToast({ message: t('screening.listFull', { limit: MAXIMUM_SCREENED_PRODUCT_COUNT }) });
   }
 
   function requestFinalisation(): void {
     setIsValidated(!isComplete);
-    if (isComplete) setOpenSheet('finalise');
+    draft.setIsUnderReview(isComplete);
   }
 
-  const deleteButton = savedItems && (
+  const deleteButton = draft.isSaved && (
     <DeleteDraftButton deleteDraft={draft.deleteDraft} onDeleted={handleDeletion} />
   );
 
@@ -143,12 +137,16 @@ export function DraftEditor({
         patientId={patientId}
         result={screening.result}
         isValidated={isValidated}
-        isPickerVisible={openSheet === 'picker'}
-        onClosePicker={() => setOpenSheet(null)}
+        isPickerVisible={isPickerVisible}
+        onClosePicker={() => setIsPickerVisible(false)}
       />
       <ScreeningPanel screening={screening} />
-      {isUnderReview && (
-        <FinaliseSheet draft={draft} screening={screening} onClose={() => setOpenSheet(null)} />
+      {draft.isUnderReview && (
+        <FinaliseSheet
+          draft={draft}
+          screening={screening}
+          onClose={() => draft.setIsUnderReview(false)}
+        />
       )}
       <DiscardSheet {...discardSheetProps} />
     </Screen>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getFailureCode } from '@/api/errors';
 import { useManualRefresh } from '@/hooks/use-manual-refresh';
+import { usePrescriptionDraft } from '@/hooks/use-prescription-draft';
 import { usePrescription } from '@/hooks/use-prescriptions';
 import { useSharedPatient } from '@/hooks/use-shared-patient';
 import { isolateText } from '@/i18n';
@@ -29,6 +30,7 @@ export function PrescriptionScreen({ id, newPrescription }: PrescriptionScreenPr
   const patientId = (prescription ?? newPrescription)?.patientId ?? undefined;
   const { data: patient } = useSharedPatient(patientId);
   const hasAccessEnded = patient === null || !!prescription?.hasAccessEnded;
+  const draft = usePrescriptionDraft(id, patientId, prescription);
 
   function getSubtitle(): string | undefined {
     if (!patientId) return t('prescriptions.noPatient');
@@ -57,6 +59,6 @@ export function PrescriptionScreen({ id, newPrescription }: PrescriptionScreenPr
   return prescription?.status === 'final' ? (
     <FinalPrescription {...sharedProps} prescription={prescription} loadProps={loadProps} />
   ) : (
-    <DraftEditor {...sharedProps} id={id} savedItems={prescription?.items} isDeleted={isMissing} />
+    <DraftEditor {...sharedProps} draft={draft} isDeleted={isMissing} />
   );
 }
