@@ -2,6 +2,7 @@
 declare namespace jest {
   interface Matchers<R> {
     toHavePathname(pathname: string): R;
+    toHavePathnameWithParams(pathname: string): R;
     toHaveSearchParams(params: Record<string, string>): R;
   }
 }

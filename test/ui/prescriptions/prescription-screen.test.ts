@@ -160,8 +160,9 @@ describe('a draft', () => {
 
     await pressButton(/^Amoxil/);
 
-    expect(screen).toHavePathname(`/product/${server.product.id}`);
-    expect(screen.getSearchParams()).toMatchObject({ patientId: server.patient.id });
+    expect(screen).toHavePathnameWithParams(
+      `/product/${server.product.id}?patientId=${server.patient.id}`,
+    );
   });
 });
 
