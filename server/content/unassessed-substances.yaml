@@ -167,3 +167,6 @@
 - {code: prilocaine, nameEn: Prilocaine, nameAr: بريلوكايين, aliases: [prilocaine hydrochloride]}
 - {code: benzocaine, nameEn: Benzocaine, nameAr: بنزوكايين}
 - {code: tetracaine, nameEn: Tetracaine, nameAr: تتراكايين, aliases: [amethocaine, tetracaine (amethocaine) hydrochloride]}
+- {code: hydroxyzine, nameEn: Hydroxyzine, nameAr: هيدروكسيزين, aliases: [hydroxyzine hydrochloride, hydroxyzine pamoate]}
+- {code: valaciclovir, nameEn: Valaciclovir, nameAr: فالاسيكلوفير, aliases: [valacyclovir, valaciclovir hydrochloride, valacyclovir hydrochloride]}
+- {code: prasugrel, nameEn: Prasugrel, nameAr: براسوجريل, aliases: [prasugrel hydrochloride]}
