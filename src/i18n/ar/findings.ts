@@ -24,7 +24,7 @@ export const findings = {
   },
   consequence: 'ما قد يحدث',
   monitoring: 'ما ينبغي متابعته',
-  source: 'المصدر: {{source}}',
+  source: 'المصدر',
   minorTitle: 'للعلم',
   stale: {
     checkedAt: 'نتيجة فحص {{date}}، قبل آخر تغييراتك.',
@@ -60,7 +60,7 @@ export const findings = {
     otherMedicine: {
       title: 'لم يُفحص مع {{name}}',
       message: 'لا نعرف عنه ما يكفي للبحث عن كل التداخلات.',
-      open: 'فتح {{name}}',
+      open: 'فتح ذلك الدواء',
     },
   },
   match: {

@@ -24,7 +24,7 @@ export const findings = {
   },
   consequence: 'What could happen',
   monitoring: 'What to watch for',
-  source: 'Source: {{source}}',
+  source: 'Source',
   minorTitle: 'Good to know',
   stale: {
     checkedAt: 'Result from {{date}}, before your latest changes.',
@@ -67,7 +67,7 @@ export const findings = {
     otherMedicine: {
       title: 'Not checked with {{name}}',
       message: 'We don’t know enough about it to look for every interaction.',
-      open: 'Open {{name}}',
+      open: 'Open that medication',
     },
   },
   match: {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Finding } from '@/api/generated';
-import { isolateText, useFormatters } from '@/i18n';
+import { useFormatters } from '@/i18n';
 import { Text } from '@/ui/components';
-import { ReviewNote } from '@/ui/products/review-note';
 import { useSafetyAppearance } from '@/ui/safety';
 import { colors } from '@/ui/tokens';
 
 import { Explanation } from './explanation';
+import { FindingSource } from './finding-source';
 
 function LabelledText({ label, text }: { label: string; text: string }): ReactElement {
   return (
@@ -18,20 +18,6 @@ function LabelledText({ label, text }: { label: string; text: string }): ReactEl
         {label}
       </Text>
       <Text>{text}</Text>
-    </View>
-  );
-}
-
-function FindingSource({ source, isReviewed }: Finding): ReactElement | null {
-  const { t } = useTranslation();
-  if (!source) return null;
-
-  return (
-    <View>
-      <Text variant="footnote" color={colors.textSecondary}>
-        {t('findings.source', { source: isolateText(source) })}
-      </Text>
-      <ReviewNote isReviewed={isReviewed} />
     </View>
   );
 }
@@ -72,7 +58,7 @@ export function FindingExplanation({ finding }: { finding: Finding }): ReactElem
           />
         </>
       )}
-      <FindingSource {...finding} />
+      {!!finding.source && <FindingSource source={finding.source} isReviewed={finding.isReviewed} />}
     </Explanation>
   );
 }

@@ -39,7 +39,7 @@ export function GapExplanation({ gap }: { gap: UnassessedInput }): ReactElement 
           <Button
             size="small"
             variant="muted"
-            label={t('findings.gap.otherMedicine.open', { name })}
+            label={t('findings.gap.otherMedicine.open')}
             onPress={() => router.push(`/medication/${gap.recordId}`)}
           />
         </Explanation>

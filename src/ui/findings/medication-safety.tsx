@@ -49,6 +49,8 @@ export function MedicationSafety({ medication }: { medication: Medication }): Re
   // A stale result's gaps and counts describe an earlier profile, so only its findings are shown.
   const assessment = staleReason ? undefined : findAssessment(result, medication.id);
   const gaps = assessment?.unassessedInputs ?? [];
+  // Other gaps would distract from the cause of the color, and "What we checked" lists them.
+  const panelGaps = gaps.filter(({ preventsGreen }) => preventsGreen || state === 'partial');
   const noContentCount = gaps.filter(({ reason }) => reason === 'noContent').length;
   const hasContent = noContentCount < medication.product.substances.length;
   const isChecking = state === 'grey' && staleReason === 'checking';
@@ -66,7 +68,7 @@ export function MedicationSafety({ medication }: { medication: Medication }): Re
           <FindingExplanation key={finding.id} finding={finding} />
         ))}
         {staleReason && staleReason !== 'checking' && <StaleExplanation reason={staleReason} />}
-        {gaps.map((gap) => (
+        {panelGaps.map((gap) => (
           <GapExplanation key={gap.recordId ?? gap.nameEn} gap={gap} />
         ))}
       </ColorPanel>

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { useRecords } from '@/hooks/use-stored-data';
 import { isolateText } from '@/i18n';
 import { hasHistory, isReplacement, planMedicationChanges } from '@/models/medication-edit';
@@ -17,7 +18,7 @@ interface EditNoticeProps {
 export function ReplacementNotice({ previous, values }: EditNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const logs = useRecords('doseLogs');
-  const [now] = useState(Date.now);
+  const now = useCurrentTime();
   if (!isReplacement(previous, values.medicine) || !hasHistory(previous, logs, now)) return null;
 
   return (
@@ -31,7 +32,7 @@ export function ReplacementNotice({ previous, values }: EditNoticeProps): ReactE
 /** Says before saving that the edited times will not apply today. */
 export function PendingChangeNotice({ previous, values }: EditNoticeProps): ReactElement | null {
   const logs = useRecords('doseLogs');
-  const [now] = useState(Date.now);
+  const now = useCurrentTime();
   const { data: draft } = medicationFormSchema.safeParse(values);
   if (!draft) return null;
 

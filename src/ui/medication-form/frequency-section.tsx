@@ -83,22 +83,29 @@ export const FrequencySection = withForm({
     const { formatWeekday } = useMedicationText();
     const frequency = useStore(form.store, ({ values }) => values.frequency);
 
+    function selectFrequency(option: Frequency): void {
+      if (option === frequency) return;
+      form.setFieldValue('frequency', option);
+      // Three daily times must not become three doses on the weekly day.
+      if (option === 'weekly') form.setFieldValue('times', (times) => times.slice(0, 1));
+    }
+
     return (
       <>
         <form.AppField name="frequency">
           {(field) => (
             <field.Frame label={t('medicationForm.frequency')}>
-              <ChipGroup>
+              <FieldRow minimumFieldWidth={130}>
                 {FREQUENCIES.map((option) => (
                   <Chip
                     key={option}
                     role="radio"
                     label={t(`medicationForm.frequencyOption.${option}`)}
                     isSelected={option === frequency}
-                    onPress={() => field.handleChange(option)}
+                    onPress={() => selectFrequency(option)}
                   />
                 ))}
-              </ChipGroup>
+              </FieldRow>
             </field.Frame>
           )}
         </form.AppField>
@@ -113,7 +120,8 @@ export const FrequencySection = withForm({
                     <Chip
                       key={weekday}
                       role="checkbox"
-                      label={formatWeekday(weekday)}
+                      label={formatWeekday(weekday, 'shortWeekday')}
+aria-label={formatWeekday(weekday)}
                       isSelected={field.state.value.includes(weekday)}
                       onPress={() => field.handleChange(xor(field.state.value, [weekday]).sort())}
                     />

@@ -19,7 +19,7 @@ export function WeeklyConfirmationSheet({
   onCancel,
 }: WeeklyConfirmationSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatSchedule } = useMedicationText();
+  const { formatSummary } = useMedicationText();
 
   return (
     <Sheet
@@ -35,7 +35,7 @@ export function WeeklyConfirmationSheet({
     >
       <Text color={colors.textSecondary}>{t('medications.weekly.message')}</Text>
       <RowGroup>
-        <ValueRow label={t('medicationForm.weekly.entered')} value={formatSchedule(draft)} />
+        <ValueRow label={t('medicationForm.weekly.entered')} value={formatSummary(draft)} />
       </RowGroup>
     </Sheet>
   );

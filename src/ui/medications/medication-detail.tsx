@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { SectionType } from '@/api/generated';
 import { useAssessments } from '@/hooks/use-assessments';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatters } from '@/i18n';
 import { toDateString } from '@/models/date-strings';
 import { createListItem } from '@/models/medication-list';
@@ -13,6 +14,7 @@ import { Banner, IconButton } from '@/ui/components';
 import { ScreenFrame } from '@/ui/components/layout/screen-frame';
 import { TitleBlock } from '@/ui/components/layout/screen-header';
 import { MedicationSafety } from '@/ui/findings/medication-safety';
+import { DoseHistory } from '@/ui/history/dose-history';
 import { MedicineTile } from '@/ui/illustrations';
 import { useProductText } from '@/ui/product-search/use-product-text';
 import { spacing } from '@/ui/tokens';
@@ -39,7 +41,8 @@ export function MedicationDetail({ medication, topic }: MedicationDetailProps): 
   const { formatSubstances, formatPresentation } = useProductText();
   const { scrollViewProps, onAnchorLayout } = useScrollAnchor(topic !== undefined);
   const assessments = useAssessments();
-  const { isStopped, state } = createListItem(medication, assessments, toDateString(new Date()));
+  const today = toDateString(new Date(useCurrentTime()));
+  const { isStopped, state } = createListItem(medication, assessments, today);
   const { id, product, endDate } = medication;
 
   return (
@@ -84,6 +87,7 @@ export function MedicationDetail({ medication, topic }: MedicationDetailProps): 
             <ProductSection productId={product.id} topic={topic} />
           </View>
         )}
+        <DoseHistory medication={medication} />
         <MedicationActions medication={medication} isStopped={isStopped} />
       </ScrollView>
     </ScreenFrame>

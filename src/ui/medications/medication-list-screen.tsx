@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAssessments, type Assessments } from '@/hooks/use-assessments';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSession } from '@/hooks/use-session';
 import { useHasSynced, useRecords } from '@/hooks/use-stored-data';
 import { useFormatters } from '@/i18n';
@@ -40,7 +41,7 @@ export function MedicationListScreen(): ReactElement {
   const checkedAtText = useCheckedAtText(assessments);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const today = toDateString(new Date());
+  const today = toDateString(new Date(useCurrentTime()));
   const items = sortListItems(medications.map((item) => createListItem(item, assessments, today)));
   const counts = countStates(items);
   const firstStoppedItem = items.find(({ isStopped }) => isStopped);

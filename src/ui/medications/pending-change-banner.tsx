@@ -1,8 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { useFormatters } from '@/i18n';
 import { getPendingChangeTime, type MedicationFields } from '@/models/medication-edit';
 import { Banner } from '@/ui/components';
@@ -14,7 +15,7 @@ export function PendingChangeBanner({
 }): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const [now] = useState(Date.now);
+  const now = useCurrentTime();
   const time = getPendingChangeTime(medication, now);
   if (!time) return null;
 

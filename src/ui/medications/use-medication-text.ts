@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { isolateText, useFormatters } from '@/i18n';
+import type { DateStyle } from '@/i18n/formatters';
 import { isDoseUnit } from '@/models/dose-units';
 import type { Medication } from '@/models/records';
 
@@ -13,7 +14,7 @@ interface MedicationText {
   /** "2 tablets" */
   formatDose: (dose: Dose) => string;
   /** `weekday` 0 is Sunday. */
-  formatWeekday: (weekday: number) => string;
+  formatWeekday: (weekday: number, style?: DateStyle) => string;
   /** "3 times a day", with no time of day. */
   formatFrequency: (schedule: Schedule) => string;
   /** "Daily at 8:00 AM" for a single daily time, and otherwise the frequency. */
@@ -35,9 +36,9 @@ export function useMedicationText(): MedicationText {
     return isolateText(`${formatNumber(doseAmount)} ${doseUnit}`);
   }
 
-  function formatWeekday(weekday: number): string {
+  function formatWeekday(weekday: number, style: DateStyle = 'weekday'): string {
     // January 1, 2023 was a Sunday.
-    return formatDate(new Date(2023, 0, 1 + weekday), 'weekday');
+    return formatDate(new Date(2023, 0, 1 + weekday), style);
   }
 
   function formatFrequency({ frequency, intervalHours, times, weekdays }: Schedule): string {
@@ -48,7 +49,7 @@ export function useMedicationText(): MedicationText {
         return t('medications.schedule.everyHours', { count: intervalHours ?? 0 });
       case 'weekly':
         return t('medications.schedule.weekly', {
-          days: formatList([...weekdays].sort().map(formatWeekday)),
+          days: formatList([...weekdays].sort().map((weekday) => formatWeekday(weekday))),
         });
       case 'asNeeded':
         return t('medications.schedule.asNeeded');

@@ -21,12 +21,13 @@ interface ProductRowProps {
 export function ProductRow({ product, children, ...rowProps }: ProductRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatSubstances, formatPresentation } = useProductText();
+  const substances = formatSubstances(product);
 
   return (
     <ListRow
       {...rowProps}
       title={product.tradeName}
-      subtitle={formatSubstances(product)}
+      subtitle={substances === product.tradeName ? undefined : substances}
       leading={<MedicineTile doseForm={product.doseForm} size="small" />}
     >
       <Text variant="caption" weight="medium" color={colors.brand}>
