@@ -52,7 +52,14 @@ test('a partly checked result names its gap', async () => {
 });
 
 test('a minor interaction is information, without the precaution for prescribers', async () => {
-  server.findings = [buildFinding({ otherSubjectId: medication.id, color: 'green', kind: 'interaction', interaction })];
+  server.findings = [
+    buildFinding({
+      otherSubjectId: medication.id,
+      color: 'green',
+      kind: 'interaction',
+      interaction,
+    }),
+  ];
 
   await openDetail();
 

@@ -30,7 +30,10 @@ async function typeQuery(text: string, milliseconds = 300): Promise<void> {
   await flushTimers(milliseconds);
 }
 
-async function fillForm(doseAmount: string, product: ProductSummary = buildProduct()): Promise<void> {
+async function fillForm(
+  doseAmount: string,
+  product: ProductSummary = buildProduct(),
+): Promise<void> {
   api.setRoute('GET /products', () => createPage([product]));
   await openSearch();
   await typeQuery('amox');
@@ -54,7 +57,9 @@ test('a dose in Arabic digits is saved as a decimal, in the unit of the dose for
 
   await pressButton('Save and check');
 
-  expect([...server.medications.values()]).toMatchObject([{ doseAmount: 2.5, doseUnit: 'capsule' }]);
+  expect([...server.medications.values()]).toMatchObject([
+    { doseAmount: 2.5, doseUnit: 'capsule' },
+  ]);
 });
 
 test('an ambiguous dose gets a field error and is not saved', async () => {
@@ -142,14 +147,17 @@ test('leaving with unsaved input asks first', async () => {
 test('a time change after a dose was taken today says that it starts tomorrow', async () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 11, 9) });
   const medication = buildMedication();
-  const log = buildDoseLog({ medicationId: medication.id, scheduledAt: new Date(2027, 0, 11, 8).toISOString() });
+  const log = buildDoseLog({
+    medicationId: medication.id,
+    scheduledAt: new Date(2027, 0, 11, 8).toISOString(),
+  });
   server.medications.set(medication.id, medication);
   server.doseLogs.set(log.id, log);
   await renderApp(api, buildUser(), { initialUrl: `/medication/${medication.id}/edit` });
 
   await pressButton(/^Time:/);
   fireEvent.changeText(screen.getByTestId('picker-input'), '18:00');
-  await pressButton('Done');
+  await flushTimers();
 
   expect(screen.getByText(/The new times start tomorrow/)).toBeVisible();
 });

@@ -73,7 +73,9 @@ test('acceptance check 4: free text is not assessed, and not green', async ({ pa
 test('a patient signs up, records an allergy, adds Augmentin and sees red', async ({ page, t }) => {
   await page.goto('/sign-up');
   await page.getByRole('textbox', { name: t('auth.fields.name') }).fill('Layla Hassan');
-  await page.getByRole('textbox', { name: t('auth.fields.email') }).fill(`${Date.now()}@example.com`);
+  await page
+    .getByRole('textbox', { name: t('auth.fields.email') })
+    .fill(`${Date.now()}@example.com`);
   await page.getByLabel(t('auth.fields.password'), { exact: true }).fill(PASSWORD);
   await page.getByRole('button', { name: t('auth.signUp.submit') }).click();
   await page.getByRole('tab', { name: t('tabs.profile') }).click();
@@ -149,13 +151,19 @@ test('free text saved offline is matched to a product after reconnecting', async
   await expectHeading(page, t('safety.state.grey'));
 
   await context.setOffline(false);
-  await page.getByRole('button', { name: /Simvastatin/ }).first().click();
+  await page
+    .getByRole('button', { name: /Simvastatin/ })
+    .first()
+    .click();
   await page.getByRole('button', { name: t('findings.match.confirm') }).click();
 
   await expectHeading(page, t('safety.state.green'));
 });
 
-test('replacing the product stops the old medication and opens the new one', async ({ page, t }) => {
+test('replacing the product stops the old medication and opens the new one', async ({
+  page,
+  t,
+}) => {
   const patient = await signUpAccount();
   const { id } = await addMedication(patient, 'Zocor');
   await openApp(page, patient, '/medications');
@@ -164,7 +172,10 @@ test('replacing the product stops the old medication and opens the new one', asy
 
   await page.getByRole('button', { name: /Simvastatin/ }).click();
   await page.getByRole('searchbox').fill('Zyrtec');
-  await page.getByRole('button', { name: /^Zyrtec/i }).first().click();
+  await page
+    .getByRole('button', { name: /^Zyrtec/i })
+    .first()
+    .click();
   await page.getByRole('button', { name: t('medicationForm.submit') }).click();
 
   await expectHeading(page, 'Zyrtec');

@@ -6,7 +6,11 @@ import { buildDoseLog, buildMedication, buildProduct } from '@test/builders/reco
 const now = new Date(2027, 0, 11, 12).getTime();
 const otherProduct = buildProduct({ tradeName: 'Zyrtec' });
 
-function planEdit(previous: Medication, changes: Partial<MedicationDraft>, logs: DoseLog[] = []): MedicationChanges {
+function planEdit(
+  previous: Medication,
+  changes: Partial<MedicationDraft>,
+  logs: DoseLog[] = [],
+): MedicationChanges {
   return planMedicationChanges({ ...previous, ...changes }, { previous, logs, now, newId: 'new' });
 }
 
@@ -31,7 +35,11 @@ test('another product starts today as a new medication, and stops the previous o
   const { saved, stopped } = planEdit(previous, { product: otherProduct });
 
   expect(saved).toMatchObject({ id: 'new', startDate: '2027-01-11', previousSchedules: [] });
-  expect(stopped).toMatchObject({ product: previous.product, endDate: '2027-01-11', active: false });
+  expect(stopped).toMatchObject({
+    product: previous.product,
+    endDate: '2027-01-11',
+    active: false,
+  });
 });
 
 test('a product chosen by mistake today is deleted when it is replaced', () => {
@@ -50,8 +58,11 @@ test('a product added today is kept when it has a log', () => {
 test.each([
   { endDate: '2027-01-11', active: false },
   { endDate: null, active: true },
-])('a medication stopped today, saved with endDate $endDate, has active $active', ({ endDate, active }) => {
-  const previous = buildMedication({ endDate: '2027-01-11', active: false });
+])(
+  'a medication stopped today, saved with endDate $endDate, has active $active',
+  ({ endDate, active }) => {
+    const previous = buildMedication({ endDate: '2027-01-11', active: false });
 
-  expect(planEdit(previous, { endDate }).saved.active).toBe(active);
-});
+    expect(planEdit(previous, { endDate }).saved.active).toBe(active);
+  },
+);

@@ -1,9 +1,17 @@
 import type { AlertState } from '@/models/alert-state';
-import { countStates, createListItem, sortListItems, type MedicationListItem } from '@/models/medication-list';
+import {
+  countStates,
+  createListItem,
+  sortListItems,
+  type MedicationListItem,
+} from '@/models/medication-list';
 import { buildMedication } from '@test/builders/records';
 import { buildAssessment, buildScreeningResult } from '@test/builders/screening';
 
-function buildItem(state: AlertState, { endDate = null as string | null, isCurrent = true } = {}): MedicationListItem {
+function buildItem(
+  state: AlertState,
+  { endDate = null as string | null, isCurrent = true } = {},
+): MedicationListItem {
   const medication = buildMedication({ endDate });
   const assessments = [buildAssessment({ subjectId: medication.id, isCurrent })];
   const source = { result: buildScreeningResult({ assessments }), getMedicationState: () => state };
@@ -20,7 +28,9 @@ test('medications are sorted worst first, with stopped ones last', () => {
 });
 
 test('a stopped medication is counted until its washout ends', () => {
-  const items = [true, false].map((isCurrent) => buildItem('red', { endDate: '2027-01-02', isCurrent }));
+  const items = [true, false].map((isCurrent) =>
+    buildItem('red', { endDate: '2027-01-02', isCurrent }),
+  );
 
   expect(countStates(items)).toEqual([{ state: 'red', count: 1 }]);
 });

@@ -23,11 +23,20 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
 test('list and detail', async ({ page, t, language, captureScreen }) => {
   const patient = await signUpAccount();
   await addProfileEntry(patient, { kind: 'allergy', label: 'Penicillins' });
-  const freeName = language === 'ar' ? 'شراب أعشاب للسعال من صيدلية الحي' : 'Herbal cough syrup from the corner pharmacy';
+  const freeName =
+    language === 'ar'
+      ? 'شراب أعشاب للسعال من صيدلية الحي'
+      : 'Herbal cough syrup from the corner pharmacy';
   const red = await addMedication(patient, 'Augmentin', { times: ['08:00', '14:00', '20:00'] });
   const orange = await addMedication(patient, 'Zocor');
   await addMedication(patient, 'Norvasc', { doseAmount: 5, doseUnit: 'mg' });
-  const grey = await addMedication(patient, '', { freeName, doseAmount: 5, doseUnit: 'ml', frequency: 'asNeeded', endDate: getDate(3) });
+  const grey = await addMedication(patient, '', {
+    freeName,
+    doseAmount: 5,
+    doseUnit: 'ml',
+    frequency: 'asNeeded',
+    endDate: getDate(3),
+  });
   const partial = await addMedication(patient, 'Zyrtec', { frequency: 'weekly', weekdays: [0, 3] });
   const green = await addMedication(patient, 'Panadol', { doseAmount: 2, startDate: getDate(7) });
   const stoppedFields = { startDate: getDate(-60), endDate: getDate(-10), active: false };
@@ -40,7 +49,13 @@ test('list and detail', async ({ page, t, language, captureScreen }) => {
   await scrollToHeading(page, t('medications.list.stopped'));
   await captureScreen('medications-list-stopped');
 
-  for (const [state, { id }] of [['grey', grey], ['orange', orange], ['partial', partial], ['green', green], ['red', red]] as const) {
+  for (const [state, { id }] of [
+    ['grey', grey],
+    ['orange', orange],
+    ['partial', partial],
+    ['green', green],
+    ['red', red],
+  ] as const) {
     await page.goto(`/medication/${id}`);
     await expectHeading(page, t(`safety.state.${state}`));
     await captureScreen(`medication-${state}`);

@@ -58,7 +58,9 @@ export function FindingExplanation({ finding }: { finding: Finding }): ReactElem
           />
         </>
       )}
-      {!!finding.source && <FindingSource source={finding.source} isReviewed={finding.isReviewed} />}
+      {!!finding.source && (
+        <FindingSource source={finding.source} isReviewed={finding.isReviewed} />
+      )}
     </Explanation>
   );
 }

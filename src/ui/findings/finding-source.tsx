@@ -18,7 +18,11 @@ export function FindingSource({ source, isReviewed }: FindingSourceProps): React
 
   return (
     <View style={styles.container}>
-      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.row}>
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.row}
+      >
         <Text variant="footnote" weight="semibold" color={colors.textSecondary}>
           {t('findings.source')}
         </Text>
@@ -30,7 +34,11 @@ export function FindingSource({ source, isReviewed }: FindingSourceProps): React
         >
           {source}
         </Text>
-        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color={colors.textSecondary} />
+        <Icon
+          name={isExpanded ? 'chevron-up' : 'chevron-down'}
+          size={16}
+          color={colors.textSecondary}
+        />
       </Touchable>
       <ReviewNote isReviewed={isReviewed} />
     </View>

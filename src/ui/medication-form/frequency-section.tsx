@@ -121,7 +121,7 @@ export const FrequencySection = withForm({
                       key={weekday}
                       role="checkbox"
                       label={formatWeekday(weekday, 'shortWeekday')}
-aria-label={formatWeekday(weekday)}
+                      aria-label={formatWeekday(weekday)}
                       isSelected={field.state.value.includes(weekday)}
                       onPress={() => field.handleChange(xor(field.state.value, [weekday]).sort())}
                     />
