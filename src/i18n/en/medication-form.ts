@@ -26,7 +26,7 @@ export const medicationForm = {
   frequency: 'How often',
   frequencyOption: {
     daily: 'Daily',
-    everyXHours: 'Every few hours',
+    everyXHours: 'Every X hours',
     weekly: 'Weekly',
     asNeeded: 'As needed',
   },

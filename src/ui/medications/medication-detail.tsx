@@ -10,6 +10,7 @@ import { useFormatters } from '@/i18n';
 import { toDateString } from '@/models/date-strings';
 import { createListItem } from '@/models/medication-list';
 import { getMedicationName, type Medication } from '@/models/records';
+import { MedicationCommunications } from '@/ui/alerts/medication-communications';
 import { Banner, IconButton } from '@/ui/components';
 import { ScreenFrame } from '@/ui/components/layout/screen-frame';
 import { TitleBlock } from '@/ui/components/layout/screen-header';
@@ -88,6 +89,7 @@ export function MedicationDetail({ medication, topic }: MedicationDetailProps): 
           </View>
         )}
         <DoseHistory medication={medication} />
+        <MedicationCommunications medicationId={id} />
         <MedicationActions medication={medication} isStopped={isStopped} />
       </ScrollView>
     </ScreenFrame>
