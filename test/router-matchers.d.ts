@@ -2,7 +2,6 @@
 declare namespace jest {
   interface Matchers<R> {
     toHavePathname(pathname: string): R;
-    toHavePathnameWithParams(pathname: string): R;
     toHaveSearchParams(params: Record<string, string>): R;
   }
 }

@@ -8,7 +8,7 @@ export const patients = {
   count_many: '{{count}} مريضًا',
   count_other: '{{count}} مريض',
   emptyTitle: 'لا مرضى بعد',
-  emptyMessage: 'يشاركك المريض ملفه من تطبيقه باستخدام رقم ترخيصك:\n{{licenceNo}}',
+  emptyMessage: 'يشاركك المريض ملفه عبر رقم ترخيصك:\n{{licenceNo}}',
   noMatchTitle: 'لا مريض بهذا الاسم',
   noMatchMessage: 'جرّب جزءًا من الاسم، باللغة التي سجّل بها المريض.',
   offlineMessage: 'بيانات المرضى لا تُحفظ على هذا الهاتف. اتصل بالإنترنت لعرضها.',

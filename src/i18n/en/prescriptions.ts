@@ -57,7 +57,7 @@ export const prescriptions = {
       'A final prescription can’t be edited or deleted. It doesn’t change the patient’s medication list.',
     confirm: 'Finalise prescription',
   },
-  finalisedAt: 'Finalised {{time}}',
+  finalisedAt: 'Finalised {{date}}',
   finalMessage: 'It doesn’t change the patient’s medication list.',
   frozenResult: 'Safety check when finalised',
   accessEndedMessage:

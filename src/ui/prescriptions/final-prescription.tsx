@@ -27,7 +27,7 @@ export function FinalPrescription({
   loadProps,
 }: FinalPrescriptionProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDate } = useFormatters();
 
   return (
     <Screen
@@ -39,7 +39,7 @@ export function FinalPrescription({
       {hasAccessEnded && <AccessEndedBanner />}
       <Banner
         icon="ribbon-outline"
-        title={t('prescriptions.finalisedAt', { time: formatDateTime(finalisedAt ?? updatedAt) })}
+        title={t('prescriptions.finalisedAt', { date: formatDate(finalisedAt ?? updatedAt) })}
         message={t('prescriptions.finalMessage')}
       />
       {items.map((item) => (

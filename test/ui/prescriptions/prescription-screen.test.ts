@@ -160,9 +160,8 @@ describe('a draft', () => {
 
     await pressButton(/^Amoxil/);
 
-    expect(screen).toHavePathnameWithParams(
-      `/product/${server.product.id}?patientId=${server.patient.id}`,
-    );
+    expect(screen).toHavePathname(`/product/${server.product.id}`);
+    expect(screen).toHaveSearchParams({ id: server.product.id, patientId: server.patient.id });
   });
 });
 
