@@ -11,9 +11,17 @@ export function useCurrentTime(): number {
   useResumeEffect(useCallback(() => setNow(Date.now()), []));
 
   useEffect(() => {
-    const timer = setTimeout(() => setNow(Date.now()), MINUTE_MS - (now % MINUTE_MS));
+    let timer: ReturnType<typeof setTimeout>;
+    function scheduleTick(): void {
+      const delay = MINUTE_MS - (Date.now() % MINUTE_MS);
+      timer = setTimeout(() => {
+        setNow(Date.now());
+        scheduleTick();
+      }, delay);
+    }
+    scheduleTick();
     return () => clearTimeout(timer);
-  }, [now]);
+  }, []);
 
   return now;
 }

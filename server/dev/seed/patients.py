@@ -12,6 +12,7 @@ from app.core.clock import get_current_time
 from app.medications.models import Frequency, Medication
 from app.profiles.kinds import ProfileKind
 from app.profiles.models import ProfileEntry
+from dev.seed.dose_logs import create_dose_logs
 
 
 class SampleMedication(NamedTuple):
@@ -65,9 +66,11 @@ def seed_patients(session: Session, new_users: dict[str, User]) -> None:
             )
             for kind, label, code in SAMPLE_ENTRIES[email]
         )
-        session.add_all(
-            [_create_medication(session, patient, sample) for sample in SAMPLE_MEDICATIONS[email]]
-        )
+        for sample in SAMPLE_MEDICATIONS[email]:
+            medication = _create_medication(session, patient, sample)
+            session.add(medication)
+            session.flush()
+            session.add_all(create_dose_logs(medication))
 
 
 def _create_medication(session: Session, patient: User, sample: SampleMedication) -> Medication:

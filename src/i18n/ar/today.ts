@@ -17,7 +17,7 @@ export const today = {
   summary: {
     empty: 'لا جرعات مجدولة',
     due_zero: 'لم يحن موعد أي جرعة',
-    due_one: 'حان موعد جرعة واحدة',
+    due_one: 'حان موعد جرعة',
     due_two: 'حان موعد جرعتين',
     due_few: 'حان موعد {{count}} جرعات',
     due_many: 'حان موعد {{count}} جرعة',

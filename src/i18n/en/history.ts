@@ -5,7 +5,7 @@ export const history = {
   lastDays: 'Last {{days}} days',
   noRecentDoses: 'No recent doses.',
   emptyTitle: 'No doses yet',
-  emptyMessage: 'Doses you take, skip or miss will appear here.',
+  emptyMessage: 'Doses you take or miss will appear here.',
   showOlder: 'Show older doses',
   olderFailed: 'Older doses couldn’t be loaded',
   sheet: {

@@ -21,7 +21,7 @@ export const today = {
     next: 'Next dose at {{time}}',
     missed_one: '{{count}} dose missed',
     missed_other: '{{count}} doses missed',
-    allRecorded: 'All doses recorded',
+    allRecorded: 'All recorded',
     allTaken: 'All doses taken',
     doneToday: 'All done for today',
   },

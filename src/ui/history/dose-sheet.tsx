@@ -101,7 +101,7 @@ export function DoseSheet({
           />
         )}
         <OptionRow
-          icon="ellipse-outline"
+          icon={isAsNeeded ? 'close' : 'time-outline'}
           title={t(isAsNeeded ? 'history.sheet.notTaken' : 'history.sheet.notRecorded')}
           isSelected={!isRecorded(dose.log)}
           onPress={() => selectAction('cleared', !isRecorded(dose.log))}

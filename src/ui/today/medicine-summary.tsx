@@ -24,6 +24,8 @@ export function MedicineSummary({
   tag,
   onPress,
 }: MedicineSummaryProps): ReactElement {
+  const badge = ['red', 'orange'].includes(alertState) && <SafetyBadge state={alertState} />;
+
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <MedicineTile doseForm={medication.product?.doseForm} />
@@ -35,9 +37,9 @@ export function MedicineSummary({
               {detail}
             </Text>
           </View>
-          {tag}
+          {tag || badge}
         </View>
-        {(alertState === 'red' || alertState === 'orange') && <SafetyBadge state={alertState} />}
+        {!!tag && badge}
       </View>
     </Touchable>
   );

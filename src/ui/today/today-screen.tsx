@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useDoseActions } from '@/hooks/use-dose-actions';
 import { useSession, useUser } from '@/hooks/use-session';
@@ -13,6 +14,7 @@ import { getDayPeriod } from '@/models/today';
 import { Button, EmptyState, ListScreen, Screen } from '@/ui/components';
 import { DoseSheet } from '@/ui/history/dose-sheet';
 import { FirstSyncState } from '@/ui/medications/first-sync-state';
+import { ReminderBanner } from '@/ui/reminders/reminder-banner';
 
 import { AsNeededSection } from './as-needed-section';
 import { DaySummary } from './day-summary';
@@ -74,6 +76,7 @@ export function TodayScreen(): ReactElement {
     <>
       <ListScreen
         hasSafetyNotice
+        contentStyle={styles.content}
         overline={isToday ? greeting : formatDate(selectedDate, 'monthDay')}
         title={isToday ? t('today.title') : formatDate(selectedDate, 'weekday')}
         headerAction={
@@ -92,6 +95,7 @@ export function TodayScreen(): ReactElement {
         listHeader={
           <>
             <RedAlertBanners />
+            <ReminderBanner />
             <DaySummary agenda={agenda} isToday={isToday} />
             <WeekStrip week={week} selectedDay={selectedDay} onSelectDay={selectDay} />
           </>
@@ -125,3 +129,8 @@ export function TodayScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves room for the undo toast below the last card's buttons.
+  content: { paddingBottom: 72 },
+});

@@ -1,0 +1,2 @@
+/** Defined in tests that select test/time-zone-environment.js. */
+declare function setTimeZone(timeZone: string): void;
