@@ -153,8 +153,9 @@ test("one user signs out and another signs in: none of the first user's reminder
 
 test('a suspended patient is told that reminders have stopped', async () => {
   await phone.launchApp();
+  phone.api.setRoute('GET /me', () => ({ ...phone.user, status: 'suspended' }));
 
-  await phone.runAction(() => phone.manager.updateUser({ ...phone.user, status: 'suspended' }));
+  await phone.reopenApp();
 
   expect(phone.center.listPending().at(-1)?.body).toMatch(/account is not active/);
 });
@@ -164,7 +165,7 @@ describe('after the session expires', () => {
 
   beforeEach(async () => {
     await phone.launchApp();
-    phone.api.intercept = failWith(401);
+    phone.api.intercept = failWith(401, 'invalidToken');
     await phone.runAction(() => phone.session.sync.requestSync());
     phone.api.intercept = (request, handler) => handler(request);
   });
