@@ -153,7 +153,7 @@ test("one user signs out and another signs in: none of the first user's reminder
 
 test('a suspended patient is told that reminders have stopped', async () => {
   await phone.launchApp();
-  phone.api.setRoute('GET /me', () => ({ ...phone.user, status: 'suspended' }));
+  phone.user.status = 'suspended';
 
   await phone.reopenApp();
 

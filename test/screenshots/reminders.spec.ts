@@ -41,10 +41,11 @@ test('permission banner', async ({ page, t, captureScreen }) => {
   await captureScreen('reminder-banner-denied');
 });
 
-test('exact-alarm banner under a notification', async ({ page, t, captureScreen }) => {
+test('exact-alarm banner, and a notification', async ({ page, t, captureScreen }) => {
   await page.clock.install({ time: `${new Date().toISOString().slice(0, 10)}T07:50:00+03:00` });
   await openWithPhoneSettings(page, '/today', { 'dev.hasExactAlarmSetting': 'true' });
   await expect(page.getByText(t('reminders.exactAlarm.bannerTitle'))).toBeVisible();
+  await captureScreen('reminder-banner-exact-alarm');
   await page.waitForFunction(() => localStorage['dev.notifications']?.includes('doses-'));
 
   await page.clock.fastForward('10:00');

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Screen } from '@/ui/components';
+import { Screen, Text } from '@/ui/components';
 import { PermissionCard } from '@/ui/reminders/permission-card';
 import { PhoneSettingsSection } from '@/ui/reminders/phone-settings-section';
 import { PrivacySection } from '@/ui/reminders/privacy-section';
+import { colors } from '@/ui/tokens';
 
 export default function ReminderSettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +15,9 @@ export default function ReminderSettingsScreen(): ReactElement {
       <PermissionCard />
       <PrivacySection />
       <PhoneSettingsSection />
-      <Banner tone="neutral" message={t('reminders.renewalNote')} />
+      <Text variant="caption" color={colors.textSecondary}>
+        {t('reminders.renewalNote')}
+      </Text>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ export const reminders = {
   title: 'التذكيرات',
   channelName: 'تذكيرات الجرعات',
   action: {
-    taken: 'تم التناول',
+    taken: 'أخذتها',
     skipped: 'تخطٍّ',
     snoozed: 'تأجيل',
   },
@@ -13,7 +13,7 @@ export const reminders = {
     title_few: 'حان موعد {{count}} جرعات',
     title_many: 'حان موعد {{count}} جرعة',
     title_other: 'حان موعد {{count}} جرعة',
-    body: 'الموعد {{times}}. اضغط لمعرفة ما عليك تناوله.',
+    body: 'الموعد {{times}}. اضغط للتفاصيل.',
     medicine: '{{name}} ({{dose}})',
   },
   renewalNotice: {
@@ -45,7 +45,7 @@ export const reminders = {
   scheduleFailed: 'تعذّر تحديث تذكيراتك. سيعيد ترياق المحاولة ما دام مفتوحًا.',
   settingsFailed: 'تعذّر فتح الإعداد. ابحث عن ترياق في إعدادات هاتفك.',
   banner: {
-    message: 'اسمح بالإشعارات لنذكّرك بكل جرعة. يظل جدولك متاحًا هنا.',
+    message: 'اسمح بالإشعارات لنذكّرك بكل جرعة.',
   },
   enable: {
     requestable: 'السماح بالإشعارات',
@@ -71,7 +71,7 @@ export const reminders = {
   },
   exactAlarm: {
     title: 'المنبّهات والتذكيرات',
-    subtitle: 'فعّل هذا الإذن لتصل التذكيرات في موعدها.',
+    subtitle: 'فعّله لتصل التذكيرات في موعدها.',
     bannerTitle: 'لتصلك التذكيرات في موعدها',
     message: 'فعّل إذن «المنبّهات والتذكيرات» لترياق، وإلا فقد يؤخّرها أندرويد.',
   },

@@ -9,7 +9,7 @@ export const reminders = {
   notification: {
     title_one: 'Time for your dose',
     title_other: 'Time for {{count}} doses',
-    body: 'Scheduled for {{times}}. Tap to see what to take.',
+    body: 'Scheduled for {{times}}. Tap for details.',
     medicine: '{{name}} ({{dose}})',
   },
   renewalNotice: {
@@ -33,7 +33,7 @@ export const reminders = {
   scheduleFailed: 'Your reminders couldn’t be updated. Tiryaq will try again while it’s open.',
   settingsFailed: 'Couldn’t open the setting. Find Tiryaq in your phone’s Settings.',
   banner: {
-    message: 'Allow notifications to be reminded of each dose. Your schedule still works here.',
+    message: 'Allow notifications to be reminded of each dose.',
   },
   enable: {
     requestable: 'Allow notifications',
@@ -59,10 +59,10 @@ export const reminders = {
   },
   exactAlarm: {
     title: 'Alarms & reminders',
-    subtitle: 'Allow this so that reminders arrive on time.',
+    subtitle: 'Allow it for on-time reminders.',
     bannerTitle: 'Get reminders on time',
     message: 'Allow “Alarms & reminders” for Tiryaq, or Android may deliver them late.',
   },
   renewalNote:
-    'Reminders are set up to a week ahead each time you open Tiryaq. After you travel, open it so they follow the local time.',
+    'Each time you open Tiryaq, it sets your reminders for up to a week. After you travel, open it so they follow the local time.',
 } as const;

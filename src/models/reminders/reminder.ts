@@ -1,4 +1,4 @@
-export const REMINDER_ACTIONS = ['taken', 'skipped', 'snoozed'] as const;
+export const REMINDER_ACTIONS = ['taken', 'snoozed', 'skipped'] as const;
 export type ReminderAction = (typeof REMINDER_ACTIONS)[number];
 
 export interface ReminderContent {

@@ -24,6 +24,7 @@ export function ReminderBanner(): ReactElement | null {
   if (status !== 'granted') {
     return (
       <Banner
+        tone="neutral"
         icon="notifications-off-outline"
         title={t('reminders.status.off')}
         message={t('reminders.banner.message')}
@@ -36,6 +37,7 @@ export function ReminderBanner(): ReactElement | null {
   if (reminders.hasExactAlarmSetting && !hasOpenedExactAlarmSettings) {
     return (
       <Banner
+        tone="neutral"
         icon="alarm-outline"
         title={t('reminders.exactAlarm.bannerTitle')}
         message={t('reminders.exactAlarm.message')}

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { DoseLog, Medication } from '@/models/records';
 import { planReminders, planStopNotices } from '@/models/reminders/plan';

@@ -100,8 +100,8 @@ describe.each(['ios', 'android'] as const)('on %s', (os) => {
     const options = { opensAppToForeground: true };
     expect(expo.setNotificationCategoryAsync).toHaveBeenCalledWith('doses', [
       { identifier: 'taken', buttonTitle: 'Taken', options },
-      { identifier: 'skipped', buttonTitle: 'Skip', options },
       { identifier: 'snoozed', buttonTitle: 'Snooze', options },
+      { identifier: 'skipped', buttonTitle: 'Skip', options },
     ]);
   });
 
