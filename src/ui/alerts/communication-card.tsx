@@ -62,11 +62,20 @@ export function CommunicationCard({
           <Text variant="caption" weight="semibold" color={colors.brand}>
             {t(`alerts.type.${type}`)}
           </Text>
-          <Text variant="caption" color={colors.textSecondary}>
-            {updatedAt
-              ? t('alerts.updatedOn', { date: formatDate(updatedAt) })
-              : formatDate(publishedAt)}
-          </Text>
+          <View style={styles.dateRow}>
+            <Text variant="caption" color={colors.textSecondary}>
+              {updatedAt
+                ? t('alerts.updatedOn', { date: formatDate(updatedAt) })
+                : formatDate(publishedAt)}
+            </Text>
+            {hasUnreadMarker && (
+              <View style={styles.marker}>
+                <Text variant="footnote" weight="semibold" color={colors.textInverse}>
+                  {t('alerts.unread')}
+                </Text>
+              </View>
+            )}
+          </View>
         </View>
       </View>
       <Text variant="subheading" weight={hasUnreadMarker ? 'bold' : 'medium'}>
@@ -74,20 +83,11 @@ export function CommunicationCard({
       </Text>
       <Text color={colors.textSecondary}>{selectLocalizedText(communication, 'summary')}</Text>
       {hasMedicineTags && <MedicineTags communication={communication} />}
-      <View style={[styles.row, styles.footer]}>
-        <View style={styles.link}>
-          <Icon name="document-text-outline" size={18} color={colors.brand} />
-          <Text variant="label" color={colors.brand} style={styles.text}>
-            {t('alerts.open')}
-          </Text>
-        </View>
-        {hasUnreadMarker && (
-          <View style={styles.marker}>
-            <Text variant="footnote" weight="semibold" color={colors.textInverse}>
-              {t('alerts.unread')}
-            </Text>
-          </View>
-        )}
+      <View style={styles.footer}>
+        <Icon name="document-text-outline" size={18} color={colors.brand} />
+        <Text variant="label" color={colors.brand} style={styles.text}>
+          {t('alerts.open')}
+        </Text>
       </View>
     </Card>
   );
@@ -99,16 +99,18 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  dateRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
     marginTop: spacing.xs,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   marker: {
-    paddingHorizontal: 10,
-    paddingVertical: 1,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.full,
     backgroundColor: colors.brand,
   },

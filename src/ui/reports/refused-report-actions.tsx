@@ -27,6 +27,7 @@ export function RefusedReportActions({ entry }: { entry: QueueEntry }): ReactEle
         <ListRow
           icon="refresh"
           title={t('common.retry')}
+          trailing={null}
           onPress={() => write.mutate((records) => records.retryEntry(entry))}
         />
         <ListRow

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ReportItem } from '@/hooks/use-reports';
 import { useRecord } from '@/hooks/use-stored-data';
 import { isolateText, useFormatters } from '@/i18n';
-import { ListRow, RowGroup, Tag, Text } from '@/ui/components';
+import { Card, Icon, Tag, Text } from '@/ui/components';
+import { RowText } from '@/ui/components/rows/row-text';
 import { MedicineTile } from '@/ui/illustrations';
-import { spacing } from '@/ui/tokens';
+import { colors, spacing } from '@/ui/tokens';
 
 const STATE_ICONS = {
   queued: 'time-outline',
@@ -24,27 +25,28 @@ export function ReportCard({ report, state }: ReportItem): ReactElement {
   const { id, medicineName, description, serious, reference, createdAt } = report;
 
   return (
-    <RowGroup>
-      <ListRow
-        title={medicineName}
-        subtitle={reference ? isolateText(reference) : undefined}
-        leading={<MedicineTile doseForm={medication?.product?.doseForm} />}
-        onPress={() => router.push(`/reports/${id}`)}
-      >
-        <Text numberOfLines={2}>{isolateText(description)}</Text>
-        <View style={styles.tags}>
-          <Tag
-            icon={STATE_ICONS[state]}
-            tone={state === 'submitted' ? 'brand' : 'neutral'}
-            label={t(`reports.state.${state}`, { date: formatDate(createdAt) })}
-          />
-          {serious && <Tag label={t('reports.serious')} />}
-        </View>
-      </ListRow>
-    </RowGroup>
+    <Card onPress={() => router.push(`/reports/${id}`)}>
+      <View style={styles.header}>
+        <MedicineTile doseForm={medication?.product?.doseForm} size="small" />
+        <RowText title={medicineName} subtitle={reference ? isolateText(reference) : undefined} />
+        <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+      </View>
+      <Text numberOfLines={2} color={colors.textSecondary}>
+        {isolateText(description)}
+      </Text>
+      <View style={styles.tags}>
+        <Tag
+          icon={STATE_ICONS[state]}
+          tone={state === 'submitted' ? 'brand' : 'neutral'}
+          label={t(`reports.state.${state}`, { date: formatDate(createdAt) })}
+        />
+        {serious && <Tag label={t('reports.serious')} />}
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
 });
