@@ -81,6 +81,7 @@ export function MedicationDetail({ medication, topic }: MedicationDetailProps): 
         )}
         {!isStopped && <WeeklyDosingBanner medication={medication} />}
         {state && <MedicationSafety medication={medication} />}
+        <MedicationCommunications medicationId={id} />
         <ScheduleSection medication={medication} />
         <PendingChangeBanner medication={medication} />
         {product && (
@@ -89,7 +90,6 @@ export function MedicationDetail({ medication, topic }: MedicationDetailProps): 
           </View>
         )}
         <DoseHistory medication={medication} />
-        <MedicationCommunications medicationId={id} />
         <MedicationActions medication={medication} isStopped={isStopped} />
       </ScrollView>
     </ScreenFrame>
