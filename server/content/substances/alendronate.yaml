@@ -19,7 +19,7 @@ sections:
   - type: contraindication
     en: Not for people with low blood calcium, which must be corrected first. If you have a calcium disorder, ask your doctor to check your level.
     ar: لا يناسب من لديه نقص في كالسيوم الدم، إذ يلزم تصحيحه أولًا. إذا كان لديك اضطراب في الكالسيوم فاطلب من طبيبك فحصه.
-    conditionCodes: [E83.5]
+    conditionCodes: [E83.51]
   - type: contraindication
     en: Not for people who cannot sit or stand upright for 30 minutes. Tell your doctor if this is hard for you.
     ar: لا يناسب من لا يستطيع الجلوس منتصبًا أو الوقوف 30 دقيقة. أخبر طبيبك إذا كان ذلك صعبًا عليك.

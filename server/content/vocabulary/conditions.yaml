@@ -34,6 +34,12 @@
   nameAr: الحزام الناري
   synonyms: [herpes zoster, zoster, الهربس النطاقي]
 
+- code: B07
+  kinds: [condition, history]
+  nameEn: Warts
+  nameAr: الثآليل
+  synonyms: [wart, verruca, ثالول, سنط]
+
 - code: B15
   kinds: [condition, history]
   nameEn: Hepatitis A
@@ -87,6 +93,12 @@
   nameEn: Ringworm or athlete's foot
   nameAr: فطريات الجلد (التينيا)
   synonyms: [ringworm, athlete's foot, tinea, nail fungus, التينيا, فطريات الجلد, فطريات الأظافر, السعفة]
+
+- code: B37.3
+  kinds: [condition, history]
+  nameEn: Vaginal yeast infection
+  nameAr: فطريات المهبل
+  synonyms: [vaginal thrush, vaginal candidiasis, التهاب المهبل الفطري]
 
 - code: B49
   kinds: [condition, history]
@@ -312,6 +324,7 @@
   impliedCodes: [D68.9]
 
 # Not D68, whose descendants D68.5 and D68.6 are clotting disorders.
+
 - code: D68.9
   kinds: [condition, history]
   nameEn: Bleeding disorder
@@ -485,7 +498,7 @@
   nameEn: Underactive parathyroid
   nameAr: قصور الغدة جار الدرقية
   synonyms: [hypoparathyroidism, قصور جارات الدرقية]
-  impliedCodes: [E83.5]
+  impliedCodes: [E83.51]
 
 - code: E21
   kinds: [condition, history]
@@ -584,7 +597,19 @@
   kinds: [condition, history]
   nameEn: High or low blood calcium
   nameAr: ارتفاع كالسيوم الدم أو انخفاضه
-  synonyms: [low calcium, high calcium, hypocalcemia, hypocalcaemia, hypercalcemia, hypercalcaemia, نقص الكالسيوم, انخفاض الكالسيوم, ارتفاع الكالسيوم]
+  synonyms: [calcium disorder, اضطراب الكالسيوم]
+
+- code: E83.51
+  kinds: [condition, history]
+  nameEn: Low blood calcium
+  nameAr: انخفاض كالسيوم الدم
+  synonyms: [low calcium, hypocalcemia, hypocalcaemia, نقص الكالسيوم, انخفاض الكالسيوم]
+
+- code: E83.52
+  kinds: [condition, history]
+  nameEn: High blood calcium
+  nameAr: ارتفاع كالسيوم الدم
+  synonyms: [high calcium, hypercalcemia, hypercalcaemia, ارتفاع الكالسيوم]
 
 - code: E85.0
   kinds: [condition, history]
@@ -739,6 +764,12 @@
   nameAr: حركات لا إرادية بسبب دواء
   synonyms: [tardive dyskinesia, drug-induced dystonia, dystonic reaction, خلل الحركة المتأخر, خلل التوتر الدوائي]
 
+- code: G25.0
+  kinds: [condition, history]
+  nameEn: Essential tremor
+  nameAr: الرعاش الأساسي
+  synonyms: [familial tremor, الرعاش مجهول السبب]
+
 - code: G30
   kinds: [condition, history]
   nameEn: Alzheimer's disease
@@ -776,6 +807,12 @@
   nameAr: الصداع النصفي المصحوب بهالة
   synonyms: [hemiplegic migraine, basilar migraine, صداع نصفي مع هالة, الشقيقة مع أورة, صداع نصفي مع أورة]
 
+- code: G44.2
+  kinds: [condition, history]
+  nameEn: Tension headache
+  nameAr: صداع التوتر
+  synonyms: [tension-type headache, الصداع التوتري]
+
 - code: G45
   kinds: [condition, history]
   nameEn: Mini-stroke (TIA)
@@ -793,6 +830,24 @@
   nameEn: Sleep apnea
   nameAr: انقطاع التنفس أثناء النوم
   synonyms: [sleep apnoea, obstructive sleep apnea, obstructive sleep apnoea, OSA, توقف التنفس أثناء النوم, انقطاع النفس النومي, الاختناق أثناء النوم]
+
+- code: G50.0
+  kinds: [condition, history]
+  nameEn: Trigeminal neuralgia
+  nameAr: ألم العصب ثلاثي التوائم
+  synonyms: [العصب الخامس, التهاب العصب الخامس]
+
+- code: G51.0
+  kinds: [condition, history]
+  nameEn: Bell's palsy
+  nameAr: شلل الوجه النصفي (شلل بيل)
+  synonyms: [facial palsy, العصب السابع, التهاب العصب السابع, أبو وجه]
+
+- code: G56.0
+  kinds: [condition, history]
+  nameEn: Carpal tunnel syndrome
+  nameAr: متلازمة النفق الرسغي
+  synonyms: [carpal tunnel, النفق الرسغي, اختناق العصب الأوسط]
 
 - code: G62
   kinds: [condition, history]
@@ -824,6 +879,24 @@
   nameEn: Raised pressure inside the skull
   nameAr: ارتفاع الضغط داخل الجمجمة
   synonyms: [intracranial hypertension, idiopathic intracranial hypertension, raised intracranial pressure, increased intracranial pressure, IIH, pseudotumor cerebri, ارتفاع ضغط المخ, ارتفاع ضغط الدماغ, الورم الدماغي الكاذب]
+
+- code: H04.1
+  kinds: [condition, history]
+  nameEn: Dry eyes
+  nameAr: جفاف العين
+  synonyms: [dry eye, جفاف العينين]
+
+- code: H10
+  kinds: [condition, history]
+  nameEn: Conjunctivitis
+  nameAr: التهاب الملتحمة
+  synonyms: [pink eye, allergic conjunctivitis, الرمد, الرمد الربيعي]
+
+- code: H18.6
+  kinds: [condition, history]
+  nameEn: Keratoconus
+  nameAr: القرنية المخروطية
+  synonyms: [تحدب القرنية]
 
 - code: H26
   kinds: [condition, history]
@@ -875,11 +948,36 @@
   nameAr: اعتلال العصب البصري
   synonyms: [optic neuropathy, NAION, ischemic optic neuropathy, ischaemic optic neuropathy, تلف العصب البصري, جلطة العصب البصري]
 
+- code: H52.1
+  kinds: [condition, history]
+  nameEn: Nearsightedness
+  nameAr: قصر النظر
+  synonyms: [myopia, short sight, shortsightedness]
+
+- code: H66
+  kinds: [condition, history]
+  nameEn: Middle ear infection
+  nameAr: التهاب الأذن الوسطى
+  synonyms: [ear infection, otitis media, التهاب الأذن]
+
+- code: H81
+  kinds: [condition, history]
+  nameEn: Vertigo
+  nameAr: الدوار الدهليزي
+  synonyms: [positional vertigo, BPPV, دوار الوضعة, دوار الأذن الداخلية]
+  impliedCodes: [fall-risk]
+
 - code: H91
   kinds: [condition, history]
   nameEn: Hearing loss
   nameAr: ضعف السمع
   synonyms: [deafness, deaf, hard of hearing, فقدان السمع, الصمم]
+
+- code: H93.1
+  kinds: [condition, history]
+  nameEn: Ringing in the ears (tinnitus)
+  nameAr: طنين الأذن
+  synonyms: [tinnitus, ringing in the ears, طنين]
 
 - code: I05.0
   kinds: [condition, history]
@@ -1127,17 +1225,53 @@
   synonyms: [oesophageal varices, دوالي المرئ]
   impliedCodes: [K74, K76.9]
 
+- code: I86.1
+  kinds: [condition, history]
+  nameEn: Varicocele
+  nameAr: دوالي الخصية
+  synonyms: [varicocelectomy, دوالي الخصيتين, عملية دوالي الخصية]
+
 - code: I95
   kinds: [condition, history]
   nameEn: Low blood pressure
   nameAr: انخفاض ضغط الدم
   synonyms: [hypotension, low BP, orthostatic hypotension, postural hypotension, انخفاض الضغط, هبوط الضغط, الضغط المنخفض, الضغط الواطي]
 
+- code: J00
+  kinds: [condition, history]
+  nameEn: Common cold
+  nameAr: الزكام
+  synonyms: [head cold, نزلة برد, رشح]
+
+- code: J02
+  kinds: [condition, history]
+  nameEn: Sore throat
+  nameAr: التهاب الحلق
+  synonyms: [pharyngitis, throat infection, احتقان الحلق, التهاب البلعوم]
+
+- code: J03
+  kinds: [condition, history]
+  nameEn: Tonsillitis
+  nameAr: التهاب اللوزتين
+  synonyms: [tonsil infection, التهاب اللوز]
+
+- code: J11
+  kinds: [condition, history]
+  nameEn: Flu
+  nameAr: الإنفلونزا
+  synonyms: [influenza, الأنفلونزا الموسمية]
+
 - code: J18
   kinds: [condition, history]
   nameEn: Pneumonia
   nameAr: الالتهاب الرئوي
   synonyms: [التهاب الرئة, ذات الرئة]
+
+- code: J20
+  kinds: [condition, history]
+  nameEn: Acute bronchitis
+  nameAr: التهاب الشعب الهوائية الحاد
+  synonyms: [نزلة شعبية, نزلة شعبية حادة]
 
 - code: J30
   kinds: [condition, history]
@@ -1150,6 +1284,18 @@
   nameEn: Sinusitis
   nameAr: التهاب الجيوب الأنفية
   synonyms: [chronic sinusitis, sinus infection, الجيوب الأنفية]
+
+- code: J34.2
+  kinds: [condition, history]
+  nameEn: Deviated nasal septum
+  nameAr: انحراف الحاجز الأنفي
+  synonyms: [deviated septum, septoplasty, اعوجاج الحاجز الأنفي]
+
+- code: J35
+  kinds: [condition, history]
+  nameEn: Tonsil or adenoid problems or surgery
+  nameAr: مشكلات اللوزتين أو اللحمية أو استئصالها
+  synonyms: [tonsillectomy, tonsils removed, adenoidectomy, adenoids, enlarged tonsils, استئصال اللوزتين, استئصال اللوز, عملية اللوز, تضخم اللوزتين, استئصال اللحمية]
 
 - code: J44
   kinds: [condition, history]
@@ -1175,6 +1321,18 @@
   nameEn: Respiratory failure
   nameAr: الفشل التنفسي
   synonyms: [respiratory depression, respiratory insufficiency, فشل التنفس, القصور التنفسي]
+
+- code: K02
+  kinds: [condition, history]
+  nameEn: Tooth decay
+  nameAr: تسوس الأسنان
+  synonyms: [dental caries, cavities, تسوس]
+
+- code: K05
+  kinds: [condition, history]
+  nameEn: Gum disease
+  nameAr: أمراض اللثة
+  synonyms: [gingivitis, periodontitis, التهاب اللثة]
 
 - code: K21
   kinds: [condition, history]
@@ -1222,11 +1380,36 @@
   nameAr: التهاب المعدة
   synonyms: [stomach inflammation, التهاب جدار المعدة, التهاب في المعدة]
 
+- code: K30
+  kinds: [condition, history]
+  nameEn: Indigestion
+  nameAr: عسر الهضم
+  synonyms: [dyspepsia, سوء الهضم]
+
 - code: K31.8
   kinds: [condition, history]
   nameEn: Slow stomach emptying (gastroparesis)
   nameAr: كسل المعدة (خزل المعدة)
   synonyms: [gastroparesis, delayed gastric emptying, كسل المعدة, خزل المعدة, شلل المعدة, بطء إفراغ المعدة]
+
+- code: K37
+  kinds: [condition, history]
+  nameEn: Appendicitis or appendix removed
+  nameAr: التهاب الزائدة الدودية أو استئصالها
+  synonyms: [appendicitis, appendectomy, appendicectomy, appendix removal, appendix removed, appendix surgery, الزائدة, الزايدة, الزائدة الدودية, التهاب الزائدة الدودية, استئصال الزائدة, استئصال الزائدة الدودية, عملية الزائدة, عملية الزايدة]
+
+- code: K44
+  kinds: [condition, history]
+  nameEn: Hiatal hernia
+  nameAr: فتق الحجاب الحاجز
+  synonyms: [hiatus hernia, فتق حجابي]
+  impliedCodes: [K21]
+
+- code: K46
+  kinds: [condition, history]
+  nameEn: Abdominal hernia
+  nameAr: فتق في البطن
+  synonyms: [hernia, hernia repair, hernia surgery, inguinal hernia, umbilical hernia, فتق, فتاق, عملية فتق, فتق إربي, فتق سري]
 
 - code: K50
   kinds: [condition, history]
@@ -1264,6 +1447,12 @@
   nameEn: Constipation
   nameAr: الإمساك
   synonyms: [chronic constipation, إمساك مزمن]
+
+- code: K60
+  kinds: [condition, history]
+  nameEn: Anal fissure or fistula
+  nameAr: شرخ أو ناسور شرجي
+  synonyms: [anal fissure, anal fistula, شرخ شرجي, الشق الشرجي, ناسور شرجي]
 
 - code: K64
   kinds: [condition, history]
@@ -1366,11 +1555,23 @@
   impliedCodes: [R58]
   quickPickKinds: [history]
 
+- code: L05
+  kinds: [condition, history]
+  nameEn: Pilonidal sinus
+  nameAr: الناسور العصعصي
+  synonyms: [pilonidal cyst, كيس الشعر]
+
 - code: L20
   kinds: [condition, history]
   nameEn: Eczema
   nameAr: الإكزيما
   synonyms: [atopic dermatitis, التهاب الجلد التأتبي]
+
+- code: L21
+  kinds: [condition, history]
+  nameEn: Dandruff or seborrheic dermatitis
+  nameAr: قشرة الرأس أو التهاب الجلد الدهني
+  synonyms: [dandruff, seborrheic dermatitis, seborrhoeic dermatitis, قشرة الرأس, قشرة الشعر, الإكزيما الدهنية]
 
 - code: L40
   kinds: [condition, history]
@@ -1390,11 +1591,29 @@
   nameAr: متلازمة ستيفنز جونسون أو تقشر الجلد السمي
   synonyms: [Stevens-Johnson syndrome, Stevens-Johnson, SJS, toxic epidermal necrolysis, متلازمة ستيفنز جونسون, ستيفنز جونسون, ستيفن جونسون, تقشر الأنسجة المتموتة البشروية التسممي]
 
+- code: L63
+  kinds: [condition, history]
+  nameEn: Alopecia areata
+  nameAr: الثعلبة
+  synonyms: [داء الثعلبة]
+
+- code: L65
+  kinds: [condition, history]
+  nameEn: Hair loss
+  nameAr: تساقط الشعر
+  synonyms: [hair thinning, سقوط الشعر]
+
 - code: L70
   kinds: [condition, history]
   nameEn: Acne
   nameAr: حب الشباب
   synonyms: [acne vulgaris, حبوب الشباب]
+
+- code: L71
+  kinds: [condition, history]
+  nameEn: Rosacea
+  nameAr: الوردية
+  synonyms: [acne rosacea, العد الوردي]
 
 - code: L80
   kinds: [condition, history]
@@ -1432,6 +1651,12 @@
   synonyms: [lupus nephritis, الذئبة الكلوية]
   impliedCodes: [N18]
 
+- code: M41
+  kinds: [condition, history]
+  nameEn: Scoliosis
+  nameAr: انحناء العمود الفقري (الجنف)
+  synonyms: [curved spine, الجنف, اعوجاج العمود الفقري]
+
 - code: M45
   kinds: [condition, history]
   nameEn: Ankylosing spondylitis
@@ -1443,6 +1668,18 @@
   nameEn: Slipped disc
   nameAr: الانزلاق الغضروفي
   synonyms: [herniated disc, slipped disk, herniated disk, disc prolapse, الديسك, الغضروف]
+
+- code: M54.2
+  kinds: [condition, history]
+  nameEn: Neck pain
+  nameAr: ألم الرقبة
+  synonyms: [cervicalgia, آلام الرقبة]
+
+- code: M54.3
+  kinds: [condition, history]
+  nameEn: Sciatica
+  nameAr: عرق النسا
+  synonyms: [sciatic pain, ألم العصب الوركي]
 
 - code: M54.5
   kinds: [condition, history]
@@ -1456,6 +1693,18 @@
   nameAr: انحلال العضلات
   synonyms: [rhabdomyolysis, rhabdo, انحلال الربيدات, تكسر العضلات]
   impliedCodes: [G72]
+
+- code: M72.2
+  kinds: [condition, history]
+  nameEn: Plantar fasciitis
+  nameAr: التهاب اللفافة الأخمصية
+  synonyms: [heel spur, الشوكة العظمية, مسمار الكعب]
+
+- code: M75.0
+  kinds: [condition, history]
+  nameEn: Frozen shoulder
+  nameAr: الكتف المتجمدة
+  synonyms: [adhesive capsulitis, تيبس الكتف]
 
 - code: M77.9
   kinds: [condition, history]
@@ -1474,6 +1723,13 @@
   nameEn: Osteoporosis
   nameAr: هشاشة العظام
   synonyms: [ترقق العظام, الهشاشة]
+
+- code: M85.8
+  kinds: [condition, history]
+  nameEn: Low bone density (osteopenia)
+  nameAr: نقص كثافة العظام
+  synonyms: [osteopenia, low bone density, قلة العظم]
+  impliedCodes: [M81]
 
 - code: N04
   kinds: [condition, history]
@@ -1575,11 +1831,42 @@
   nameAr: بطانة الرحم المهاجرة
   synonyms: [الانتباذ البطاني الرحمي]
 
+- code: N83.2
+  kinds: [condition, history]
+  nameEn: Ovarian cyst
+  nameAr: كيس على المبيض
+  synonyms: [ovarian cysts, كيس المبيض]
+
 - code: N93
   kinds: [condition, history]
   nameEn: Unexplained vaginal bleeding
   nameAr: نزيف مهبلي غير معروف السبب
   synonyms: [vaginal bleeding, abnormal uterine bleeding, نزيف مهبلي, نزيف رحمي, نزيف الرحم]
+
+- code: N94.6
+  kinds: [condition, history]
+  nameEn: Period pain
+  nameAr: آلام الدورة الشهرية
+  synonyms: [dysmenorrhea, dysmenorrhoea, menstrual cramps, عسر الطمث, ألم الدورة]
+
+- code: N95.1
+  kinds: [condition, history]
+  nameEn: Menopause
+  nameAr: انقطاع الطمث
+  synonyms: [menopausal symptoms, سن اليأس, سن الأمل]
+
+- code: N97
+  kinds: [condition, history]
+  nameEn: Female infertility
+  nameAr: تأخر الحمل
+  synonyms: [trouble conceiving, العقم عند النساء]
+  impliedCodes: [planning-pregnancy]
+
+- code: O03
+  kinds: [history]
+  nameEn: Past miscarriage
+  nameAr: إجهاض سابق
+  synonyms: [miscarriage, previous miscarriage, إجهاض, إسقاط الحمل]
 
 - code: O13
   kinds: [condition]
@@ -1601,6 +1888,12 @@
   nameAr: سكري الحمل
   synonyms: [GDM, pregnancy diabetes, سكر الحمل]
   impliedCodes: [Z33, E14]
+
+- code: O82
+  kinds: [history]
+  nameEn: Cesarean section
+  nameAr: ولادة قيصرية
+  synonyms: [caesarean section, cesarean, caesarean, C-section, قيصرية, عملية قيصرية]
 
 - code: Q61.3
   kinds: [condition, history]
@@ -1681,6 +1974,12 @@
   synonyms: [angioedema, angio-oedema, angiooedema, angioneurotic edema, الوذمة الوعائية, التورم الوعائي, وذمة كوينكه]
   quickPickKinds: [history]
 
+- code: U07.1
+  kinds: [condition, history]
+  nameEn: COVID-19
+  nameAr: كوفيد-19
+  synonyms: [COVID, coronavirus, corona, كورونا, كوفيد]
+
 - code: Z33
   kinds: [condition, riskFactor]
   nameEn: Pregnancy
@@ -1708,12 +2007,32 @@
   nameAr: مضاعفات في حمل سابق
   synonyms: [previous gestational diabetes, previous pre-eclampsia, previous preeclampsia, سكر حمل سابق, سكري حمل سابق, تسمم حمل سابق]
 
+- code: Z90.1
+  kinds: [history]
+  nameEn: Breast removed
+  nameAr: استئصال الثدي
+  synonyms: [mastectomy, إزالة الثدي]
+  impliedCodes: [C50, C80]
+
+- code: Z90.4
+  kinds: [history]
+  nameEn: Gallbladder removed
+  nameAr: استئصال المرارة
+  synonyms: [gallbladder removal, gall bladder removal, gallbladder surgery, cholecystectomy, إزالة المرارة, عملية المرارة, شيل المرارة]
+  impliedCodes: [K80]
+
 - code: Z90.5
   kinds: [condition, history]
   nameEn: One kidney removed
   nameAr: استئصال إحدى الكليتين
   synonyms: [nephrectomy, one kidney, single kidney, كلية واحدة, استئصال الكلية]
   impliedCodes: [N18]
+
+- code: Z90.7
+  kinds: [condition, history]
+  nameEn: Uterus removed
+  nameAr: استئصال الرحم
+  synonyms: [hysterectomy, womb removed, إزالة الرحم]
 
 - code: Z91.5
   kinds: [condition, history]
@@ -1769,6 +2088,18 @@
   nameAr: دعامة القلب
   synonyms: [coronary stent, cardiac stent, PCI, دعامات القلب, دعامة في القلب, دعامة قلبية]
   impliedCodes: [I25]
+
+- code: Z96.1
+  kinds: [history]
+  nameEn: Lens implant after cataract surgery
+  nameAr: زراعة عدسة بعد عملية الماء الأبيض
+  synonyms: [lens implant, intraocular lens, زراعة عدسة]
+
+- code: Z96.6
+  kinds: [condition, history]
+  nameEn: Joint replacement
+  nameAr: تبديل مفصل
+  synonyms: [knee replacement, hip replacement, artificial joint, مفصل صناعي, تغيير مفصل الركبة, تبديل مفصل الركبة, تغيير مفصل الورك]
 
 - code: Z98.8
   kinds: [condition, history]
@@ -1899,6 +2230,7 @@
   impliedCodes: [Z33]
 
 # Specific rhythms imply this rather than I49, which would leave their type open.
+
 - code: I49.8
   kinds: [condition, history]
   nameEn: Another specified heart rhythm problem
