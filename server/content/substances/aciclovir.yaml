@@ -3,7 +3,7 @@ nameEn: Aciclovir
 nameAr: أسيكلوفير
 aliases: [acyclovir, acyclovir (aciclovir), acyclovir sodium, أسايكلوفير]
 assessedAdministrationRoutes: [oral, topical]
-sourceRef: US prescribing information for acyclovir tablets, DailyMed set 7fdeb609-24c4-5024-52c3-6a32bc7f3fcc; UK summary of product characteristics for Zovirax Cold Sore Cream (excerpt); Zovirax cream patient information (US and Ireland; excerpts)
+sourceRef: US prescribing information for acyclovir tablets, DailyMed set 7fdeb609-24c4-5024-52c3-6a32bc7f3fcc; UK product information for Zovirax Cold Sore Cream (excerpt); Zovirax cream patient information (US and Ireland; excerpts); US label for valacyclovir (missed dose)
 sourceVersion: '2025-11-20'
 sections:
   - type: indication
@@ -25,6 +25,7 @@ sections:
     en: Not for people who are allergic to aciclovir or valaciclovir.
     ar: لا يناسب من لديه حساسية من أسيكلوفير أو فالاسيكلوفير.
     routes: [oral, topical]
+    allergenCodes: [valaciclovir]
   - type: warning
     en: It can harm the kidneys and builds up when they are weak or you are dehydrated. Ask your doctor about the dose and how much to drink.
     ar: قد يضر بالكلى، ويتراكم عند ضعفها أو عند الجفاف. اسأل طبيبك عن الجرعة وكمية السوائل المناسبة.
@@ -80,6 +81,10 @@ sections:
     en: Wash your hands before and after use. Keep the cream out of your eyes and the inside of your mouth.
     ar: اغسل يديك قبل الاستخدام وبعده. لا تضع الكريم في العينين ولا داخل الفم.
     routes: [topical]
+  - type: missedDose
+    en: Take a missed dose when you remember. Never double the next dose.
+    ar: تناول الجرعة المنسية حين تتذكرها. لا تضاعف الجرعة التالية.
+    routes: [oral]
   - type: storage
     en: Store at room temperature, 20 to 25°C.
     ar: يُحفظ في حرارة الغرفة، بين 20 و25 درجة مئوية.

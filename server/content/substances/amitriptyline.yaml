@@ -4,7 +4,7 @@ nameAr: أميتريبتيلين
 aliases: [amitriptyline hydrochloride, amitriptyline hcl, أميتربتيلين, أميتريبتلين]
 assessedAdministrationRoutes: [oral]
 washoutDays: 14
-sourceRef: US prescribing information for amitriptyline, DailyMed set 4e520c63-1cf6-40f6-a51c-3f9b0e181342; UK and EU summaries of product characteristics for amitriptyline (Accord Healthcare, 2018, and Amitriptylin Abcur); NHS medicines guide for amitriptyline, nhs.uk (excerpts)
+sourceRef: US prescribing information for amitriptyline, DailyMed set 4e520c63-1cf6-40f6-a51c-3f9b0e181342; UK and EU product information for amitriptyline (Accord Healthcare, 2018, and Amitriptylin Abcur); NHS medicines guide for amitriptyline, nhs.uk (excerpts)
 sourceVersion: '2026-09-08'
 sections:
   - type: indication

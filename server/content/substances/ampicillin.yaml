@@ -47,6 +47,10 @@ sections:
     en: It passes into breast milk and may make the baby sensitive to penicillins. Tell your doctor you are breastfeeding.
     ar: ينتقل إلى حليب الأم وقد يجعل الرضيع حساسًا للبنسلينات. أخبري طبيبك بأنك ترضعين.
     conditionCodes: [Z39.1]
+  - type: precaution
+    en: It leaves the body mainly through the kidneys. Ask your doctor whether the dose suits your kidney function.
+    ar: يخرج من الجسم عن طريق الكلى أساسًا. اسأل طبيبك إن كانت الجرعة تناسب وظائف كليتيك.
+    conditionCodes: [N18.4, N18.5, N17]
   - type: interaction
     en: Rashes are more common with allopurinol, and birth control pills may work less well. It also interacts with probenecid.
     ar: يكثر معه الطفح عند تناول ألوبيورينول، وقد يُضعف حبوب منع الحمل. ويتداخل أيضًا مع بروبينسيد.

@@ -3,7 +3,7 @@ nameEn: Apixaban
 nameAr: أبيكسابان
 aliases: [ابكسابان]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for apixaban, DailyMed set e9481622-7cc6-418a-acb6-c5450daae9b0; EU package leaflet for Eliquis, contraindications (third-party excerpts)
+sourceRef: US prescribing information for apixaban, DailyMed set e9481622-7cc6-418a-acb6-c5450daae9b0; EU package leaflet for Eliquis, contraindications (third-party excerpts); UK Eliquis safety information for prescribers
 sourceVersion: '2026-08-17'
 sections:
   - type: indication
@@ -25,9 +25,9 @@ sections:
     ar: لا يناسب المصابين بمرض كبدي شديد، لأنه يزيد خطر النزيف. تواصل مع طبيبك قبل أي تغيير.
     conditionCodes: [K72, K74]
   - type: contraindication
-    en: Not for people with a current or recent stomach or bowel ulcer, which could bleed heavily. Contact your doctor before changing anything.
-    ar: لا يناسب من لديه قرحة حالية أو حديثة في المعدة أو الأمعاء، فقد تنزف بشدة. تواصل مع طبيبك قبل أي تغيير.
-    conditionCodes: [K27]
+    en: Not for people at high risk of a major bleed from a current or recent ulcer, esophageal varices or an aneurysm. Contact your doctor before changing anything.
+    ar: لا يناسب المعرضين لنزيف شديد بسبب قرحة حالية أو حديثة، أو دوالي المريء، أو تمدد في أحد الشرايين. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K27, I85, I71, I67.1]
   - type: warning
     en: It can cause serious bleeding. Get urgent help for black stools, blood in vomit or urine, a sudden severe headache, or bleeding that will not stop.
     ar: قد يسبب نزيفًا خطيرًا. اطلب المساعدة الطبية فورًا عند ظهور براز أسود، أو دم في القيء أو البول، أو صداع شديد مفاجئ، أو نزيف لا يتوقف.

@@ -4,7 +4,7 @@ nameAr: أسبرين
 aliases: [acetylsalicylic acid, acetyl salicylic acid, ASA, حمض أسيتيل الساليسيليك, أسبيرين]
 assessedAdministrationRoutes: [oral]
 washoutDays: 8
-sourceRef: US Drug Facts label for aspirin, DailyMed set 024c5054-959f-4ea5-a71f-c0e16cc4b90c; UK summaries of product characteristics for aspirin 75 mg gastro-resistant tablets (Dexcel, 2018), 75 mg tablets (2018, 2019) and 300 mg tablets; Polish summary of product characteristics for Aspirin Pro (duration of bleeding risk); US prescribing information for aspirin and dipyridamole, DailyMed set 92222dd3-7802-2a03-7d30-58cf192cc33e; NHS medicines guide for low-dose aspirin, nhs.uk (excerpts)
+sourceRef: US Drug Facts label for aspirin, DailyMed set 024c5054-959f-4ea5-a71f-c0e16cc4b90c; US label for aspirin with dipyridamole; UK and Polish product information for aspirin; NHS medicines guide (excerpts)
 sourceVersion: '2025-06-24'
 sections:
   - type: indication

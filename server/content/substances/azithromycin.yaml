@@ -54,6 +54,10 @@ sections:
     en: It passes into breast milk. Tell your doctor you are breastfeeding, and report diarrhea or other new symptoms in your baby.
     ar: ينتقل إلى حليب الأم. أخبري طبيبك بأنك ترضعين، وأبلغيه إن أصيب رضيعك بإسهال أو بأي عرض جديد.
     conditionCodes: [Z39.1]
+  - type: precaution
+    en: Kidney failure raises its level in the blood. Make sure your doctor knows about your kidney condition.
+    ar: يرفع الفشل الكلوي مستواه في الدم. تأكد من أن طبيبك يعلم بحالة كليتيك.
+    conditionCodes: [N18.5]
   - type: interaction
     en: It may increase the effect of warfarin. Other medicines that affect the heart rhythm add to its risk.
     ar: قد يزيد مفعول وارفارين. ويزداد خطره مع الأدوية الأخرى التي تؤثر في نظم القلب.

@@ -3,7 +3,7 @@ nameEn: Baclofen
 nameAr: باكلوفين
 aliases: [باكلوفن]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for baclofen, DailyMed set 2a75db96-590a-43cf-aefb-3bbcb287dbf0; US label for baclofen oral suspension, DailyMed set 9076d6ce-bbc2-4a9f-9cb9-2de1b675b9aa (2025-12-18); UK package leaflet for Lioresal and Philippine prescribing information for baclofen (excerpts); NHS medicines guide for baclofen, nhs.uk (excerpts)
+sourceRef: US prescribing information for baclofen, DailyMed set 2a75db96-590a-43cf-aefb-3bbcb287dbf0; US label for baclofen oral suspension (2025-12-18); UK package leaflet for Lioresal and Philippine prescribing information for baclofen (excerpts); NHS medicines guide for baclofen, nhs.uk (excerpts)
 sourceVersion: '2026-11-10'
 sections:
   - type: indication

@@ -3,7 +3,7 @@ nameEn: Bisoprolol
 nameAr: بيسوبرولول
 aliases: [bisoprolol fumarate, bisoprolol hemifumarate, بيزوبرولول]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for bisoprolol, DailyMed set 6517d564-ea55-4084-a8ab-34fea548c24e; UK summary of product characteristics for Cardicor (2020) and Irish summary for Emcor (2020), excerpts at rxreasoner.com; EU core safety profile for bisoprolol (draft 2.0), excerpt at docest.com; NHS medicines guide for bisoprolol, nhs.uk (excerpts)
+sourceRef: US prescribing information for bisoprolol, DailyMed set 6517d564-ea55-4084-a8ab-34fea548c24e; UK, Irish and EU product information for bisoprolol, and NHS medicines guide (excerpts)
 sourceVersion: '2026-11-11'
 sections:
   - type: indication

@@ -3,7 +3,7 @@ nameEn: Caffeine
 nameAr: كافيين
 aliases: [caffeine anhydrous, caffeine citrate, كافين, كفايين, كافيين سترات]
 assessedAdministrationRoutes: [oral]
-sourceRef: US Drug Facts label for caffeine, DailyMed set 00cc94fa-23b7-4148-87a3-669111267522; UK Summaries of Product Characteristics for caffeine tablets and for paracetamol with caffeine, excerpts; the US label is undated, so the version is the date of its openFDA copy
+sourceRef: US Drug Facts label for caffeine, DailyMed set 00cc94fa-23b7-4148-87a3-669111267522; UK product information for caffeine tablets and for paracetamol with caffeine, excerpts; the US label is undated, so the version is the date of its openFDA copy
 sourceVersion: '2026-07-23'
 sections:
   - type: indication

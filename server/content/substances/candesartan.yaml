@@ -3,7 +3,7 @@ nameEn: Candesartan
 nameAr: كانديسارتان
 aliases: [candesartan cilexetil, كانديزارتان, كانديزارتان سيليكزيتيل]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for candesartan, DailyMed set 4621249c-1f44-4d95-8513-a1a2b1859e41
+sourceRef: US prescribing information for candesartan, DailyMed set 4621249c-1f44-4d95-8513-a1a2b1859e41; US prescribing information for valsartan (class warning); Dutch package leaflet for candesartan
 sourceVersion: '2025-12-22'
 sections:
   - type: indication
@@ -22,6 +22,10 @@ sections:
     en: It can seriously harm or kill an unborn baby. If you are pregnant or think you may be, contact your doctor right away.
     ar: قد يسبب للجنين ضررًا شديدًا أو الوفاة. إذا كنتِ حاملًا أو تظنين ذلك فتواصلي مع طبيبك فورًا.
     conditionCodes: [Z33]
+  - type: contraindication
+    en: Not for people with severe liver disease or a blocked bile duct. Contact your doctor before changing anything.
+    ar: لا يناسب من لديه مرض شديد في الكبد أو انسداد في القناة الصفراوية. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K72, K74, K83.1]
   - type: warning
     en: It can seriously harm an unborn baby. If you could become pregnant or plan to, discuss your treatment options with your doctor first.
     ar: قد يضر بالجنين ضررًا شديدًا. إذا كان الحمل ممكنًا أو كنتِ تخططين له فناقشي خيارات العلاج مع طبيبك مسبقًا.
@@ -52,6 +56,10 @@ sections:
     en: It belongs to the angiotensin receptor blockers, like losartan and valsartan. If you have had an allergic reaction to one of them, contact your doctor before taking it.
     ar: ينتمي إلى حاصرات مستقبلات الأنجيوتنسين، مثل لوسارتان وفالسارتان. إذا سبق أن أصبت بحساسية من أحدها فتواصل مع طبيبك قبل تناوله.
     allergenCodes: [angiotensin-receptor-blockers]
+  - type: warning
+    en: Medicines of this type have caused face or throat swelling in some people who had it with an ACE inhibitor. Tell your doctor about your reaction.
+    ar: سببت أدوية هذه الفئة تورم الوجه أو الحلق لدى بعض من أصيبوا به مع مثبطات الإنزيم المحول للأنجيوتنسين. أخبر طبيبك بما حدث لك.
+    allergenCodes: [ace-inhibitors]
   - type: precaution
     en: Blood pressure can drop during anesthesia. Tell your surgeon and anesthetist that you take this medicine.
     ar: قد يهبط ضغط الدم أثناء التخدير. أخبر الجراح وطبيب التخدير بأنك تتناول هذا الدواء.

@@ -3,7 +3,8 @@ nameEn: Carbamazepine
 nameAr: كاربامازيبين
 aliases: [carbamazepin, كاربامازبين, كربامازيبين]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for carbamazepine, DailyMed set 8d409411-aa9f-4f3a-a52c-fbcb0c3ec053; Tegretol contraindications as reproduced at fdlist.com, and Singapore prescribing information for Apo-Carbamazepine, MIMS
+washoutDays: 14
+sourceRef: US prescribing information for carbamazepine, DailyMed set 8d409411-aa9f-4f3a-a52c-fbcb0c3ec053; Tegretol contraindications as reproduced at fdlist.com, and Singapore prescribing information for Apo-Carbamazepine, MIMS; US label for itraconazole (duration of interactions); Package leaflet for Tegretol
 sourceVersion: '2026-08-20'
 sections:
   - type: indication
@@ -111,6 +112,9 @@ sections:
   - type: administration
     en: Do not crush or chew extended-release tablets.
     ar: لا تسحق الأقراص ممتدة المفعول ولا تمضغها.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
   - type: storage
     en: Keep at 20 to 25°C, away from moisture.
     ar: يُحفظ بين 20 و25 درجة مئوية بعيدًا عن الرطوبة.

@@ -3,7 +3,7 @@ nameEn: Carvedilol
 nameAr: كارفيديلول
 aliases: [كارفيدلول, كارفديلول]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for carvedilol, DailyMed set 07c619c6-4a0c-445e-94fa-664a54f68a39
+sourceRef: US prescribing information for carvedilol, DailyMed set 07c619c6-4a0c-445e-94fa-664a54f68a39; Carvedilol contraindications at fdlist.com
 sourceVersion: '2026-07-31'
 sections:
   - type: indication
@@ -42,6 +42,18 @@ sections:
     en: Not for people with severe liver disease.
     ar: لا يناسب المصابين بمرض كبدي شديد.
     conditionCodes: [K72, K74]
+  - type: contraindication
+    en: Not for people with marked low blood pressure, because it lowers the pressure further.
+    ar: لا يناسب من يعاني انخفاضًا واضحًا في ضغط الدم، لأنه يزيده انخفاضًا.
+    conditionCodes: [I95]
+  - type: contraindication
+    en: Not for people with an untreated pheochromocytoma, a tumor of the adrenal gland. Ask your specialist first.
+    ar: لا يناسب المصابين بورم القواتم (ورم في الغدة الكظرية) ما لم يُعالج. استشر طبيبك المختص أولًا.
+    conditionCodes: [D35.0]
+  - type: contraindication
+    en: Not for people with metabolic acidosis, a buildup of acid in the blood.
+    ar: لا يناسب المصابين بالحماض الأيضي، وهو تراكم الأحماض في الدم.
+    conditionCodes: [E87.2]
   - type: warning
     en: Stopping it suddenly can bring on chest pain or a heart attack. Talk to your doctor before any change, even if you feel well.
     ar: إيقافه فجأة قد يسبب ألمًا في الصدر أو نوبة قلبية. استشر طبيبك قبل أي تغيير حتى لو شعرت بتحسن.
@@ -58,10 +70,6 @@ sections:
     ar: قد يضيّق الشعب الهوائية، ويُتجنب عادةً لدى مرضى الانسداد الرئوي المزمن. استشر طبيبك، واطلب مساعدة عاجلة إذا صعب تنفسك.
     conditionCodes: [J44]
   - type: warning
-    en: With pheochromocytoma, an adrenal tumor, it is used only along with an alpha blocker. Ask your specialist first.
-    ar: لا يُستخدم مع ورم القواتم (ورم في الغدة الكظرية) إلا مصحوبًا بدواء من حاصرات ألفا. استشر طبيبك المختص أولًا.
-    conditionCodes: [D35.0]
-  - type: warning
     en: It can worsen poor circulation in the legs or hands. Tell your doctor if pain or coldness increases.
     ar: قد يزيد ضعف الدورة الدموية في الساقين أو اليدين. أخبر طبيبك إذا زاد الألم أو البرودة.
     conditionCodes: [I73]
@@ -72,7 +80,6 @@ sections:
   - type: warning
     en: It can lower blood pressure enough to cause fainting, especially when starting or raising the dose. Tell your doctor if you feel faint.
     ar: قد يخفض ضغط الدم إلى حد الإغماء، وخاصة عند بدء العلاج أو زيادة الجرعة. أخبر طبيبك إذا شعرت بقرب الإغماء.
-    conditionCodes: [I95]
   - type: warning
     en: Rarely, it worsens kidney function in people who have both heart failure and kidney disease. You may need blood tests as the dose rises.
     ar: نادرًا ما يضعف وظائف الكلى لدى المصابين بقصور القلب مع مرض كلوي، وقد تحتاج إلى تحاليل عند رفع الجرعة.
@@ -112,6 +119,10 @@ sections:
     en: It can affect the iris during cataract surgery. Tell your eye surgeon that you take it.
     ar: قد يؤثر في القزحية أثناء جراحة المياه البيضاء. أخبر جراح العيون بأنك تتناوله.
     conditionCodes: [H26]
+  - type: precaution
+    en: Beta blockers can make psoriasis worse. Tell your doctor if you have it.
+    ar: قد تزيد حاصرات بيتا الصدفية سوءًا. أخبر طبيبك إن كنت مصابًا بها.
+    conditionCodes: [L40]
   - type: interaction
     en: It interacts with digoxin, amiodarone, verapamil, diltiazem, ciclosporin and rifampicin. Check new medicines with your pharmacist.
     ar: يتداخل مع ديجوكسين وأميودارون وفيراباميل وديلتيازيم وسيكلوسبورين وريفامبيسين. استشر الصيدلي قبل أي دواء جديد.

@@ -3,7 +3,7 @@ nameEn: Cefalexin
 nameAr: سيفاليكسين
 aliases: [cephalexin, cefalexin monohydrate, cephalexin monohydrate, cefalexin (cephalexin), سيفالكسين]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for cefalexin, DailyMed set 6ce11859-aa21-4b3f-bd59-3cd26deca82b; US prescribing information for cephalexin capsules, DailyMed sets 30b7071e-cef1-bd41-e063-6394a90ad48e and 13831529-e814-4b95-9287-c5ba6678bf52 (excerpts); Keflex storage text, wikidoc.org; Exir cefalexin product information, exir.co.ir; Drugs.com cephalexin pregnancy and breastfeeding summary
+sourceRef: US prescribing information for cefalexin, DailyMed set 6ce11859-aa21-4b3f-bd59-3cd26deca82b; other US cephalexin labels, Exir product information and Drugs.com pregnancy summary (excerpts)
 sourceVersion: '2026-11-13'
 sections:
   - type: indication

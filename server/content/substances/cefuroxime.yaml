@@ -3,7 +3,7 @@ nameEn: Cefuroxime
 nameAr: سيفوروكسيم
 aliases: [cefuroxime axetil, cefuroxime sodium, سيفيوروكسيم, سيفوروكسيم أكسيتيل]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for cefuroxime for injection, DailyMed set 0a145288-733a-4966-b7ae-dc96eb103d8c; US prescribing information for cefuroxime axetil tablets, DailyMed sets 566360c4-57a4-4db5-a32b-71a2660ac5a0 and 84593261-838c-433a-8d9d-1d37b11058da, and copies at recallguide.org and druginteractionchecker.com (excerpts); Zinnat package leaflets (UK, Poland; excerpts); Cefumax and Kincef product information, MIMS
+sourceRef: US prescribing information for cefuroxime for injection, DailyMed set 0a145288-733a-4966-b7ae-dc96eb103d8c; US labels for cefuroxime axetil tablets, UK and Polish leaflets for Zinnat, and MIMS product information (excerpts)
 sourceVersion: '2025-03-27'
 sections:
   - type: indication

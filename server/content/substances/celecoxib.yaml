@@ -3,7 +3,7 @@ nameEn: Celecoxib
 nameAr: سيليكوكسيب
 aliases: [سيلكوكسيب]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for celecoxib, DailyMed set 2d6675e4-5859-4be2-8037-a20ce9f707aa; Norwegian summary of product characteristics for Celebra (2019), contraindications
+sourceRef: US prescribing information for celecoxib, DailyMed set 2d6675e4-5859-4be2-8037-a20ce9f707aa; Norwegian summary of product characteristics for Celebra (2019), contraindications; MIMS patient leaflet
 sourceVersion: '2024-11-22'
 sections:
   - type: indication
@@ -126,6 +126,9 @@ sections:
   - type: administration
     en: It is meant to be used at the lowest dose that helps, for the shortest time. Ask a pharmacist before adding another painkiller or a cold remedy.
     ar: يُستخدم بأقل جرعة مفيدة ولأقصر مدة. استشر الصيدلي قبل إضافة مسكّن آخر أو دواء للزكام.
+  - type: missedDose
+    en: If you take it regularly, take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: إذا كنت تتناوله بانتظام فتناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Celebrex, nameAr: سيليبريكس, strength: '100 mg', doseForm: capsule, route: oral, registerNumber: '62-892-17' }
   - { tradeName: Celebrex, nameAr: سيليبريكس, strength: '200 mg', doseForm: capsule, route: oral, registerNumber: '63-892-17' }

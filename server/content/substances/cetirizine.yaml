@@ -3,7 +3,7 @@ nameEn: Cetirizine
 nameAr: سيتريزين
 aliases: [cetirizine hydrochloride, cetirizine dihydrochloride, سيتيريزين, سيترزين, سيترزين هيدروكلورايد]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for cetirizine, DailyMed set ecb84b38-ed22-48b0-861c-d09cf8f101c9; NHS medicines guide for cetirizine, nhs.uk (excerpts)
+sourceRef: US prescribing information for cetirizine, DailyMed set ecb84b38-ed22-48b0-861c-d09cf8f101c9; NHS medicines guide for cetirizine, nhs.uk (excerpts); Healthify NZ leaflet
 sourceVersion: '2013-03-22'
 sections:
   - type: indication
@@ -15,6 +15,7 @@ sections:
   - type: contraindication
     en: Not for people who are allergic to cetirizine or the related medicine hydroxyzine.
     ar: لا يناسب من لديه حساسية من سيتريزين أو من هيدروكسيزين، وهو دواء قريب منه.
+    allergenCodes: [hydroxyzine]
   - type: precaution
     en: It makes some people sleepy. See how it affects you before you drive or use machines.
     ar: يسبب النعاس لبعض الناس. تأكد من تأثيره عليك قبل القيادة أو تشغيل الآلات.
@@ -58,6 +59,9 @@ sections:
   - type: administration
     en: Take it at the time of day that suits you best.
     ar: تناوله في الوقت الأنسب لك من اليوم.
+  - type: missedDose
+    en: If you take it daily, take a missed dose when you remember, unless the next one is less than 12 hours away.
+    ar: إذا كنت تتناوله يوميًا فتناول الجرعة المنسية حين تتذكرها، إلا إذا بقي على الجرعة التالية أقل من 12 ساعة.
   - type: storage
     en: Store at room temperature, 20 to 25°C.
     ar: يُحفظ في حرارة الغرفة، بين 20 و25 درجة مئوية.

@@ -3,7 +3,7 @@ nameEn: Chlorphenamine
 nameAr: كلورفينامين
 aliases: [chlorpheniramine, chlorpheniramine maleate, chlorphenamine maleate, chlorpheniramine maleate (chlorphenamine maleate), chlorpheniram maleat, كلورفينيرامين, كلورفنيرامين, ماليات الكلورفينيرامين]
 assessedAdministrationRoutes: [oral]
-sourceRef: US Drug Facts label for chlorpheniramine, DailyMed set 01a1a91e-04ba-4526-8946-10483932b30c; UK Summaries of Product Characteristics for chlorphenamine 4 mg tablets, including Hayleve (2020), excerpts; the US label is undated, so the version is the date of its openFDA copy
+sourceRef: US Drug Facts label for chlorpheniramine, DailyMed set 01a1a91e-04ba-4526-8946-10483932b30c; UK product information for chlorphenamine 4 mg tablets, including Hayleve (2020), excerpts; the US label is undated, so the version is the date of its openFDA copy
 sourceVersion: '2026-07-23'
 sections:
   - type: indication

@@ -3,7 +3,7 @@ nameEn: Ciclosporin
 nameAr: سيكلوسبورين
 aliases: [cyclosporine, cyclosporin, cyclosporin A, ciclosporin (cyclosporin), سايكلوسبورين]
 assessedAdministrationRoutes: [oral, ophthalmic]
-sourceRef: US prescribing information for cyclosporine, DailyMed set 94461af3-11f1-4670-95d4-2965b9538ae3; US label for cyclosporine ophthalmic emulsion, DailyMed set 8e24af2b-bc1c-4849-94f2-6df950cdca89 (2024-09-18)
+sourceRef: US prescribing information for cyclosporine, DailyMed set 94461af3-11f1-4670-95d4-2965b9538ae3; US label for cyclosporine ophthalmic emulsion, DailyMed set 8e24af2b-bc1c-4849-94f2-6df950cdca89 (2024-09-18); SingHealth leaflet
 sourceVersion: '2026-08-10'
 sections:
   - type: indication
@@ -128,6 +128,10 @@ sections:
     en: Turn the vial upside down a few times before use, and throw it away afterward. Leave 15 minutes between it and lubricating drops.
     ar: اقلب العبوة عدة مرات قبل الاستخدام وتخلص منها بعده. اترك 15 دقيقة بينها وبين القطرات المرطبة.
     routes: [ophthalmic]
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
+    routes: [oral]
 products:
   - { tradeName: Sandimmun Neoral, nameAr: سانديميون نيورال, strength: '25 mg', doseForm: capsule, route: oral, registerNumber: '101-9-16' }
   - { tradeName: Sandimmun Neoral, nameAr: سانديميون نيورال, strength: '50 mg', doseForm: capsule, route: oral, registerNumber: '111-9-16' }

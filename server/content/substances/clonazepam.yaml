@@ -3,7 +3,7 @@ nameEn: Clonazepam
 nameAr: كلونازيبام
 aliases: [كلونازبام]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for clonazepam, DailyMed set cfa0d79a-843c-4b88-95a1-e9511d649ca1; Austrian package leaflet for Rivotril (excerpt)
+sourceRef: US prescribing information for clonazepam, DailyMed set cfa0d79a-843c-4b88-95a1-e9511d649ca1; Austrian package leaflet for Rivotril (excerpt); My Medicines NZ leaflet
 sourceVersion: '2026-12-03'
 sections:
   - type: indication
@@ -94,6 +94,9 @@ sections:
   - type: administration
     en: Swallow tablets whole with water.
     ar: تُبتلع الأقراص كاملة مع الماء.
+  - type: missedDose
+    en: Take a missed dose if you remember on the same day; otherwise carry on as usual. Never take two doses together.
+    ar: تناول الجرعة المنسية إذا تذكرتها في اليوم نفسه، وإلا فتابع جرعاتك كالمعتاد. لا تتناول جرعتين معًا.
   - type: storage
     en: Keep at room temperature, 15 to 30°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 15 و30 درجة مئوية.

@@ -18,8 +18,8 @@ sections:
     ar: لا يناسب من لديه نزيف نشط، كقرحة المعدة النازفة أو نزيف الدماغ.
     conditionCodes: [R58, K92.2, I61]
   - type: contraindication
-    en: Not for people who are allergic to clopidogrel. Also tell your doctor about any reaction to prasugrel or ticlopidine.
-    ar: لا يناسب من لديه حساسية من كلوبيدوجريل. وأخبر طبيبك أيضًا عن أي تفاعل سابق مع براسوجريل أو تيكلوبيدين.
+    en: Not for people who are allergic to clopidogrel.
+    ar: لا يناسب من لديه حساسية من كلوبيدوجريل.
     allergenCodes: [clopidogrel]
   - type: contraindication
     en: Not for people with severe liver disease, which adds to the risk of bleeding. Contact your doctor before changing anything.
@@ -50,6 +50,10 @@ sections:
     en: Liver disease can add to the risk of bleeding, and this medicine is not used when it is severe. Ask your doctor.
     ar: مرض الكبد قد يزيد خطر النزيف، ولا يُستخدم هذا الدواء إذا كان المرض شديدًا. استشر طبيبك.
     conditionCodes: [K76.9]
+  - type: warning
+    en: Some people who reacted to prasugrel or ticlopidine also react to this medicine. Tell your doctor about your reaction before taking it.
+    ar: بعض من أصيبوا بحساسية من براسوجريل أو تيكلوبيدين يتحسسون من هذا الدواء أيضًا. أخبر طبيبك بما حدث لك قبل تناوله.
+    allergenCodes: [prasugrel]
   - type: precaution
     en: It is not known whether it passes into breast milk. Ask your doctor to weigh the benefits for you and your baby.
     ar: لا يُعرف إن كان ينتقل إلى حليب الأم. استشيري طبيبك لموازنة الفائدة لكِ ولطفلك.

@@ -3,7 +3,7 @@ nameEn: Diclofenac
 nameAr: ديكلوفيناك
 aliases: [diclofenac sodium, diclofenac potassium, diclofenac diethylamine, diclofenac diethylammonium, diclofenac epolamine, ديكلوفيناك الصوديوم, ديكلوفيناك البوتاسيوم, دايكلوفيناك]
 assessedAdministrationRoutes: [oral, topical, rectal, injection]
-sourceRef: US prescribing information for diclofenac, DailyMed set 363764a0-e0a8-3e3f-e063-6294a90ad672; US label for diclofenac potassium tablets, DailyMed set 1582c050-925a-4af8-a44f-948017946ae6 (2021-05-10); US label for diclofenac topical solution, DailyMed set d99ef8e0-1cb2-42ea-8b38-837ce8c8e672 (2014-11-12); UK, Spanish, Polish and Italian product information for Voltaren Emulgel 1.16%, excerpts; Italian package leaflet for Voltaren tablets, Swedish product information for Voltaren injection (2023), New Zealand data sheet for Voltaren injection, and UK summaries of product characteristics for Voltarol suppositories and ampoules (2023), excerpts; Voltaren contraindications as reproduced at fdlist.com; Saudi FDA register, 2021 (storage)
+sourceRef: US prescribing information for diclofenac, DailyMed set 363764a0-e0a8-3e3f-e063-6294a90ad672; US labels for diclofenac potassium and topical solution; European and New Zealand product information for Voltaren (excerpts); Health Navigator NZ and SingHealth leaflets; Saudi FDA register, 2021
 sourceVersion: '2025-06-01'
 sections:
   - type: indication
@@ -235,6 +235,14 @@ sections:
     en: A health professional injects it deep into the buttock muscle, or gives it as a drip in the hospital.
     ar: يحقنه ممارس صحي عميقًا في عضلة الألية، أو يعطيه بالتسريب الوريدي في المستشفى.
     routes: [injection]
+  - type: missedDose
+    en: If you take it regularly, take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: إذا كنت تتناوله بانتظام فتناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
+    routes: [oral]
+  - type: missedDose
+    en: It is applied when needed, so there is no fixed dose to make up. Do not apply it more often than the pack says.
+    ar: يُدهن عند الحاجة، فلا توجد جرعة ثابتة تحتاج إلى تعويض. لا تكرر دهنه أكثر مما هو مكتوب على العبوة.
+    routes: [topical]
   - type: storage
     en: Keep below 30°C.
     ar: يُحفظ في درجة حرارة أقل من 30 درجة مئوية.

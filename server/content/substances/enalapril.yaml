@@ -3,7 +3,7 @@ nameEn: Enalapril
 nameAr: إنالابريل
 aliases: [enalapril maleate, إينالابريل]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for enalapril, DailyMed set f103b9f9-e081-419d-a2d8-b86acda834dd; UK package leaflet for enalapril 5 mg tablets (excerpt)
+sourceRef: US prescribing information for enalapril, DailyMed set f103b9f9-e081-419d-a2d8-b86acda834dd; UK package leaflet for enalapril 5 mg tablets (excerpt); BMA Concise Guide to Medicine and Drugs
 sourceVersion: '2026-07-14'
 sections:
   - type: indication
@@ -81,6 +81,10 @@ sections:
     en: Rarely, medicines of this type lower white blood cells, more often with conditions such as lupus. Report fever or a sore throat promptly.
     ar: نادرًا ما تخفض أدوية هذه الفئة كريات الدم البيضاء، ويزيد ذلك مع أمراض مثل الذئبة. أبلغ طبيبك سريعًا عن الحمى أو التهاب الحلق.
     conditionCodes: [D70, M32]
+  - type: precaution
+    en: Rarely, medicines of this type cause serious liver damage. Tell your doctor about your liver condition, and report yellow skin or eyes right away.
+    ar: نادرًا ما تسبب أدوية هذه الفئة ضررًا خطيرًا في الكبد. أخبر طبيبك بحالة كبدك، وأبلغه فورًا عند اصفرار الجلد أو العينين.
+    conditionCodes: [K76.9]
   - type: interaction
     en: Check with your pharmacist before adding potassium, diuretics, lithium, painkillers such as ibuprofen, or a blood pressure medicine such as losartan.
     ar: استشر الصيدلي قبل إضافة البوتاسيوم أو مدرات البول أو الليثيوم أو مسكنات مثل إيبوبروفين أو دواء للضغط مثل لوسارتان.
@@ -93,6 +97,9 @@ sections:
   - type: food
     en: You can take it with or without food.
     ar: يمكن تناوله مع الطعام أو بدونه.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
   - type: storage
     en: Keep it at 20 to 25°C in a dry place.
     ar: يُحفظ بين 20 و25 درجة مئوية في مكان جاف.

@@ -3,7 +3,7 @@ nameEn: Enoxaparin
 nameAr: إينوكسابارين
 aliases: [enoxaparin sodium, إنوكسابارين, إنوكسابارين صوديوم]
 assessedAdministrationRoutes: [injection]
-sourceRef: US prescribing information for enoxaparin, DailyMed set 20635579-c92d-4f6c-a332-1096d51002f2
+sourceRef: US prescribing information for enoxaparin, DailyMed set 20635579-c92d-4f6c-a332-1096d51002f2; Irish product information for Ghemaxan (2022); MIMS patient leaflet
 sourceVersion: '2026-09-17'
 sections:
   - type: indication
@@ -28,13 +28,17 @@ sections:
   - type: contraindication
     en: Multi-dose vials contain benzyl alcohol, and are not for infants or anyone allergic to it.
     ar: القوارير متعددة الجرعات تحتوي على كحول البنزيل، ولا تناسب الرضع ولا من لديه حساسية منه.
+  - type: contraindication
+    en: Not for people at high risk of a major bleed from a current or recent ulcer, esophageal varices or an aneurysm. Contact your doctor before changing anything.
+    ar: لا يناسب المعرضين لنزيف شديد بسبب قرحة حالية أو حديثة، أو دوالي المريء، أو تمدد في أحد الشرايين. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K27, I85, I71, I67.1]
   - type: warning
     en: It can cause serious bleeding. Get urgent help for black stools, blood in vomit or urine, a sudden severe headache, or bleeding that will not stop.
     ar: قد يسبب نزيفًا خطيرًا. اطلب المساعدة الطبية فورًا عند ظهور براز أسود، أو دم في القيء أو البول، أو صداع شديد مفاجئ، أو نزيف لا يتوقف.
   - type: warning
-    en: Serious bleeding is more likely if you already bleed easily, as with a bleeding disorder, low platelets or a stomach ulcer. Make sure your doctor knows.
-    ar: يزداد احتمال النزيف الخطير إذا كنت معرضًا للنزف أصلًا، كما في اضطرابات النزف أو نقص الصفائح أو قرحة المعدة. تأكد من أن طبيبك على علم بذلك.
-    conditionCodes: [D68.9, D69.6, K27]
+    en: Serious bleeding is more likely if you already bleed easily, as with a bleeding disorder or low platelets. Make sure your doctor knows.
+    ar: يزداد احتمال النزيف الخطير إذا كنت تنزف بسهولة، كما في اضطرابات النزف أو نقص الصفائح الدموية. تأكد من أن طبيبك يعلم بذلك.
+    conditionCodes: [D68.9, D69.6]
   - type: warning
     en: It increases bleeding during surgery and dental work. Tell the surgeon or dentist well ahead, so they can plan your doses with your doctor.
     ar: يزيد النزف أثناء العمليات وعلاج الأسنان. أخبر الجراح أو طبيب الأسنان مبكرًا ليرتب جرعاتك مع طبيبك.
@@ -50,7 +54,7 @@ sections:
   - type: warning
     en: Bleeding is more likely with uncontrolled blood pressure, diabetic eye disease or an infection of the heart lining. Make sure your doctor knows.
     ar: يزداد احتمال النزيف مع الضغط غير المنضبط أو اعتلال الشبكية السكري أو عدوى بطانة القلب. تأكد من أن طبيبك على علم بذلك.
-    conditionCodes: [I10, H36.0, I33]
+    conditionCodes: [I10, H35, I33]
   - type: warning
     en: Clots have formed on mechanical heart valves during its use, particularly in pregnancy. Close specialist monitoring is needed.
     ar: حدثت جلطات على صمامات القلب الميكانيكية أثناء استخدامه، خاصة في الحمل. تلزم متابعة دقيقة من طبيب مختص.
@@ -95,6 +99,9 @@ sections:
   - type: administration
     en: Inject into a fold of skin on the belly, alternating left and right. Do not rub the spot afterward.
     ar: يُحقن في ثنية من جلد البطن بالتناوب بين اليمين واليسار. لا تدلك الموضع بعد الحقن.
+  - type: missedDose
+    en: If you miss an injection, tell your doctor or nurse promptly so that it can be replaced.
+    ar: إذا فاتتك حقنة فأخبر طبيبك أو الممرض سريعًا لتعويضها.
 products:
   - { tradeName: Clexane, nameAr: كليكسان, strength: '20 mg/0.2 mL', doseForm: injection, route: injection, registerNumber: '29-883-20' }
   - { tradeName: Clexane, nameAr: كليكسان, strength: '40 mg/0.4 mL', doseForm: injection, route: injection, registerNumber: '23-883-19' }

@@ -3,7 +3,7 @@ nameEn: Folic acid
 nameAr: حمض الفوليك
 aliases: [folate, vitamin B9, فوليك أسيد, حامض الفوليك, فيتامين ب9]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for folic acid, DailyMed set b9c315ff-cecb-8b75-e053-2995a90aa204; Cambridge University Hospitals NHS guidance on vitamins before and during pregnancy
+sourceRef: US prescribing information for folic acid, DailyMed set b9c315ff-cecb-8b75-e053-2995a90aa204; Cambridge University Hospitals NHS guidance on vitamins before and during pregnancy; My Medicines NZ leaflet
 sourceVersion: '2026-12-14'
 sections:
   - type: indication
@@ -32,6 +32,9 @@ sections:
   - type: labEffect
     en: It can make a blood count look normal despite B12 deficiency, so the cause of anemia should be found first.
     ar: قد يجعل تعداد الدم يبدو طبيعيًا رغم نقص فيتامين ب12، لذا ينبغي معرفة سبب فقر الدم أولًا.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
   - type: storage
     en: Keep at room temperature, around 25°C, out of the reach of children.
     ar: يُحفظ في درجة حرارة الغرفة، نحو 25 درجة مئوية، بعيدًا عن متناول الأطفال.

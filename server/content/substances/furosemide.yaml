@@ -3,7 +3,7 @@ nameEn: Furosemide
 nameAr: فوروسيميد
 aliases: [frusemide, فيوروسيميد, فروسيميد, فوروسيمايد]
 assessedAdministrationRoutes: [oral, injection]
-sourceRef: US prescribing information for furosemide, DailyMed set 2c9b4d8f-0770-482d-a9e6-9c616a440b1a; US prescribing information for furosemide injection, DailyMed set 1b9117d5-0dd9-4577-a1fd-bb0aaf7e68ec; NHS medicines guide for furosemide, nhs.uk (excerpts)
+sourceRef: US prescribing information for furosemide, DailyMed set 2c9b4d8f-0770-482d-a9e6-9c616a440b1a; US label for furosemide injection; NHS medicines guide for furosemide, nhs.uk (excerpts); UK package leaflet for furosemide
 sourceVersion: '2025-09-30'
 sections:
   - type: indication
@@ -117,6 +117,10 @@ sections:
   - type: administration
     en: It is usually taken in the morning. A dose after 4 pm can wake you at night to urinate.
     ar: يؤخذ عادةً في الصباح. وقد توقظك الجرعة ليلًا للتبول إذا تناولتها بعد الرابعة عصرًا.
+    routes: [oral]
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
     routes: [oral]
 products:
   - { tradeName: Lasix, nameAr: لازيكس, strength: '40 mg', doseForm: tablet, route: oral, registerNumber: '8-23-80' }

@@ -3,7 +3,7 @@ nameEn: Gabapentin
 nameAr: جابابنتين
 aliases: [غابابنتين, جابابينتين]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for gabapentin, DailyMed set 97935fd9-1d4a-43b6-a5d9-de994591187b
+sourceRef: US prescribing information for gabapentin, DailyMed set 97935fd9-1d4a-43b6-a5d9-de994591187b; Health Navigator NZ leaflet
 sourceVersion: '2026-11-15'
 sections:
   - type: indication
@@ -72,6 +72,9 @@ sections:
   - type: administration
     en: Swallow capsules whole with water. For epilepsy, leave no more than 12 hours between doses.
     ar: ابتلع الكبسولات كاملة مع الماء. وفي علاج الصرع لا تترك أكثر من 12 ساعة بين الجرعتين.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
   - type: storage
     en: Keep tablets and capsules at 15 to 30°C. Keep the liquid in the refrigerator, at 2 to 8°C.
     ar: تُحفظ الأقراص والكبسولات بين 15 و30 درجة مئوية. ويُحفظ الشراب في الثلاجة بين 2 و8 درجات.

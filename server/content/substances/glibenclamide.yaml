@@ -3,7 +3,7 @@ nameEn: Glibenclamide
 nameAr: جليبنكلاميد
 aliases: [glyburide, glibenclamide (glyburide), غليبنكلاميد, جليبينكلاميد]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for glyburide, DailyMed set 524eec41-37ee-419a-b7a1-d23e888ae6ab; UK summary of product characteristics for glibenclamide 2.5 mg tablets (contraindications as reproduced at pill2trip.com); US prescribing information for glimepiride, DailyMed set fc9d8495-184c-3af1-e053-6394a90a5e29 (sulfonylurea class warnings); Saudi FDA register, 2021 (storage)
+sourceRef: US prescribing information for glyburide, DailyMed set 524eec41-37ee-419a-b7a1-d23e888ae6ab; US label for glimepiride (class warnings); UK product information and Australian leaflet for glibenclamide (excerpts); My Medicines NZ leaflet; Saudi FDA register, 2021
 sourceVersion: '2026-06-12'
 sections:
   - type: indication
@@ -43,6 +43,10 @@ sections:
   - type: contraindication
     en: Must not be combined with bosentan. Ask your doctor if you take it.
     ar: لا يجوز الجمع بينه وبين بوسنتان. استشر طبيبك إذا كنت تتناوله.
+  - type: contraindication
+    en: Not for people who have had an allergic reaction to a sulfa antibiotic.
+    ar: لا يناسب من سبق أن أصيب بحساسية من أحد مضادات السلفا الحيوية.
+    allergenCodes: [sulfonamide-antibiotics]
   - type: warning
     en: It can cause severe low blood sugar, with sweating, shaking, hunger or confusion. Carry something sugary; fainting or a seizure needs emergency help.
     ar: قد يسبب هبوطًا شديدًا في السكر، من علاماته التعرق والرجفة والجوع والتشوش. احمل معك شيئًا محلى، والإغماء أو التشنج يستدعي الإسعاف فورًا.
@@ -69,7 +73,7 @@ sections:
   - type: warning
     en: It is related to sulfa medicines, so an allergy to one may carry over. Ask your doctor before taking it.
     ar: هو من مشتقات السلفا، فقد تمتد إليه الحساسية من أحدها. استشر طبيبك قبل تناوله.
-    allergenCodes: [sulfonamide-antibiotics, thiazide-diuretics]
+    allergenCodes: [thiazide-diuretics]
   - type: warning
     en: Liver disease makes low blood sugar more likely, and it is not used if liver function is impaired. Ask your doctor.
     ar: مرض الكبد يزيد احتمال هبوط السكر، ولا يُستخدم الدواء عند قصور وظائفه. استشر طبيبك.
@@ -98,6 +102,9 @@ sections:
   - type: food
     en: Take with breakfast or your first main meal of the day.
     ar: يؤخذ مع الفطور أو أول وجبة رئيسية في اليوم.
+  - type: missedDose
+    en: Leave out the missed dose and take the next one at the usual time. Never take two doses together.
+    ar: اترك الجرعة المنسية وتناول التالية في موعدها المعتاد. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Daonil, nameAr: داونيل, strength: '5 mg', doseForm: tablet, route: oral, registerNumber: '36-23-83' }
   - { tradeName: Glibil, nameAr: جليبيل, strength: '5 mg', doseForm: tablet, route: oral, registerNumber: '54-172-90' }

@@ -3,7 +3,7 @@ nameEn: Hydrochlorothiazide
 nameAr: هيدروكلوروثيازيد
 aliases: [hydrochlorothazide, hctz, هيدروكلوروثيازايد, هيدروكلورثيازيد]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for hydrochlorothiazide, DailyMed set 33f3b980-b339-4dbf-99bd-05588c2a298c
+sourceRef: US prescribing information for hydrochlorothiazide, DailyMed set 33f3b980-b339-4dbf-99bd-05588c2a298c; SingHealth leaflet
 sourceVersion: '2025-06-13'
 sections:
   - type: indication
@@ -78,6 +78,9 @@ sections:
     en: It can raise blood calcium and affect parathyroid tests. Tell the doctor who orders these tests that you take it.
     ar: قد يرفع الكالسيوم في الدم ويؤثر في تحاليل الغدد جارات الدرقية. أخبر الطبيب الذي يطلب هذه التحاليل بأنك تتناوله.
     conditionCodes: [E83.5]
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
   - type: storage
     en: Keep it at room temperature, 20 to 25°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 20 و25 درجة مئوية.

@@ -3,7 +3,7 @@ nameEn: Ibuprofen
 nameAr: إيبوبروفين
 aliases: [ibuprofen sodium, ibuprofen lysine, ibuprofen arginine, آيبوبروفين, إيبوبروفن]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for ibuprofen, DailyMed set 57cdd1df-a303-4265-a2d6-1d0b87105a28; US prescribing information for naproxen (NSAID class warning), DailyMed set 8bff5df5-d856-4237-b6a8-ae445b454844; US prescribing information for Caldolor, DailyMed set 1eaa7790-f1a1-4f51-b10a-cbbaf033f684
+sourceRef: US prescribing information for ibuprofen, DailyMed set 57cdd1df-a303-4265-a2d6-1d0b87105a28; US label for naproxen (NSAID class warning); US label for Caldolor; European package leaflet for ibuprofen
 sourceVersion: '2024-07-18'
 sections:
   - type: indication
@@ -20,6 +20,22 @@ sections:
     en: Not for use just before or after heart bypass surgery, when it raises the risk of heart attack and stroke. If your surgery was long ago, ask your doctor.
     ar: لا يُستخدم قبيل جراحة مجازة الشرايين التاجية أو بُعيدها، لأنه يزيد خطر النوبة القلبية والسكتة الدماغية. إن كانت جراحتك قديمة فاستشر طبيبك.
     conditionCodes: [Z95.1]
+  - type: contraindication
+    en: Not for people with an active ulcer or bleeding in the stomach or bowel. A past episode also raises the risk, so ask your doctor.
+    ar: لا يناسب من لديه قرحة نشطة أو نزيف في المعدة أو الأمعاء. والإصابة السابقة تزيد الخطر أيضًا، فاستشر طبيبك.
+    conditionCodes: [K27, K92.2]
+  - type: contraindication
+    en: Not for people with severe kidney disease, including those on dialysis.
+    ar: لا يناسب المصابين بمرض كلوي شديد، ومنهم من يخضعون لغسيل الكلى.
+    conditionCodes: [N18.4, N18.5]
+  - type: contraindication
+    en: Not for people with severe liver disease.
+    ar: لا يناسب المصابين بمرض كبدي شديد.
+    conditionCodes: [K72, K74]
+  - type: contraindication
+    en: Not for people with active bleeding, including in the brain, because it makes bleeding more likely.
+    ar: لا يناسب من لديه نزيف نشط، بما فيه نزيف الدماغ، لأنه يزيد احتمال النزيف.
+    conditionCodes: [R58]
   - type: warning
     en: It raises the risk of heart attack and stroke, more so with heart or blood vessel disease. Get urgent help for chest pain, weakness on one side or slurred speech.
     ar: يزيد خطر النوبة القلبية والسكتة الدماغية، خاصة مع أمراض القلب والأوعية الدموية. اطلب الإسعاف عند ألم الصدر أو ضعف أحد جانبي الجسم أو ثقل الكلام.
@@ -27,14 +43,13 @@ sections:
   - type: warning
     en: It can cause stomach or bowel ulcers and bleeding, and the risk is much higher if you have had either. Get urgent help for black stools or vomiting blood.
     ar: قد يسبب قرحة ونزيفًا في المعدة أو الأمعاء، والخطر أكبر بكثير لمن سبقت إصابته بأحدهما. اطلب المساعدة فورًا عند اسوداد البراز أو تقيؤ الدم.
-    conditionCodes: [K27, K92.2]
   - type: warning
     en: It can harm the kidneys, especially with kidney disease or dehydration, and is usually avoided in advanced kidney disease. Ask your doctor about kidney tests.
     ar: قد يضر الكلى، خاصة مع أمراض الكلى أو الجفاف، ويُتجنب عادةً في مراحل المرض المتقدمة. اسأل طبيبك عن فحص وظائف الكلى.
     conditionCodes: [N18, N17, E86]
   - type: warning
-    en: It makes the body hold fluid and can worsen heart failure. Tell your doctor about swelling, sudden weight gain or breathlessness.
-    ar: يحبس السوائل في الجسم وقد يزيد قصور القلب سوءًا. أخبر طبيبك عند حدوث تورم أو زيادة مفاجئة في الوزن أو ضيق في التنفس.
+    en: It makes the body hold fluid and can worsen heart failure, and it is not for severe heart failure. Ask your doctor before taking it.
+    ar: يسبب احتباس السوائل وقد يزيد قصور القلب سوءًا، ولا يناسب حالاته الشديدة. اسأل طبيبك قبل تناوله.
     conditionCodes: [I50]
   - type: warning
     en: It can raise blood pressure and weaken blood pressure medicines. Check your blood pressure while you use it.
@@ -55,7 +70,7 @@ sections:
   - type: warning
     en: It can make bleeding more likely, so a bleeding problem needs closer monitoring. Tell your doctor about unusual bruising or bleeding.
     ar: قد يزيد احتمال النزيف، لذا تحتاج مشكلات النزف إلى متابعة أدق. أخبر طبيبك عن أي كدمات أو نزيف غير معتاد.
-    conditionCodes: [D68.9, D69.6, R58]
+    conditionCodes: [D68.9, D69.6]
   - type: warning
     en: Rarely, it causes a life-threatening skin or allergic reaction. Get urgent help for blisters, a rash with fever, or swelling of the face or throat.
     ar: يسبب في حالات نادرة تفاعلًا جلديًا أو تحسسيًا يهدد الحياة. اطلب المساعدة فورًا عند ظهور فقاعات جلدية أو طفح مع حمى أو تورم الوجه أو الحلق.
@@ -86,6 +101,10 @@ sections:
     en: It can delay ovulation for as long as it is used. Tell your doctor if you are trying to become pregnant.
     ar: قد يؤخر الإباضة طوال مدة استخدامه. أخبري طبيبك إن كنتِ تحاولين الحمل.
     riskFactorTags: [planning-pregnancy]
+  - type: precaution
+    en: Porphyria calls for extra care with this medicine. Ask your doctor before taking it.
+    ar: تستدعي البورفيريا حذرًا إضافيًا مع هذا الدواء. اسأل طبيبك قبل تناوله.
+    conditionCodes: [E80.2]
   - type: interaction
     en: Bleeding is more likely with blood thinners, aspirin, steroids and some antidepressants. It also interacts with blood pressure medicines, diuretics, lithium and methotrexate.
     ar: يزداد خطر النزيف مع مميعات الدم والأسبرين والكورتيزون وبعض مضادات الاكتئاب. ويتداخل أيضًا مع أدوية الضغط ومدرات البول والليثيوم والميثوتريكسات.
@@ -109,6 +128,9 @@ sections:
   - type: administration
     en: It is meant to be used at the lowest dose that helps, for the shortest time. Ask a pharmacist before adding another painkiller or a cold remedy.
     ar: يُستخدم بأقل جرعة مفيدة ولأقصر مدة. استشر الصيدلي قبل إضافة مسكّن آخر أو دواء للزكام.
+  - type: missedDose
+    en: Never take a double dose to make up for a missed one.
+    ar: لا تتناول جرعة مضاعفة لتعويض جرعة منسية.
 products:
   - { tradeName: Brufen, nameAr: بروفين, strength: '400 mg', doseForm: tablet, route: oral, registerNumber: '15-138-81' }
   - { tradeName: Brufen, nameAr: بروفين, strength: '600 mg', doseForm: tablet, route: oral, registerNumber: '16-138-87' }

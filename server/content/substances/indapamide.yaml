@@ -3,7 +3,7 @@ nameEn: Indapamide
 nameAr: إنداباميد
 aliases: [indapamide hemihydrate, إندابامايد]
 assessedAdministrationRoutes: [oral]
-sourceRef: UK summaries of product characteristics for Natrilix and Natrilix SR (2021), excerpts at rxreasoner.com; US prescribing information for indapamide, DailyMed set 0687ed93-4761-4f9c-887d-95309c03f60e; US prescribing information for indapamide, Precautions and Adverse Reactions, excerpts at medlibrary.org and medthority.com; Hong Kong prescribing information for Natrilix SR, excerpt at MIMS; medicart.health monograph (breastfeeding), excerpt
+sourceRef: US prescribing information for indapamide, DailyMed set 0687ed93-4761-4f9c-887d-95309c03f60e; UK and Hong Kong product information for Natrilix (excerpts); medicart.health monograph; My Medicines NZ leaflet; Saudi FDA register, 2021
 sourceVersion: '2021'
 sections:
   - type: indication
@@ -90,6 +90,12 @@ sections:
   - type: administration
     en: Take it in the morning. Swallow slow-release tablets whole with water.
     ar: تناوله في الصباح، وابتلع الأقراص ممتدة المفعول كاملة مع الماء.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
+  - type: storage
+    en: Keep it below 30°C.
+    ar: يُحفظ في درجة حرارة أقل من 30 درجة مئوية.
 products:
   - { tradeName: Natrilix SR, nameAr: ناتريليكس إس آر, strength: '1.5 mg', doseForm: tablet, route: oral, registerNumber: '9-17-99' }
   - { tradeName: Normalix SR, nameAr: نورمالكس إس آر, strength: '1.5 mg', doseForm: tablet, route: oral, registerNumber: '185-334-15' }

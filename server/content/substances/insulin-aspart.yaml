@@ -3,7 +3,7 @@ nameEn: Insulin aspart
 nameAr: إنسولين أسبارت
 aliases: [aspart, insulin aspart protamine, biphasic insulin aspart, أسبارت]
 assessedAdministrationRoutes: [injection]
-sourceRef: US prescribing information for insulin aspart, DailyMed set 3a1e73a2-3009-40d0-876c-b4cb2be56fc5; US prescribing information for NovoLog Mix 70/30, DailyMed set 1861fcee-7673-4afe-a206-08fa05c0add2; US prescribing information for Fiasp, DailyMed set 834e7efc-393f-4c55-9125-628562a8a5cf
+sourceRef: US prescribing information for insulin aspart, DailyMed set 3a1e73a2-3009-40d0-876c-b4cb2be56fc5; US label for NovoLog Mix 70/30; US label for Fiasp
 sourceVersion: '2023-02-28'
 sections:
   - type: indication

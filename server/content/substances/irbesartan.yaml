@@ -3,7 +3,7 @@ nameEn: Irbesartan
 nameAr: إربيسارتان
 aliases: [إيربيسارتان, إربسارتان]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for irbesartan, DailyMed set 7885b2a8-be4e-48ab-8113-4e6ab791eb98; US prescribing information for losartan (angioedema), DailyMed set 9949448f-c3b9-44ee-94ed-c1aca8c90f39
+sourceRef: US prescribing information for irbesartan, DailyMed set 7885b2a8-be4e-48ab-8113-4e6ab791eb98; US prescribing information for losartan (angioedema), DailyMed set 9949448f-c3b9-44ee-94ed-c1aca8c90f39; EU package leaflet for Karvea
 sourceVersion: '2026-08-24'
 sections:
   - type: indication
@@ -71,6 +71,9 @@ sections:
   - type: food
     en: You can take it with or without food.
     ar: يمكن تناوله مع الطعام أو بدونه.
+  - type: missedDose
+    en: Leave out the missed dose and take the next one at the usual time. Never take two doses together.
+    ar: اترك الجرعة المنسية وتناول التالية في موعدها المعتاد. لا تتناول جرعتين معًا.
   - type: storage
     en: Keep it at room temperature, 20 to 25°C.
     ar: يُحفظ في درجة حرارة الغرفة، بين 20 و25 درجة مئوية.

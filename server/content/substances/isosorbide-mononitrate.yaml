@@ -3,7 +3,7 @@ nameEn: Isosorbide mononitrate
 nameAr: أحادي نترات الإيزوسوربيد
 aliases: [isosorbide-5-mononitrate, ismn, إيزوسوربيد مونونيترات, أيزوسوربيد أحادي النترات]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for isosorbide mononitrate, DailyMed set 86be0e85-5337-bee4-e053-2a91aa0a8158; UK summary of product characteristics for isosorbide mononitrate tablets (2019), New Zealand data sheet for Ismo (2018) and Irish summary for Isomonit (2016), excerpts at rxreasoner.com; UK summary for isosorbide mononitrate 10 mg (2020), excerpt at medthority.com; Imdur patient leaflet, excerpt at zeepedia.com; Medscape monograph (doses) and drugs-catalogue.com leaflet (side effects), excerpts
+sourceRef: US prescribing information for isosorbide mononitrate, DailyMed set 86be0e85-5337-bee4-e053-2a91aa0a8158; UK, Irish and New Zealand product information and Imdur leaflet (excerpts); Medscape monograph; drugs-catalogue.com leaflet
 sourceVersion: '2026-11-10'
 sections:
   - type: indication
@@ -87,6 +87,12 @@ sections:
   - type: administration
     en: Swallow it with water without crushing or chewing. Twice-daily doses are taken about 7 to 8 hours apart, leaving a long gap so it keeps working.
     ar: ابتلعه مع الماء دون سحق أو مضغ. وإن وُصف مرتين يوميًا فبين الجرعتين نحو 7 إلى 8 ساعات، لتبقى فترة طويلة بلا دواء تحافظ على فعاليته.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless it is already late in the day. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا تذكرتها في آخر اليوم. لا تتناول جرعتين معًا.
+  - type: storage
+    en: Keep it at room temperature in its tightly closed pack, away from heat and light.
+    ar: يُحفظ في درجة حرارة الغرفة في عبوته محكمة الإغلاق بعيدًا عن الحرارة والضوء.
 products:
   - { tradeName: Imdur, nameAr: إمدور, strength: '60 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Monomak, nameAr: مونوماك, strength: '20 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }

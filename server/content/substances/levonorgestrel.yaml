@@ -3,7 +3,7 @@ nameEn: Levonorgestrel
 nameAr: ليفونورجيستريل
 aliases: [ليفونورجستريل, ليفونورغيستريل]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for levonorgestrel, DailyMed set 62aace29-36a3-4a2a-aae0-61f7480095c1; UK Summary of Product Characteristics for Levonelle 1500 (2021), excerpts; Saudi FDA leaflet and New Zealand data sheet (2017) for Microlut, and Medscape UK monograph for levonorgestrel 30 microgram tablets, excerpts
+sourceRef: US prescribing information for levonorgestrel, DailyMed set 62aace29-36a3-4a2a-aae0-61f7480095c1; UK product information for Levonelle 1500 (2021), excerpts; Saudi FDA leaflet and New Zealand data sheet (2017) for Microlut, and Medscape UK monograph for levonorgestrel 30 microgram tablets, excerpts
 sourceVersion: '2013-06-30'
 sections:
   - type: indication

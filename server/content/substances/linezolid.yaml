@@ -3,6 +3,7 @@ nameEn: Linezolid
 nameAr: لينيزوليد
 aliases: [لينزوليد]
 assessedAdministrationRoutes: [oral, injection]
+washoutDays: 14
 sourceRef: US prescribing information for linezolid, DailyMed set 6e70e63b-bfd5-478d-a8ee-8ba22c9efabd
 sourceVersion: '2026-11-03'
 sections:

@@ -54,7 +54,6 @@ sections:
   - type: precaution
     en: In severe heart failure, it can reduce kidney function. Your doctor may check your blood tests more often.
     ar: قد يضعف وظائف الكلى في حالات قصور القلب الشديد، لذا قد يطلب طبيبك تحاليل دم أكثر.
-    conditionCodes: [I50]
   - type: precaution
     en: Liver disease can raise the level of this medicine in your blood. Your doctor may choose a lower dose and check you more often.
     ar: قد ترفع أمراض الكبد مستوى هذا الدواء في الدم، لذا قد يختار طبيبك جرعة أقل ويتابعك عن قرب.

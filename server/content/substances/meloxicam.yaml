@@ -3,7 +3,7 @@ nameEn: Meloxicam
 nameAr: ميلوكسيكام
 aliases: [ملوكسيكام]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for meloxicam, DailyMed set 676e73fb-51d2-449a-8749-1a7bcc257b11; US prescribing information for naproxen (NSAID class warning), DailyMed set 8bff5df5-d856-4237-b6a8-ae445b454844
+sourceRef: US prescribing information for meloxicam, DailyMed set 676e73fb-51d2-449a-8749-1a7bcc257b11; US label for naproxen (NSAID class warning); Philippine product information for Mobic; SingHealth leaflet on NSAIDs
 sourceVersion: '2024-12-05'
 sections:
   - type: indication
@@ -20,6 +20,22 @@ sections:
     en: Not for use just before or after heart bypass surgery, when it raises the risk of heart attack and stroke. If your surgery was long ago, ask your doctor.
     ar: لا يُستخدم قبيل جراحة مجازة الشرايين التاجية أو بُعيدها، لأنه يزيد خطر النوبة القلبية والسكتة الدماغية. إن كانت جراحتك قديمة فاستشر طبيبك.
     conditionCodes: [Z95.1]
+  - type: contraindication
+    en: Not for people with an active ulcer or bleeding in the stomach or bowel. A past episode also raises the risk, so ask your doctor.
+    ar: لا يناسب من لديه قرحة نشطة أو نزيف في المعدة أو الأمعاء. والإصابة السابقة تزيد الخطر أيضًا، فاستشر طبيبك.
+    conditionCodes: [K27, K92.2]
+  - type: contraindication
+    en: Not for people with severe kidney disease, including those on dialysis.
+    ar: لا يناسب المصابين بمرض كلوي شديد، ومنهم من يخضعون لغسيل الكلى.
+    conditionCodes: [N18.4, N18.5]
+  - type: contraindication
+    en: Not for people with severe liver disease.
+    ar: لا يناسب المصابين بمرض كبدي شديد.
+    conditionCodes: [K72, K74]
+  - type: contraindication
+    en: Not for people who are bleeding or who have a bleeding disorder, because it makes bleeding more likely.
+    ar: لا يناسب من لديه نزيف حالي أو اضطراب نزفي، لأنه يزيد احتمال النزيف.
+    conditionCodes: [D68.9, R58]
   - type: warning
     en: It raises the risk of heart attack and stroke, more so with heart or blood vessel disease. Get urgent help for chest pain, weakness on one side or slurred speech.
     ar: يزيد خطر النوبة القلبية والسكتة الدماغية، خاصة مع أمراض القلب والأوعية الدموية. اطلب الإسعاف عند ألم الصدر أو ضعف أحد جانبي الجسم أو ثقل الكلام.
@@ -27,14 +43,13 @@ sections:
   - type: warning
     en: It can cause stomach or bowel ulcers and bleeding, and the risk is much higher if you have had either. Get urgent help for black stools or vomiting blood.
     ar: قد يسبب قرحة ونزيفًا في المعدة أو الأمعاء، والخطر أكبر بكثير لمن سبقت إصابته بأحدهما. اطلب المساعدة فورًا عند اسوداد البراز أو تقيؤ الدم.
-    conditionCodes: [K27, K92.2]
   - type: warning
     en: It can harm the kidneys, especially with kidney disease or dehydration, and is usually avoided in advanced kidney disease. Ask your doctor about kidney tests.
     ar: قد يضر الكلى، خاصة مع أمراض الكلى أو الجفاف، ويُتجنب عادةً في مراحل المرض المتقدمة. اسأل طبيبك عن فحص وظائف الكلى.
     conditionCodes: [N18, N17, E86]
   - type: warning
-    en: It makes the body hold fluid and can worsen heart failure. Tell your doctor about swelling, sudden weight gain or breathlessness.
-    ar: يحبس السوائل في الجسم وقد يزيد قصور القلب سوءًا. أخبر طبيبك عند حدوث تورم أو زيادة مفاجئة في الوزن أو ضيق في التنفس.
+    en: It makes the body hold fluid and can worsen heart failure, and it is not for severe heart failure. Ask your doctor before taking it.
+    ar: يسبب احتباس السوائل وقد يزيد قصور القلب سوءًا، ولا يناسب حالاته الشديدة. اسأل طبيبك قبل تناوله.
     conditionCodes: [I50]
   - type: warning
     en: It can raise blood pressure and weaken blood pressure medicines. Check your blood pressure while you use it.
@@ -55,7 +70,7 @@ sections:
   - type: warning
     en: It can make bleeding more likely, so a bleeding problem needs closer monitoring. Tell your doctor about unusual bruising or bleeding.
     ar: قد يزيد احتمال النزيف، لذا تحتاج مشكلات النزف إلى متابعة أدق. أخبر طبيبك عن أي كدمات أو نزيف غير معتاد.
-    conditionCodes: [D68.9, D69.6, R58]
+    conditionCodes: [D69.6]
   - type: warning
     en: Rarely, it causes a life-threatening skin or allergic reaction. Get urgent help for blisters, a rash with fever, or swelling of the face or throat.
     ar: يسبب في حالات نادرة تفاعلًا جلديًا أو تحسسيًا يهدد الحياة. اطلب المساعدة فورًا عند ظهور فقاعات جلدية أو طفح مع حمى أو تورم الوجه أو الحلق.
@@ -106,6 +121,9 @@ sections:
   - type: administration
     en: It is meant to be used at the lowest dose that helps, for the shortest time. Ask a pharmacist before adding another painkiller or a cold remedy.
     ar: يُستخدم بأقل جرعة مفيدة ولأقصر مدة. استشر الصيدلي قبل إضافة مسكّن آخر أو دواء للزكام.
+  - type: missedDose
+    en: If you take it regularly, take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: إذا كنت تتناوله بانتظام فتناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
 products:
   - { tradeName: Mobic, nameAr: موبيك, strength: '7.5 mg', doseForm: tablet, route: oral, registerNumber: '71-68-97' }
   - { tradeName: Mobic, nameAr: موبيك, strength: '15 mg', doseForm: tablet, route: oral, registerNumber: '72-68-97' }

@@ -4,7 +4,7 @@ nameAr: ميثوتريكسات
 aliases: [methotrexate sodium, methotrexate disodium, MTX, ميثوتركسات, ميثوتريكسيت]
 assessedAdministrationRoutes: [oral, injection]
 isUsuallyWeekly: true
-sourceRef: US prescribing information for methotrexate, DailyMed set 70c09984-2b36-424f-8b27-3fd0cd4e833d; US prescribing information for methotrexate injection, DailyMed set b585f621-f6c9-4735-ab61-bd1b401f3df0; US prescribing information for Rasuvo, DailyMed set d0075461-0e7e-4967-9c9b-d6440e912c0e; US prescribing information for Xatmep, DailyMed set aec9984e-34c5-481b-b6bf-9bb5caf1daf8
+sourceRef: US prescribing information for methotrexate, DailyMed set 70c09984-2b36-424f-8b27-3fd0cd4e833d; US label for methotrexate injection; US label for Rasuvo; US label for Xatmep
 sourceVersion: '2026-10-15'
 sections:
   - type: indication

@@ -3,7 +3,7 @@ nameEn: Metoclopramide
 nameAr: ميتوكلوبراميد
 aliases: [metoclopramide hydrochloride, metoclopramide HCl, ميتوكلوبرامايد]
 assessedAdministrationRoutes: [oral, injection]
-sourceRef: US prescribing information for metoclopramide, DailyMed set de55c133-eb08-4a35-91a2-5dc093027397; US prescribing information for metoclopramide injection, DailyMed set 373ba08b-33ad-49fc-28a7-928e89a65314
+sourceRef: US prescribing information for metoclopramide, DailyMed set de55c133-eb08-4a35-91a2-5dc093027397; US prescribing information for metoclopramide injection, DailyMed set 373ba08b-33ad-49fc-28a7-928e89a65314; Health Navigator NZ leaflet
 sourceVersion: '2026-02-09'
 sections:
   - type: indication
@@ -115,6 +115,10 @@ sections:
     en: A health professional gives it into a muscle or slowly into a vein.
     ar: يعطيه ممارس صحي في العضل أو ببطء في الوريد.
     routes: [injection]
+  - type: missedDose
+    en: If you take it regularly, take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: إذا كنت تتناوله بانتظام فتناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
+    routes: [oral]
 products:
   - { tradeName: Primperan, nameAr: بريمبيران, strength: '10 mg', doseForm: tablet, route: oral, registerNumber: '1-90-82' }
   - { tradeName: Primperan, nameAr: بريمبيران, strength: '5 mg/mL', doseForm: injection, route: injection, registerNumber: '4-90-82' }

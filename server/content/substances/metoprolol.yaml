@@ -3,7 +3,7 @@ nameEn: Metoprolol
 nameAr: ميتوبرولول
 aliases: [metoprolol tartrate, metoprolol tartarate, metoprolol succinate, ميتوبرلول]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for metoprolol, DailyMed set b5f4fed2-369c-4808-a682-8a5b8cfdbb4f; US prescribing information for Toprol-XL, DailyMed set 4a5762c6-d7a2-4e4c-10b7-8832b36fa5f4; US prescribing information for metoprolol succinate, excerpts at medlibrary.org and drugcentral.org
+sourceRef: US prescribing information for metoprolol, DailyMed set b5f4fed2-369c-4808-a682-8a5b8cfdbb4f; US label for Toprol-XL; US label for metoprolol succinate, excerpts at medlibrary.org and drugcentral.org
 sourceVersion: '2026-01-26'
 sections:
   - type: indication

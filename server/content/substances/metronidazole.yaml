@@ -3,7 +3,7 @@ nameEn: Metronidazole
 nameAr: ميترونيدازول
 aliases: [metronidazole benzoate, مترونيدازول]
 assessedAdministrationRoutes: [oral, injection, topical]
-sourceRef: US prescribing information for metronidazole, DailyMed set a2883ca1-5a9a-4259-9d80-46ab67274384; US prescribing information for Flagyl tablets, DailyMed set b39cc0e4-57ad-4d70-a105-44ebccf201f8; US prescribing information for metronidazole injection, DailyMed set 902ab25b-d493-495a-884e-96b080e9f72d; US prescribing information for MetroGel, DailyMed set a9f73057-77c9-445a-8d82-aebe8bec1ced
+sourceRef: US prescribing information for metronidazole, DailyMed set a2883ca1-5a9a-4259-9d80-46ab67274384; US label for Flagyl tablets; US label for metronidazole injection; US label for MetroGel
 sourceVersion: '2026-05-22'
 sections:
   - type: indication

@@ -3,7 +3,7 @@ nameEn: Morphine
 nameAr: مورفين
 aliases: [morphine sulfate, morphine sulphate, morphine hydrochloride, كبريتات المورفين]
 assessedAdministrationRoutes: [oral, injection]
-sourceRef: US prescribing information for morphine, DailyMed set 3c847554-3b4b-4d24-a145-2ef7e9b83699; US label for morphine extended-release tablets, DailyMed set c354b3bf-86c0-4bb8-8b1f-be2164942698 (2026-08-19); US prescribing information for morphine injection, DailyMed set 582f42e5-444e-4246-af8c-e7e28097c69a
+sourceRef: US prescribing information for morphine, DailyMed set 3c847554-3b4b-4d24-a145-2ef7e9b83699; US label for morphine extended-release tablets (2026-08-19); US label for morphine injection
 sourceVersion: '2026-02-03'
 sections:
   - type: indication

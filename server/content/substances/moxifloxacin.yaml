@@ -3,7 +3,7 @@ nameEn: Moxifloxacin
 nameAr: موكسيفلوكساسين
 aliases: [moxifloxacin hydrochloride, موكسيفلوكساسن]
 assessedAdministrationRoutes: [oral, injection, ophthalmic]
-sourceRef: US prescribing information for moxifloxacin, DailyMed set 656f582c-ecba-4ec8-9420-9562114d889b; US prescribing information for moxifloxacin injection, DailyMed set 6067b2ee-2171-49bb-aa07-1d401ebf4f2e; US prescribing information for Vigamox, DailyMed set 0e6ab6ba-5eeb-4faf-ba80-4bf21a74228a
+sourceRef: US prescribing information for moxifloxacin, DailyMed set 656f582c-ecba-4ec8-9420-9562114d889b; US label for moxifloxacin injection; US label for Vigamox
 sourceVersion: '2026-08-17'
 sections:
   - type: indication

@@ -3,7 +3,7 @@ nameEn: Naproxen
 nameAr: نابروكسين
 aliases: [naproxen sodium, نابروكسين الصوديوم, نابروكسن]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for naproxen, DailyMed set 8bff5df5-d856-4237-b6a8-ae445b454844; US prescribing information for naproxen tablets, DailyMed set 1fdb4cbd-e9e8-47bb-b3d8-1f1ec8f411c8; SingHealth patient leaflet on oral NSAIDs, singhealth.com.sg
+sourceRef: US prescribing information for naproxen, DailyMed set 8bff5df5-d856-4237-b6a8-ae445b454844; US label for naproxen tablets; SingHealth patient leaflet on oral NSAIDs, singhealth.com.sg; Pharmamedix naproxen monograph (Italy); HealthHub Singapore leaflet
 sourceVersion: '2025-09-22'
 sections:
   - type: indication
@@ -20,6 +20,18 @@ sections:
     en: Not for use just before or after heart bypass surgery, when it raises the risk of heart attack and stroke. If your surgery was long ago, ask your doctor.
     ar: لا يُستخدم قبيل جراحة مجازة الشرايين التاجية أو بُعيدها، لأنه يزيد خطر النوبة القلبية والسكتة الدماغية. إن كانت جراحتك قديمة فاستشر طبيبك.
     conditionCodes: [Z95.1]
+  - type: contraindication
+    en: Not for people with an active ulcer or bleeding in the stomach or bowel. A past episode also raises the risk, so ask your doctor.
+    ar: لا يناسب من لديه قرحة نشطة أو نزيف في المعدة أو الأمعاء. والإصابة السابقة تزيد الخطر أيضًا، فاستشر طبيبك.
+    conditionCodes: [K27, K92.2]
+  - type: contraindication
+    en: Not for people with severe kidney disease, including those on dialysis.
+    ar: لا يناسب المصابين بمرض كلوي شديد، ومنهم من يخضعون لغسيل الكلى.
+    conditionCodes: [N18.4, N18.5]
+  - type: contraindication
+    en: Not for people with severe liver disease.
+    ar: لا يناسب المصابين بمرض كبدي شديد.
+    conditionCodes: [K72, K74]
   - type: warning
     en: It raises the risk of heart attack and stroke, more so with heart or blood vessel disease. Get urgent help for chest pain, weakness on one side or slurred speech.
     ar: يزيد خطر النوبة القلبية والسكتة الدماغية، خاصة مع أمراض القلب والأوعية الدموية. اطلب الإسعاف عند ألم الصدر أو ضعف أحد جانبي الجسم أو ثقل الكلام.
@@ -27,14 +39,13 @@ sections:
   - type: warning
     en: It can cause stomach or bowel ulcers and bleeding, and the risk is much higher if you have had either. Get urgent help for black stools or vomiting blood.
     ar: قد يسبب قرحة ونزيفًا في المعدة أو الأمعاء، والخطر أكبر بكثير لمن سبقت إصابته بأحدهما. اطلب المساعدة فورًا عند اسوداد البراز أو تقيؤ الدم.
-    conditionCodes: [K27, K92.2]
   - type: warning
     en: It can harm the kidneys, especially with kidney disease or dehydration, and is usually avoided in advanced kidney disease. Ask your doctor about kidney tests.
     ar: قد يضر الكلى، خاصة مع أمراض الكلى أو الجفاف، ويُتجنب عادةً في مراحل المرض المتقدمة. اسأل طبيبك عن فحص وظائف الكلى.
     conditionCodes: [N18, N17, E86]
   - type: warning
-    en: It makes the body hold fluid and can worsen heart failure. Tell your doctor about swelling, sudden weight gain or breathlessness.
-    ar: يحبس السوائل في الجسم وقد يزيد قصور القلب سوءًا. أخبر طبيبك عند حدوث تورم أو زيادة مفاجئة في الوزن أو ضيق في التنفس.
+    en: It makes the body hold fluid and can worsen heart failure, and it is not for severe heart failure. Ask your doctor before taking it.
+    ar: يسبب احتباس السوائل وقد يزيد قصور القلب سوءًا، ولا يناسب حالاته الشديدة. اسأل طبيبك قبل تناوله.
     conditionCodes: [I50]
   - type: warning
     en: It can raise blood pressure and weaken blood pressure medicines. Check your blood pressure while you use it.
@@ -109,6 +120,9 @@ sections:
   - type: administration
     en: Swallow enteric-coated tablets whole, without breaking or chewing them.
     ar: ابتلع الأقراص ذات الغلاف المعوي كاملة من دون كسر أو مضغ.
+  - type: missedDose
+    en: If you take it regularly, take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: إذا كنت تتناوله بانتظام فتناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
   - type: food
     en: Taking it with a meal is easier on the stomach.
     ar: تناوله مع الطعام أخف على المعدة.

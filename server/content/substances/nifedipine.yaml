@@ -3,7 +3,7 @@ nameEn: Nifedipine
 nameAr: نيفيديبين
 aliases: [نيفيدبين, نفيديبين]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for nifedipine, DailyMed set 5014847e-389d-48c1-8350-b9b24ca8d2a4; US prescribing information for Procardia XL, DailyMed set 8ebcb33c-f43b-4b36-9f94-9774b2a59e06; US prescribing information for Adalat CC, DailyMed set 9d11d875-48e6-4e93-c031-d6b971fd7da0; UK summaries of product characteristics for Adalat LA (2020), Adalat Retard and Adipine MR, excerpts
+sourceRef: US prescribing information for nifedipine, DailyMed set 5014847e-389d-48c1-8350-b9b24ca8d2a4; US label for Procardia XL; US label for Adalat CC; UK product information for Adalat LA (2020), Adalat Retard and Adipine MR, excerpts; MIMS patient leaflet
 sourceVersion: '2025-12-17'
 sections:
   - type: indication
@@ -81,6 +81,9 @@ sections:
   - type: administration
     en: Swallow tablets and capsules whole.
     ar: ابتلع الأقراص والكبسولات كاملة.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
   - type: storage
     en: Keep it at 20 to 25°C, away from light and moisture.
     ar: يُحفظ بين 20 و25 درجة مئوية بعيدًا عن الضوء والرطوبة.

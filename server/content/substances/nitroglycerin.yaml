@@ -3,7 +3,7 @@ nameEn: Nitroglycerin
 nameAr: نيتروجليسرين
 aliases: [glyceryl trinitrate, nitroglycerine, gtn, نيتروغليسرين, نتروجلسرين, ثلاثي نترات الجليسريل]
 assessedAdministrationRoutes: [sublingual, transdermal]
-sourceRef: US prescribing information for nitroglycerin, DailyMed set 041f127e-5166-4484-bc1a-0a373d1187ae; US prescribing information for Nitrolingual, DailyMed set d19b5f51-ca85-48d6-9ccd-8ae26249cdc3; US prescribing information for Nitro-Dur, DailyMed set 5de5366c-0719-4a4c-9483-cd99b218ee78; Cyprus summary of product characteristics for Nitroderm TTS (2019), excerpts at rxreasoner.com
+sourceRef: US prescribing information for nitroglycerin, DailyMed set 041f127e-5166-4484-bc1a-0a373d1187ae; US label for Nitrolingual; US label for Nitro-Dur; Cyprus product information for Nitroderm TTS (2019), excerpts at rxreasoner.com
 sourceVersion: '2024-10-15'
 sections:
   - type: indication

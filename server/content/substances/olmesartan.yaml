@@ -3,7 +3,7 @@ nameEn: Olmesartan
 nameAr: أولميسارتان
 aliases: [olmesartan medoxomil, أولميسارتان ميدوكسوميل, أولمسارتان]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for olmesartan, DailyMed set dc3f1fd4-5578-4c5d-be7b-12e3f8f3e7df; US prescribing information for losartan (angioedema), DailyMed set 9949448f-c3b9-44ee-94ed-c1aca8c90f39
+sourceRef: US prescribing information for olmesartan, DailyMed set dc3f1fd4-5578-4c5d-be7b-12e3f8f3e7df; US prescribing information for losartan (angioedema), DailyMed set 9949448f-c3b9-44ee-94ed-c1aca8c90f39; UK and Swiss product information for Olmetec
 sourceVersion: '2025-09-23'
 sections:
   - type: indication
@@ -22,6 +22,10 @@ sections:
     en: It can seriously harm or kill an unborn baby. If you are pregnant or think you may be, contact your doctor right away.
     ar: قد يسبب للجنين ضررًا شديدًا أو الوفاة. إذا كنتِ حاملًا أو تظنين ذلك فتواصلي مع طبيبك فورًا.
     conditionCodes: [Z33]
+  - type: contraindication
+    en: Not for people with severe liver disease or a blocked bile duct. Contact your doctor before changing anything.
+    ar: لا يناسب من لديه مرض شديد في الكبد أو انسداد في القناة الصفراوية. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K72, K74, K83.1]
   - type: warning
     en: It can seriously harm an unborn baby. If you could become pregnant or plan to, discuss your treatment options with your doctor first.
     ar: قد يضر بالجنين ضررًا شديدًا. إذا كان الحمل ممكنًا أو كنتِ تخططين له فناقشي خيارات العلاج مع طبيبك مسبقًا.
@@ -66,6 +70,10 @@ sections:
     en: It is approved from age 6, and can harm the developing kidneys of babies under 1 year. The child's doctor sets the dose by weight.
     ar: يُعتمد استخدامه من عمر 6 سنوات، وقد يضر بنمو الكلى لدى الرضّع دون السنة. يحدد طبيب الطفل الجرعة حسب الوزن.
     riskFactorTags: [age-under-12]
+  - type: precaution
+    en: Liver disease can raise its level in your blood. Ask your doctor whether the dose suits you.
+    ar: قد يرفع مرض الكبد مستواه في الدم. اسأل طبيبك إن كانت الجرعة تناسبك.
+    conditionCodes: [K76.9]
   - type: interaction
     en: Check with your pharmacist before adding potassium, spironolactone, lithium, painkillers such as ibuprofen, or an ACE inhibitor such as lisinopril.
     ar: استشر الصيدلي قبل إضافة البوتاسيوم أو سبيرونولاكتون أو الليثيوم أو مسكنات مثل إيبوبروفين أو دواء للضغط مثل ليسينوبريل.

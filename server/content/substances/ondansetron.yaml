@@ -3,7 +3,7 @@ nameEn: Ondansetron
 nameAr: أوندانسيترون
 aliases: [ondansetron hydrochloride, ondansetron HCl, ondansetron hydrochloride dihydrate, أوندانسترون]
 assessedAdministrationRoutes: [oral, injection]
-sourceRef: US prescribing information for ondansetron, DailyMed set 162f2088-9fb1-47e7-b88c-45104be7e7bb; US prescribing information for Zofran injection, DailyMed set d9a71b42-ddfc-49d5-7280-0fc0041dba41; US prescribing information for Zofran oral forms, DailyMed set c7d61d98-fe86-4340-9b86-47eb92acaa0e
+sourceRef: US prescribing information for ondansetron, DailyMed set 162f2088-9fb1-47e7-b88c-45104be7e7bb; US label for Zofran injection; US label for Zofran oral forms
 sourceVersion: '2025-06-30'
 sections:
   - type: indication

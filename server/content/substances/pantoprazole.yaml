@@ -3,7 +3,7 @@ nameEn: Pantoprazole
 nameAr: بانتوبرازول
 aliases: [pantoprazole sodium, pantoprazole sodium sesquihydrate, بانتوبرازول الصوديوم سيسكويهايدرات]
 assessedAdministrationRoutes: [oral, injection]
-sourceRef: US prescribing information for pantoprazole, DailyMed set 08098cb2-c048-4640-f387-6beec4a38936; US prescribing information for Protonix I.V., DailyMed set f39b3e7d-39d2-4c8a-9974-4ab885241880
+sourceRef: US prescribing information for pantoprazole, DailyMed set 08098cb2-c048-4640-f387-6beec4a38936; US prescribing information for Protonix I.V., DailyMed set f39b3e7d-39d2-4c8a-9974-4ab885241880; Singapore product information for Controloc
 sourceVersion: '2024-07-17'
 sections:
   - type: indication
@@ -50,6 +50,10 @@ sections:
     en: Studies have not shown more birth defects, but data are incomplete. Ask your doctor about using it in pregnancy.
     ar: لم تُظهر الدراسات زيادة في تشوهات الأجنة، لكن البيانات غير مكتملة. استشيري طبيبك بشأن استخدامه في الحمل.
     conditionCodes: [Z33]
+  - type: precaution
+    en: With severe liver disease, you need regular liver tests while you take it. Tell your doctor about your liver condition.
+    ar: في أمراض الكبد الشديدة، يلزم إجراء تحاليل منتظمة للكبد أثناء تناوله. أخبر طبيبك بحالة كبدك.
+    conditionCodes: [K76.9]
   - type: interaction
     en: It can raise methotrexate levels and affect warfarin and some HIV medicines. It also lowers the absorption of medicines that need stomach acid.
     ar: قد يرفع مستوى ميثوتريكسات ويؤثر في الوارفارين وبعض أدوية فيروس نقص المناعة. ويقلل امتصاص الأدوية التي تحتاج إلى حمض المعدة.

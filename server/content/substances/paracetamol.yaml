@@ -3,7 +3,7 @@ nameEn: Paracetamol
 nameAr: باراسيتامول
 aliases: [acetaminophen, paracetamol (acetaminophen), APAP, Tylenol, بنادول, أسيتامينوفين, بارسيتامول, باراسيتمول, براسيتامول]
 assessedAdministrationRoutes: [oral, rectal, injection]
-sourceRef: US Drug Facts label for acetaminophen, DailyMed set 00eb3e4b-1507-4c9a-83a5-ef50cb312753; UK Summary of Product Characteristics for Panadol 500 mg (2025-01-09), excerpt; Panadol safety information, panadol.com; US label for acetaminophen suppositories, DailyMed set 32bbe845-7f0e-c33d-adb2-659f18fedfa9 (2022-05-02); US label for acetaminophen injection, DailyMed set c5177abd-9465-40d8-861d-3904496d82b7 (2020-10-14); My Medicines patient leaflet on paracetamol (2023), mymedicines.nz
+sourceRef: US Drug Facts label for acetaminophen, DailyMed set 00eb3e4b-1507-4c9a-83a5-ef50cb312753; US labels for acetaminophen suppositories and injection; UK product and safety information for Panadol (excerpts); My Medicines NZ leaflet
 sourceVersion: '2026-06-15'
 sections:
   - type: indication

@@ -3,7 +3,8 @@ nameEn: Phenytoin
 nameAr: فينيتوين
 aliases: [phenytoin sodium, diphenylhydantoin, فنيتوين, فينيتوين الصوديوم]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for phenytoin, DailyMed set 3580e6a8-f7c3-44a0-a1eb-2a84ae589d21; Singapore HealthHub patient leaflet on phenytoin, healthhub.sg
+washoutDays: 14
+sourceRef: US prescribing information for phenytoin, DailyMed set 3580e6a8-f7c3-44a0-a1eb-2a84ae589d21; Singapore HealthHub patient leaflet on phenytoin, healthhub.sg; US prescribing information for itraconazole (duration of interactions)
 sourceVersion: '2026-05-22'
 sections:
   - type: indication

@@ -50,7 +50,7 @@ sections:
   - type: precaution
     en: It can cause swelling at the back of the eye. Keep up eye exams and report blurred vision promptly.
     ar: قد يسبب تورمًا في مركز الشبكية. واظب على فحص العينين وأبلغ سريعًا عن تشوش الرؤية.
-    conditionCodes: [H36.0, H35]
+    conditionCodes: [H35]
   - type: precaution
     en: It can restart ovulation and lead to an unplanned pregnancy. Ask your doctor about contraception.
     ar: قد يعيد التبويض فيحدث حمل غير مخطط له. اسألي طبيبك عن وسائل منع الحمل.

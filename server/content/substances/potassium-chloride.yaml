@@ -3,7 +3,7 @@ nameEn: Potassium chloride
 nameAr: كلوريد البوتاسيوم
 aliases: [kcl, بوتاسيوم كلورايد, كلوريد بوتاسيوم]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for potassium chloride, DailyMed set 730fcad2-e080-42b7-b52d-3dabab6209de; UK (2012) and Irish (2020) summaries of product characteristics and UK leaflet for Slow-K, excerpts at medicines.org.uk, rxreasoner.com, drugquest.org and drugs.com; US prescribing information for potassium chloride, Adverse Reactions and Drug Interactions, excerpts at medlibrary.org and prescriberpoint.com
+sourceRef: US prescribing information for potassium chloride, DailyMed set 730fcad2-e080-42b7-b52d-3dabab6209de; other US potassium chloride labels, and UK and Irish product information for Slow-K (excerpts)
 sourceVersion: '2026-11-06'
 sections:
   - type: indication

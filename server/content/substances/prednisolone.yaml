@@ -3,7 +3,7 @@ nameEn: Prednisolone
 nameAr: بريدنيزولون
 aliases: [prednisolone acetate, prednisolone sodium phosphate, بريدنيسولون]
 assessedAdministrationRoutes: [oral, ophthalmic]
-sourceRef: US prescribing information for prednisolone, DailyMed set 2e965355-f7f2-4dd3-9c5c-1524c6f39c91; US prescribing information for Orapred ODT, DailyMed set 1af1b064-b9e0-4354-8e34-dca85b634bbc; US prescribing information for Pred Forte, DailyMed set 00a5aa88-e361-4ea7-8922-530c738b726e
+sourceRef: US prescribing information for prednisolone, DailyMed set 2e965355-f7f2-4dd3-9c5c-1524c6f39c91; US label for Orapred ODT; US label for Pred Forte
 sourceVersion: '2024-06-17'
 sections:
   - type: indication

@@ -3,7 +3,7 @@ nameEn: Propranolol
 nameAr: بروبرانولول
 aliases: [propranolol hydrochloride, propranolol hcl, بروبانولول]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for propranolol, DailyMed set b94dcec7-7633-4a33-9cea-48161adeaf93; Healthify New Zealand patient leaflet on propranolol, healthify.nz
+sourceRef: US prescribing information for propranolol, DailyMed set b94dcec7-7633-4a33-9cea-48161adeaf93; Healthify New Zealand patient leaflet on propranolol, healthify.nz; UK product information for Inderal (2021)
 sourceVersion: '2026-01-15'
 sections:
   - type: indication
@@ -31,6 +31,22 @@ sections:
     en: Not for people with asthma, because it can tighten the airways and set off a severe attack.
     ar: لا يناسب مرضى الربو، لأنه قد يضيّق الشعب الهوائية ويسبب نوبة شديدة.
     conditionCodes: [J45]
+  - type: contraindication
+    en: Not for people with marked low blood pressure, because it lowers the pressure further.
+    ar: لا يناسب من يعاني انخفاضًا واضحًا في ضغط الدم، لأنه يزيده انخفاضًا.
+    conditionCodes: [I95]
+  - type: contraindication
+    en: Not for people with an untreated pheochromocytoma, a tumor of the adrenal gland. Ask your specialist first.
+    ar: لا يناسب المصابين بورم القواتم (ورم في الغدة الكظرية) ما لم يُعالج. استشر طبيبك المختص أولًا.
+    conditionCodes: [D35.0]
+  - type: contraindication
+    en: Not for people with metabolic acidosis, a buildup of acid in the blood.
+    ar: لا يناسب المصابين بالحماض الأيضي، وهو تراكم الأحماض في الدم.
+    conditionCodes: [E87.2]
+  - type: contraindication
+    en: Not for people with sick sinus syndrome, as it can slow the heart dangerously. If you have a pacemaker, ask your heart doctor.
+    ar: لا يناسب المصابين بمتلازمة العقدة الجيبية المريضة، لأنه قد يبطئ القلب إلى حد خطير. إن كان لديك منظم لضربات القلب فاستشر طبيب القلب.
+    conditionCodes: [I49.5]
   - type: warning
     en: Stopping it suddenly can bring on chest pain or a heart attack. Talk to your doctor before any change, even if you feel well.
     ar: إيقافه فجأة قد يسبب ألمًا في الصدر أو نوبة قلبية. استشر طبيبك قبل أي تغيير حتى لو شعرت بتحسن.
@@ -51,10 +67,6 @@ sections:
     ar: قد يزيد قصور القلب سوءًا، ولا يناسب الحالات غير المستقرة منه. تواصل مع طبيبك سريعًا إذا زاد ضيق التنفس أو التورم.
     conditionCodes: [I50]
   - type: warning
-    en: With pheochromocytoma, an adrenal tumor, it is used only along with an alpha blocker. Ask your specialist first.
-    ar: لا يُستخدم مع ورم القواتم (ورم في الغدة الكظرية) إلا مصحوبًا بدواء من حاصرات ألفا. استشر طبيبك المختص أولًا.
-    conditionCodes: [D35.0]
-  - type: warning
     en: It can worsen poor circulation in the legs or hands. Tell your doctor if pain or coldness increases.
     ar: قد يزيد ضعف الدورة الدموية في الساقين أو اليدين. أخبر طبيبك إذا زاد الألم أو البرودة.
     conditionCodes: [I73]
@@ -62,10 +74,6 @@ sections:
     en: In Wolff-Parkinson-White syndrome, it has caused a severely slow heartbeat. Ask your heart doctor first.
     ar: سبّب بطئًا شديدًا في ضربات القلب لدى بعض المصابين بمتلازمة وولف باركنسون وايت. استشر طبيب القلب أولًا.
     conditionCodes: [I45.6]
-  - type: warning
-    en: It lowers blood pressure, which is riskier if yours is already low. Ask your doctor before taking it.
-    ar: يخفض ضغط الدم، ويزداد خطر ذلك إن كان ضغطك منخفضًا أصلًا. استشر طبيبك قبل تناوله.
-    conditionCodes: [I95]
   - type: precaution
     en: It has not been shown to be safe and effective under age 18. Ask the child's doctor whether it is suitable.
     ar: لم تثبت سلامته وفعاليته لمن هم دون 18 عامًا. اسأل طبيب الطفل إن كان مناسبًا له.

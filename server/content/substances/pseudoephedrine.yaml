@@ -3,7 +3,7 @@ nameEn: Pseudoephedrine
 nameAr: سودوإيفيدرين
 aliases: [pseudoephedrine hydrochloride, pseudoephedrine hcl, pseudoephedrine sulfate, pseudoephedrine sulphate, سودوافدرين, سودوإفدرين, بسودوإيفيدرين]
 assessedAdministrationRoutes: [oral]
-sourceRef: US Drug Facts label for pseudoephedrine, DailyMed set 00a8327b-41f0-4498-ad13-331256b539f9; UK Summaries of Product Characteristics for pseudoephedrine products, excerpts; SAHPRA letter to healthcare professionals on pseudoephedrine, PRES and RCVS; the US label is undated, so the version is the date of its openFDA copy
+sourceRef: US Drug Facts label for pseudoephedrine, DailyMed set 00a8327b-41f0-4498-ad13-331256b539f9; UK product information for pseudoephedrine products, excerpts; SAHPRA letter to healthcare professionals on pseudoephedrine, PRES and RCVS; the US label is undated, so the version is the date of its openFDA copy
 sourceVersion: '2026-07-23'
 sections:
   - type: indication

@@ -3,7 +3,7 @@ nameEn: Ramipril
 nameAr: راميبريل
 aliases: [رامبريل]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for ramipril, DailyMed set 45707435-4fc8-457e-9ff2-02d7be9b4a6e; US prescribing information for lisinopril (hypotension), DailyMed set 838c2d78-d2d8-4981-9ec9-e50ef9e1a5d8
+sourceRef: US prescribing information for ramipril, DailyMed set 45707435-4fc8-457e-9ff2-02d7be9b4a6e; US prescribing information for lisinopril (hypotension), DailyMed set 838c2d78-d2d8-4981-9ec9-e50ef9e1a5d8; UK package leaflet for ramipril
 sourceVersion: '2026-09-04'
 sections:
   - type: indication
@@ -95,6 +95,12 @@ sections:
   - type: administration
     en: Swallow it whole. If swallowing is hard, ask your pharmacist whether your product can be mixed with water or applesauce.
     ar: ابتلعه كاملًا. وإن صعب عليك البلع فاسأل الصيدلي إن كان يمكن خلط مستحضرك بالماء أو بمهروس التفاح.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
+  - type: storage
+    en: Keep it below 25°C in its original pack, out of the reach of children.
+    ar: يُحفظ في درجة حرارة أقل من 25 درجة مئوية في عبوته الأصلية بعيدًا عن متناول الأطفال.
 products:
   - { tradeName: Tritace, nameAr: تريتاس, strength: '1.25 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }
   - { tradeName: Tritace, nameAr: تريتاس, strength: '2.5 mg', doseForm: tablet, route: oral, sourceRef: 'Egyptian drug list, karem505/egyptian-drug-database (June 2026)' }

@@ -3,7 +3,7 @@ nameEn: Rivaroxaban
 nameAr: ريفاروكسابان
 aliases: [رافاروكسابين, ريفاروكسبان]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for rivaroxaban, DailyMed set 10db92f9-2300-4a80-836b-673e1ae91610
+sourceRef: US prescribing information for rivaroxaban, DailyMed set 10db92f9-2300-4a80-836b-673e1ae91610; Chilean product information for Trombex
 sourceVersion: '2026-09-10'
 sections:
   - type: indication
@@ -20,13 +20,21 @@ sections:
     en: Not for people who are bleeding now, for example in the stomach, bowel or brain, because it makes bleeding harder to control.
     ar: لا يناسب من لديه نزيف حالي، كنزيف المعدة أو الأمعاء أو الدماغ، لأنه يجعل إيقاف النزيف أصعب.
     conditionCodes: [R58, K92.2, I61]
+  - type: contraindication
+    en: Not for people at high risk of a major bleed from a current or recent ulcer, esophageal varices or an aneurysm. Contact your doctor before changing anything.
+    ar: لا يناسب المعرضين لنزيف شديد بسبب قرحة حالية أو حديثة، أو دوالي المريء، أو تمدد في أحد الشرايين. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K27, I85, I71, I67.1]
+  - type: contraindication
+    en: Not for people with severe liver disease, which adds to the risk of bleeding. Contact your doctor before changing anything.
+    ar: لا يناسب المصابين بمرض كبدي شديد، لأنه يزيد خطر النزيف. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K72, K74]
   - type: warning
     en: It can cause serious bleeding. Get urgent help for black stools, blood in vomit or urine, a sudden severe headache, or bleeding that will not stop.
     ar: قد يسبب نزيفًا خطيرًا. اطلب المساعدة الطبية فورًا عند ظهور براز أسود، أو دم في القيء أو البول، أو صداع شديد مفاجئ، أو نزيف لا يتوقف.
   - type: warning
-    en: Serious bleeding is more likely if you already bleed easily, as with a bleeding disorder, low platelets or a stomach ulcer. Make sure your doctor knows.
-    ar: يزداد احتمال النزيف الخطير إذا كنت معرضًا للنزف أصلًا، كما في اضطرابات النزف أو نقص الصفائح أو قرحة المعدة. تأكد من أن طبيبك على علم بذلك.
-    conditionCodes: [D68.9, D69.6, K27]
+    en: Serious bleeding is more likely if you already bleed easily, as with a bleeding disorder or low platelets. Make sure your doctor knows.
+    ar: يزداد احتمال النزيف الخطير إذا كنت تنزف بسهولة، كما في اضطرابات النزف أو نقص الصفائح الدموية. تأكد من أن طبيبك يعلم بذلك.
+    conditionCodes: [D68.9, D69.6]
   - type: warning
     en: It increases bleeding during surgery and dental work. Tell the surgeon or dentist well ahead, so they can plan your doses with your doctor.
     ar: يزيد النزف أثناء العمليات وعلاج الأسنان. أخبر الجراح أو طبيب الأسنان مبكرًا ليرتب جرعاتك مع طبيبك.

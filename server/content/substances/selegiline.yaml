@@ -47,6 +47,10 @@ sections:
     en: It has not been studied in children. Ask the doctor before giving it to a child.
     ar: لم يُدرس استعماله لدى الأطفال. استشر الطبيب قبل إعطائه لطفل.
     riskFactorTags: [age-under-18]
+  - type: precaution
+    en: How the body handles it in kidney or liver disease has not been studied. Make sure your doctor knows about your condition.
+    ar: لم يُدرس تعامل الجسم معه في أمراض الكلى أو الكبد. تأكد من أن طبيبك يعلم بحالتك.
+    conditionCodes: [N18, K76.9]
   - type: interaction
     en: It can react dangerously with antidepressants, opioids and decongestants such as ephedrine. Doctors wait 14 days after it before starting an antidepressant, and at least 5 weeks after fluoxetine before starting it.
     ar: قد يتفاعل تفاعلًا خطيرًا مع مضادات الاكتئاب والمسكنات الأفيونية ومزيلات الاحتقان مثل الإيفيدرين. ينتظر الطبيب 14 يومًا بعده قبل بدء مضاد اكتئاب، و5 أسابيع على الأقل بعد فلوكسيتين قبل بدئه.

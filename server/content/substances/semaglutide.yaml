@@ -4,7 +4,7 @@ nameAr: سيماجلوتايد
 aliases: [سيماغلوتايد, سيماجلوتيد]
 assessedAdministrationRoutes: [injection, oral]
 washoutDays: 35
-sourceRef: US prescribing information for semaglutide, DailyMed set adec4fd2-6858-4c99-91d4-531f5f2a2d79; US prescribing information for Rybelsus, DailyMed set 27f15fac-7d98-4114-a2ec-92494a91da98; US prescribing information for Wegovy, DailyMed set ee06186f-2aa3-4990-a760-757579d8f77b
+sourceRef: US prescribing information for semaglutide, DailyMed set adec4fd2-6858-4c99-91d4-531f5f2a2d79; US label for Rybelsus; US label for Wegovy
 sourceVersion: '2026-06-01'
 sections:
   - type: indication
@@ -45,7 +45,7 @@ sections:
   - type: warning
     en: Diabetic eye disease can worsen during treatment. Keep up eye exams and report changes in vision.
     ar: قد يتفاقم اعتلال الشبكية السكري أثناء العلاج. واظب على فحص العينين وأبلغ عن أي تغير في النظر.
-    conditionCodes: [H36.0]
+    conditionCodes: [H35]
   - type: warning
     en: It slows stomach emptying and is not recommended in severe gastroparesis. Ask your doctor.
     ar: يبطئ إفراغ المعدة، ولا يُنصح به في خزل المعدة الشديد. استشر طبيبك.

@@ -3,7 +3,7 @@ nameEn: Spironolactone
 nameAr: سبيرونولاكتون
 aliases: [سبايرونولاكتون, سبيرونولكتون]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for spironolactone, DailyMed set 0fed2822-3a03-4b64-9857-c682fcd462bc
+sourceRef: US prescribing information for spironolactone, DailyMed set 0fed2822-3a03-4b64-9857-c682fcd462bc; Health Navigator NZ leaflet
 sourceVersion: '2026-11-18'
 sections:
   - type: indication
@@ -71,6 +71,9 @@ sections:
   - type: food
     en: 'Take it the same way each time: always with food, or always without.'
     ar: 'تناوله بالطريقة نفسها كل مرة: إما مع الطعام دائمًا أو بدونه دائمًا.'
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
   - type: storage
     en: Keep it below 25°C.
     ar: يُحفظ في درجة حرارة أقل من 25 درجة مئوية.

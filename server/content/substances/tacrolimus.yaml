@@ -3,7 +3,7 @@ nameEn: Tacrolimus
 nameAr: تاكروليموس
 aliases: [tacrolimus monohydrate, FK506, تاكروليمس]
 assessedAdministrationRoutes: [oral, topical]
-sourceRef: US prescribing information for tacrolimus, DailyMed set 7f667de1-9dfa-4bd6-8ba0-15ee2d78873b; US label for tacrolimus ointment, DailyMed set 51218de3-dabc-4972-9c5b-750c8b1d8083 (2022-06-14); US prescribing information for extended-release tacrolimus, DailyMed set 550a5cd4-fbf2-4c09-b577-6bde8fcbdf6e
+sourceRef: US prescribing information for tacrolimus, DailyMed set 7f667de1-9dfa-4bd6-8ba0-15ee2d78873b; US label for tacrolimus ointment (2022-06-14); US label for extended-release tacrolimus
 sourceVersion: '2023-08-25'
 sections:
   - type: indication

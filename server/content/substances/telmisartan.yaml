@@ -3,7 +3,7 @@ nameEn: Telmisartan
 nameAr: تلميسارتان
 aliases: [تيلميسارتان, تيلميزارتان]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for telmisartan, DailyMed set c6eb489d-2946-4c14-839f-d4af761ead31; US prescribing information for losartan (angioedema), DailyMed set 9949448f-c3b9-44ee-94ed-c1aca8c90f39
+sourceRef: US prescribing information for telmisartan, DailyMed set c6eb489d-2946-4c14-839f-d4af761ead31; US prescribing information for losartan (angioedema), DailyMed set 9949448f-c3b9-44ee-94ed-c1aca8c90f39; Swiss package leaflet for Micardis
 sourceVersion: '2026-01-28'
 sections:
   - type: indication
@@ -22,6 +22,10 @@ sections:
     en: It can seriously harm or kill an unborn baby. If you are pregnant or think you may be, contact your doctor right away.
     ar: قد يسبب للجنين ضررًا شديدًا أو الوفاة. إذا كنتِ حاملًا أو تظنين ذلك فتواصلي مع طبيبك فورًا.
     conditionCodes: [Z33]
+  - type: contraindication
+    en: Not for people with severe liver disease or a blocked bile duct. Contact your doctor before changing anything.
+    ar: لا يناسب من لديه مرض شديد في الكبد أو انسداد في القناة الصفراوية. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K72, K74, K83.1]
   - type: warning
     en: It can seriously harm an unborn baby. If you could become pregnant or plan to, discuss your treatment options with your doctor first.
     ar: قد يضر بالجنين ضررًا شديدًا. إذا كان الحمل ممكنًا أو كنتِ تخططين له فناقشي خيارات العلاج مع طبيبك مسبقًا.
@@ -50,7 +54,7 @@ sections:
   - type: warning
     en: Liver disease or a blocked bile duct slows its removal from the body. Your doctor may start low and increase the dose slowly.
     ar: تبطئ أمراض الكبد أو انسداد القنوات الصفراوية تخلص الجسم منه، لذا قد يبدأ طبيبك بجرعة صغيرة ويرفعها ببطء.
-    conditionCodes: [K76.9, K83.1]
+    conditionCodes: [K76.9]
   - type: warning
     en: Some people who had face or throat swelling with an ACE inhibitor have had it with a medicine of this group too. Tell your doctor about your reaction.
     ar: بعض من أصيبوا بتورم الوجه أو الحلق من مثبطات الإنزيم المحوّل للأنجيوتنسين أصيبوا به أيضًا مع دواء من مجموعة هذا الدواء. أخبر طبيبك بما حدث لك.

@@ -26,6 +26,10 @@ sections:
     en: Not for people who are allergic to ticagrelor.
     ar: لا يناسب من لديه حساسية من تيكاجريلور.
     allergenCodes: [ticagrelor]
+  - type: contraindication
+    en: Not for people with severe liver disease, which adds to the risk of bleeding. Contact your doctor before changing anything.
+    ar: لا يناسب المصابين بمرض كبدي شديد، لأنه يزيد خطر النزيف. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K72, K74]
   - type: warning
     en: It can cause serious bleeding. Get urgent help for black stools, blood in vomit or urine, a sudden severe headache, or bleeding that will not stop.
     ar: قد يسبب نزيفًا خطيرًا. اطلب المساعدة الطبية فورًا عند ظهور براز أسود، أو دم في القيء أو البول، أو صداع شديد مفاجئ، أو نزيف لا يتوقف.

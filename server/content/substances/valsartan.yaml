@@ -3,7 +3,7 @@ nameEn: Valsartan
 nameAr: فالسارتان
 aliases: [فالزارتان]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for valsartan, DailyMed set 5ddba454-f3e6-43c2-a7a6-58365d297213
+sourceRef: US prescribing information for valsartan, DailyMed set 5ddba454-f3e6-43c2-a7a6-58365d297213; Slovenian product information for Gervaton
 sourceVersion: '2026-08-11'
 sections:
   - type: indication
@@ -22,6 +22,10 @@ sections:
     en: It can seriously harm or kill an unborn baby. If you are pregnant or think you may be, contact your doctor right away.
     ar: قد يسبب للجنين ضررًا شديدًا أو الوفاة. إذا كنتِ حاملًا أو تظنين ذلك فتواصلي مع طبيبك فورًا.
     conditionCodes: [Z33]
+  - type: contraindication
+    en: Not for people with severe liver disease or a blocked bile duct. Contact your doctor before changing anything.
+    ar: لا يناسب من لديه مرض شديد في الكبد أو انسداد في القناة الصفراوية. تواصل مع طبيبك قبل أي تغيير.
+    conditionCodes: [K72, K74, K83.1]
   - type: warning
     en: It can seriously harm an unborn baby. If you could become pregnant or plan to, discuss your treatment options with your doctor first.
     ar: قد يضر بالجنين ضررًا شديدًا. إذا كان الحمل ممكنًا أو كنتِ تخططين له فناقشي خيارات العلاج مع طبيبك مسبقًا.

@@ -3,7 +3,7 @@ nameEn: Verapamil
 nameAr: فيراباميل
 aliases: [verapamil hydrochloride, verapamil hcl, فيرباميل]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for verapamil, DailyMed set f9399858-fd7a-4b73-8759-3e5bf3af2666; US prescribing information for Calan, DailyMed set 55d5f933-42ff-4c80-a102-0ccb7f76b082; US prescribing information for Calan SR, DailyMed set acb6e57b-af44-432f-a4de-a293a2e20121
+sourceRef: US prescribing information for verapamil, DailyMed set f9399858-fd7a-4b73-8759-3e5bf3af2666; US label for Calan; US label for Calan SR; BMA Concise Guide to Medicine and Drugs
 sourceVersion: '2024-11-27'
 sections:
   - type: indication
@@ -102,6 +102,9 @@ sections:
   - type: administration
     en: Do not crush or chew slow-release forms.
     ar: لا تسحق الأشكال ممتدة المفعول ولا تمضغها.
+  - type: missedDose
+    en: Take a missed dose when you remember, unless the next one is almost due. Never take two doses together.
+    ar: تناول الجرعة المنسية حين تتذكرها، إلا إذا اقترب موعد الجرعة التالية. لا تتناول جرعتين معًا.
   - type: storage
     en: Keep it at 20 to 25°C in a dry place.
     ar: يُحفظ بين 20 و25 درجة مئوية في مكان جاف.

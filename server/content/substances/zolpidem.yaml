@@ -3,7 +3,7 @@ nameEn: Zolpidem
 nameAr: زولبيديم
 aliases: [zolpidem tartrate, zolpidem hemitartrate, زولبيدم]
 assessedAdministrationRoutes: [oral]
-sourceRef: US prescribing information for zolpidem, DailyMed set 404c858c-89ac-4c9d-8a96-8702a28e6e76; US prescribing information for immediate-release zolpidem, DailyMed set 747949c5-2c91-4909-8a07-71b6826f8e97
+sourceRef: US prescribing information for zolpidem, DailyMed set 404c858c-89ac-4c9d-8a96-8702a28e6e76; US prescribing information for immediate-release zolpidem, DailyMed set 747949c5-2c91-4909-8a07-71b6826f8e97; UK product information for Stilnoct (2019)
 sourceVersion: '2025-04-15'
 sections:
   - type: indication
@@ -20,6 +20,18 @@ sections:
     ar: لا يناسب من سبق أن مشى أثناء النوم أو قام بأفعال دون وعي كامل بعد تناول زولبيديم. إذا حدث لك ذلك لأي سبب فتواصل مع طبيبك قبل تناوله.
     conditionCodes: [F51.3]
     includesHistory: true
+  - type: contraindication
+    en: Not for people with myasthenia gravis, a disease that weakens the muscles.
+    ar: لا يناسب المصابين بالوهن العضلي الوبيل، وهو مرض يُضعف العضلات.
+    conditionCodes: [G70.0]
+  - type: contraindication
+    en: Not for people with severe breathing failure or sleep apnea, because it can weaken breathing further.
+    ar: لا يناسب المصابين بقصور تنفسي شديد أو انقطاع النفس أثناء النوم، لأنه قد يزيد ضعف التنفس.
+    conditionCodes: [J96, G47.3]
+  - type: contraindication
+    en: Not for people with severe liver disease.
+    ar: لا يناسب المصابين بمرض كبدي شديد.
+    conditionCodes: [K72, K74]
   - type: warning
     en: It can be misused and lead to dependence, especially if you have had problems with alcohol or drugs. Take only the prescribed dose and never share it.
     ar: قد يُساء استعماله ويؤدي إلى الاعتماد عليه، خاصة لدى من لديهم تاريخ إدمان للكحول أو المخدرات. التزم بالجرعة الموصوفة ولا تعطه لغيرك.
@@ -41,9 +53,9 @@ sections:
     ar: قد يضعف قدرتك على القيادة في صباح اليوم التالي حتى لو شعرت باليقظة. اسأل طبيبك متى تكون القيادة آمنة.
     riskFactorTags: [driving]
   - type: warning
-    en: It can weaken breathing in people with lung disease, sleep apnea or myasthenia gravis. Get urgent help for slow or shallow breathing.
-    ar: قد يضعف التنفس لدى المصابين بأمراض الرئة أو انقطاع النفس أثناء النوم أو الوهن العضلي الوبيل. اطلب المساعدة فورًا عند بطء التنفس أو ضعفه.
-    conditionCodes: [J44, J96, G47.3, G70.0]
+    en: It can weaken breathing in people with lung disease. Get urgent help for slow or shallow breathing.
+    ar: قد يُضعف التنفس لدى المصابين بأمراض الرئة. اطلب مساعدة عاجلة إذا أصبح التنفس بطيئًا أو سطحيًا.
+    conditionCodes: [J44]
   - type: warning
     en: Liver disease slows its removal, so doctors lower the dose. They avoid it in severe liver disease, where it can cause serious confusion.
     ar: يبطئ مرض الكبد تخلص الجسم منه، لذا يخفض الطبيب الجرعة. ويتجنبه في مرض الكبد الشديد لأنه قد يسبب تشوشًا ذهنيًا خطيرًا.
@@ -83,6 +95,9 @@ sections:
   - type: administration
     en: Take it just before bed, when you have 7 to 8 hours to sleep. Never take a second dose on the same night.
     ar: تناوله قبل النوم مباشرة عندما يتاح لك من 7 إلى 8 ساعات للنوم. لا تتناول جرعة ثانية في الليلة نفسها.
+  - type: missedDose
+    en: Take it only if you can still stay in bed for 7 to 8 hours. Never take a second dose in the same night.
+    ar: تناوله فقط إذا كان بإمكانك البقاء في الفراش من 7 إلى 8 ساعات. لا تتناول جرعة ثانية في الليلة نفسها.
   - type: storage
     en: Keep at room temperature, no warmer than 25°C.
     ar: يُحفظ في درجة حرارة الغرفة بما لا يتجاوز 25 درجة مئوية.
