@@ -6,10 +6,10 @@ import {
   TextField,
   TimeField,
   type DateFieldProps,
+  type FieldFrameProps,
   type TextFieldProps,
   type TimeFieldProps,
 } from '@/ui/components';
-import type { FieldFrameProps } from '@/ui/components/inputs/field-frame';
 
 import { useFieldContext } from './form-contexts';
 import { useFieldError } from './use-field-error';

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
 
 /** The space kept below the focused input, for its hint or error. */
@@ -15,9 +15,14 @@ function revealFocusedInput(scrollView: ScrollView | null, scrollOffset: number)
   });
 }
 
+export interface FormScrollViewProps extends Omit<ScrollViewProps, 'onLayout' | 'onScroll'> {
+  ref?: RefObject<ScrollView | null>;
+}
+
 /** A scroll view that keeps the focused input visible when the keyboard makes it shorter. */
-export function FormScrollView(props: ScrollViewProps): ReactElement {
-  const scrollViewRef = useRef<ScrollView>(null);
+export function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactElement {
+  const defaultRef = useRef<ScrollView>(null);
+  const scrollViewRef = ref ?? defaultRef;
   const scrollOffset = useRef(0);
 
   useEffect(() => {
@@ -25,7 +30,7 @@ export function FormScrollView(props: ScrollViewProps): ReactElement {
       revealFocusedInput(scrollViewRef.current, scrollOffset.current),
     );
     return () => subscription.remove();
-  }, []);
+  }, [scrollViewRef]);
 
   return (
     <ScrollView

@@ -12,7 +12,7 @@ import {
 
 import { colors, spacing } from '@/ui/tokens';
 
-import { FormScrollView } from './form-scroll-view';
+import { FormScrollView, type FormScrollViewProps } from './form-scroll-view';
 import { getTitleBlockProps, ScreenFrame, type ScreenFrameProps } from './screen-frame';
 import { TitleBlock } from './screen-header';
 
@@ -43,10 +43,17 @@ function getContentStyle({ hasBackButton, contentStyle }: BodyProps): StyleProp<
   return [styles.content, hasBackButton && styles.contentBelowBackHeader, contentStyle];
 }
 
-export function Screen({ children, ...props }: BodyProps & { children?: ReactNode }): ReactElement {
+interface ScreenProps extends BodyProps {
+  /** For scrolling to a section. The screen's children are direct children of the scroll view. */
+  scrollViewProps?: Pick<FormScrollViewProps, 'ref' | 'onContentSizeChange' | 'onTouchStart'>;
+  children?: ReactNode;
+}
+
+export function Screen({ scrollViewProps, children, ...props }: ScreenProps): ReactElement {
   return (
     <ScreenFrame {...props}>
       <FormScrollView
+        {...scrollViewProps}
         contentContainerStyle={getContentStyle(props)}
         refreshControl={renderRefreshControl(props)}
       >
