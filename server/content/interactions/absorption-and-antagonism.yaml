@@ -10,8 +10,8 @@
     en: Review the need for acid suppression. Conventional capsules are absorbed better with an acidic drink; monitor the antifungal response.
     ar: راجع الحاجة إلى تثبيط الحمض. يتحسن امتصاص الكبسولات التقليدية مع مشروب حمضي؛ راقب الاستجابة لمضاد الفطريات.
   monitoring:
-    en: Tell your doctor if the infection does not improve or comes back.
-    ar: أخبر طبيبك إن لم تتحسن العدوى أو عادت.
+    en: Watch for an infection that does not improve or comes back.
+    ar: ينبغي الانتباه إلى عدم تحسن العدوى أو عودتها.
   source: US prescribing information for itraconazole (2026-07-13), omeprazole (2025-02-12), pantoprazole (2024-07-17) and famotidine (2024-06-01)
 
 - code: cefuroxime-acid-suppression
@@ -26,8 +26,8 @@
     en: Prefer an antibiotic whose absorption does not depend on gastric acid, or pause acid suppression for the course.
     ar: يُفضل مضاد حيوي لا يعتمد امتصاصه على حمض المعدة، أو تعليق مثبط الحمض خلال العلاج.
   monitoring:
-    en: Tell your doctor if the infection does not improve or comes back.
-    ar: أخبر طبيبك إن لم تتحسن العدوى أو عادت.
+    en: Watch for an infection that does not improve or comes back.
+    ar: ينبغي الانتباه إلى عدم تحسن العدوى أو عودتها.
   source: UK Summary of Product Characteristics for cefuroxime axetil, quoted excerpt; US Veterans Health Administration NDF-RT (2014)
 
 - code: levothyroxine-acid-suppression
@@ -42,8 +42,8 @@
     en: Check TSH some weeks after the other medicine starts or ends, and adjust levothyroxine.
     ar: افحص TSH بعد أسابيع من بدء الدواء الآخر أو انتهائه، واضبط جرعة الليفوثيروكسين.
   monitoring:
-    en: Ask your doctor about a thyroid blood test. Report tiredness, feeling cold, weight change or palpitations.
-    ar: اسأل طبيبك عن تحليل الغدة الدرقية. أبلغه بأي تعب أو إحساس بالبرد أو تغير في الوزن أو خفقان.
+    en: A thyroid blood test (TSH) shows whether the dose still fits. Watch for tiredness, feeling cold, weight change or palpitations.
+    ar: يبين تحليل الغدة الدرقية (TSH) إن كانت الجرعة ما زالت مناسبة. ينبغي الانتباه إلى التعب أو الإحساس بالبرد أو تغير الوزن أو الخفقان.
   source: US prescribing information for levothyroxine (2024-02-20)
 
 - code: bacteriostatic-antagonism
@@ -57,8 +57,8 @@
     en: Avoid the combination unless it is an established regimen, and monitor the clinical response.
     ar: تجنب الجمع ما لم يكن نظامًا علاجيًا معتمدًا، وراقب الاستجابة السريرية.
   monitoring:
-    en: Tell your doctor if the infection does not improve or comes back.
-    ar: أخبر طبيبك إن لم تتحسن العدوى أو عادت.
+    en: Watch for an infection that does not improve or comes back.
+    ar: ينبغي الانتباه إلى عدم تحسن العدوى أو عودتها.
   source: US prescribing information for doxycycline (2026-07-24) and amoxicillin (2025-12-22)
 
 - code: erythromycin-clindamycin-antagonism
@@ -72,6 +72,6 @@
     en: Avoid the combination unless it is an established regimen, and monitor the clinical response.
     ar: تجنب الجمع ما لم يكن نظامًا علاجيًا معتمدًا، وراقب الاستجابة السريرية.
   monitoring:
-    en: Tell your doctor if the infection does not improve or comes back.
-    ar: أخبر طبيبك إن لم تتحسن العدوى أو عادت.
+    en: Watch for an infection that does not improve or comes back.
+    ar: ينبغي الانتباه إلى عدم تحسن العدوى أو عودتها.
   source: US prescribing information for erythromycin (2025-09-25); US Veterans Health Administration NDF-RT (2014)

@@ -4,13 +4,13 @@
   severity: major
   consequence:
     en: This combination can raise carbamazepine to a toxic level. The other medicine may also work less well or cause more side effects.
-    ar: قد يرفع هذا الجمع الكاربامازيبين إلى مستوى سام، وقد تقل فعالية الدواء الآخر أو تزيد آثاره الجانبية.
+    ar: قد يرفع الجمع بين الدواءين مستوى الكاربامازيبين إلى حد سام، وقد تقل فعالية الدواء الآخر أو تزيد آثاره الجانبية.
   precaution:
     en: Prefer an alternative. Otherwise measure the antiseizure drug level early and again when the other medicine ends, and adjust the dose.
     ar: يُفضل بديل. وإلا فقس مستوى دواء الصرع مبكرًا ثم عند انتهاء الدواء الآخر، واضبط الجرعة.
   monitoring:
-    en: Tell your doctor promptly about unsteadiness, double vision, slurred speech, vomiting or unusual drowsiness.
-    ar: أخبر طبيبك سريعًا بأي عدم اتزان أو ازدواج في الرؤية أو ثقل في الكلام أو قيء أو نعاس غير معتاد.
+    en: A blood level test may be needed. Prompt medical advice is needed for unsteadiness, double vision, slurred speech, vomiting or unusual drowsiness.
+    ar: قد يلزم قياس مستوى الدواء في الدم. تلزم استشارة طبية سريعة عند اختلال التوازن أو ازدواج الرؤية أو ثقل الكلام أو القيء أو النعاس غير المعتاد.
   source: US prescribing information for carbamazepine (2026-08-20), clarithromycin (2025-10-16), erythromycin (2025-09-25), isoniazid (2026-11-06), diltiazem (2025-05-30) and itraconazole (2026-07-13)
 
 - code: carbamazepine-increase
@@ -19,14 +19,14 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of carbamazepine and increase its side effects.
-    ar: قد يرفع هذا الجمع مستوى الكاربامازيبين ويزيد آثاره الجانبية.
+    ar: قد يرفع الجمع بين الدواءين مستوى الكاربامازيبين ويزيد آثاره الجانبية.
   precaution:
     en: Measure the level of the affected medicine when the other starts, changes dose or ends, and adjust to the result.
     ar: قس مستوى الدواء المتأثر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط الجرعة وفق النتيجة.
   monitoring:
-    en: Tell your doctor promptly about unsteadiness, double vision, slurred speech, vomiting or unusual drowsiness.
-    ar: أخبر طبيبك سريعًا بأي عدم اتزان أو ازدواج في الرؤية أو ثقل في الكلام أو قيء أو نعاس غير معتاد.
-  source: US prescribing information for carbamazepine (2026-08-20) and cefixime (None--); US Veterans Health Administration NDF-RT (2014)
+    en: A blood level test may be needed. Prompt medical advice is needed for unsteadiness, double vision, slurred speech, vomiting or unusual drowsiness.
+    ar: قد يلزم قياس مستوى الدواء في الدم. تلزم استشارة طبية سريعة عند اختلال التوازن أو ازدواج الرؤية أو ثقل الكلام أو القيء أو النعاس غير المعتاد.
+  source: US prescribing information for carbamazepine (2026-08-20) and cefixime (undated); US Veterans Health Administration NDF-RT (2014)
 
 - code: phenytoin-major-increase
   sideA: [phenytoin]
@@ -34,13 +34,13 @@
   severity: major
   consequence:
     en: This combination can raise phenytoin to a toxic level.
-    ar: قد يرفع هذا الجمع الفينيتوين إلى مستوى سام.
+    ar: قد يرفع الجمع بين الدواءين مستوى الفينيتوين إلى حد سام.
   precaution:
     en: Prefer an alternative. Otherwise measure the antiseizure drug level early and again when the other medicine ends, and adjust the dose.
     ar: يُفضل بديل. وإلا فقس مستوى دواء الصرع مبكرًا ثم عند انتهاء الدواء الآخر، واضبط الجرعة.
   monitoring:
-    en: Tell your doctor promptly about unsteadiness, double vision, slurred speech, vomiting or unusual drowsiness.
-    ar: أخبر طبيبك سريعًا بأي عدم اتزان أو ازدواج في الرؤية أو ثقل في الكلام أو قيء أو نعاس غير معتاد.
+    en: A blood level test may be needed. Prompt medical advice is needed for unsteadiness, double vision, slurred speech, vomiting or unusual drowsiness.
+    ar: قد يلزم قياس مستوى الدواء في الدم. تلزم استشارة طبية سريعة عند اختلال التوازن أو ازدواج الرؤية أو ثقل الكلام أو القيء أو النعاس غير المعتاد.
   source: US prescribing information for phenytoin (2026-05-22), fluconazole (2026-04-02), isoniazid (2026-11-06), amiodarone (2026-03-11) and sulfamethoxazole (2025-04-03)
 
 - code: phenytoin-increase
@@ -49,13 +49,13 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of phenytoin and increase its side effects.
-    ar: قد يرفع هذا الجمع مستوى الفينيتوين ويزيد آثاره الجانبية.
+    ar: قد يرفع الجمع بين الدواءين مستوى الفينيتوين ويزيد آثاره الجانبية.
   precaution:
     en: Measure the level of the affected medicine when the other starts, changes dose or ends, and adjust to the result.
     ar: قس مستوى الدواء المتأثر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط الجرعة وفق النتيجة.
   monitoring:
-    en: Tell your doctor promptly about unsteadiness, double vision, slurred speech, vomiting or unusual drowsiness.
-    ar: أخبر طبيبك سريعًا بأي عدم اتزان أو ازدواج في الرؤية أو ثقل في الكلام أو قيء أو نعاس غير معتاد.
+    en: A blood level test may be needed. Prompt medical advice is needed for unsteadiness, double vision, slurred speech, vomiting or unusual drowsiness.
+    ar: قد يلزم قياس مستوى الدواء في الدم. تلزم استشارة طبية سريعة عند اختلال التوازن أو ازدواج الرؤية أو ثقل الكلام أو القيء أو النعاس غير المعتاد.
   source: US prescribing information for phenytoin (2026-05-22), trimethoprim (2024-06-04), metronidazole (2026-05-22), clarithromycin (2025-10-16), erythromycin (2025-09-25) and omeprazole (2025-02-12); UK Summary of Product Characteristics for Piriton Allergy Tablets, excerpt
 
 - code: phenytoin-variable-level
@@ -64,13 +64,13 @@
   severity: moderate
   consequence:
     en: This combination can change the level of phenytoin, which can bring back seizures or cause side effects.
-    ar: قد يغير هذا الجمع مستوى الفينيتوين، مما قد يعيد النوبات أو يسبب آثارًا جانبية.
+    ar: قد يغير الجمع بين الدواءين مستوى الفينيتوين، مما قد يعيد النوبات أو يسبب آثارًا جانبية.
   precaution:
     en: Measure the level of the affected medicine when the other starts, changes dose or ends, and adjust to the result.
     ar: قس مستوى الدواء المتأثر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط الجرعة وفق النتيجة.
   monitoring:
-    en: Tell your doctor promptly about more seizures, a change in mood, unsteadiness or unusual drowsiness.
-    ar: أخبر طبيبك سريعًا بزيادة النوبات أو تغير المزاج أو عدم الاتزان أو النعاس غير المعتاد.
+    en: A blood level test may be needed. Prompt medical advice is needed for more seizures, a change in mood, unsteadiness or unusual drowsiness.
+    ar: قد يلزم قياس مستوى الدواء في الدم. تلزم استشارة طبية سريعة عند زيادة النوبات أو تغير المزاج أو اختلال التوازن أو النعاس غير المعتاد.
   source: US prescribing information for phenytoin (2026-05-22), ciprofloxacin (2026-03-02) and folic acid (2026-12-14); US Veterans Health Administration NDF-RT (2014)
 
 - code: antiseizure-enzyme-induction
@@ -79,13 +79,13 @@
   severity: moderate
   consequence:
     en: This combination changes the level of one or both medicines, which can weaken seizure control or cause side effects.
-    ar: يغير هذا الجمع مستوى أحد الدواءين أو كليهما، مما قد يضعف السيطرة على النوبات أو يسبب آثارًا جانبية.
+    ar: يغير الجمع بين الدواءين مستوى أحدهما أو كليهما، مما قد يضعف السيطرة على النوبات أو يسبب آثارًا جانبية.
   precaution:
     en: Adjust doses by levels and response whenever either medicine starts or ends. Lamotrigine has a separate dosing schedule with inducers.
     ar: اضبط الجرعات وفق المستويات والاستجابة عند بدء أي من الدواءين أو انتهائه. للاموتريجين جدول جرعات خاص مع المحفزات.
   monitoring:
-    en: Tell your doctor promptly about more seizures, a change in mood, unsteadiness or unusual drowsiness.
-    ar: أخبر طبيبك سريعًا بزيادة النوبات أو تغير المزاج أو عدم الاتزان أو النعاس غير المعتاد.
+    en: A blood level test may be needed. Prompt medical advice is needed for more seizures, a change in mood, unsteadiness or unusual drowsiness.
+    ar: قد يلزم قياس مستوى الدواء في الدم. تلزم استشارة طبية سريعة عند زيادة النوبات أو تغير المزاج أو اختلال التوازن أو النعاس غير المعتاد.
   source: US prescribing information for carbamazepine (2026-08-20), phenytoin (2026-05-22), valproate (2026-03-31), lamotrigine (2025-10-10), topiramate (2026-03-12) and clonazepam (2026-12-03)
 
 - code: valproate-lamotrigine-rash
@@ -99,8 +99,8 @@
     en: Use the reduced lamotrigine starting dose and slower titration specified for valproate.
     ar: استخدم جرعة البدء المخفضة من اللاموتريجين والزيادة الأبطأ المحددتين مع الفالبروات.
   monitoring:
-    en: Contact your doctor at once about any rash. Get urgent help if it comes with fever, blisters or mouth sores.
-    ar: تواصل مع طبيبك فورًا عند ظهور أي طفح. اطلب المساعدة العاجلة إن صاحبته حمى أو فقاعات أو تقرحات في الفم.
+    en: Any rash needs medical advice at once. Urgent medical help is needed for a rash with fever, blisters or mouth sores.
+    ar: يستدعي أي طفح جلدي استشارة طبية فورية. تلزم مساعدة طبية عاجلة عند ظهور طفح مع حمى أو فقاعات أو تقرحات في الفم.
   source: US prescribing information for lamotrigine (2025-10-10) and valproate (2026-03-31)
 
 - code: valproate-topiramate-ammonia
@@ -114,8 +114,8 @@
     en: Measure ammonia if lethargy, vomiting, altered mental status or hypothermia occurs.
     ar: قس الأمونيا عند الخمول أو القيء أو تغير الوعي أو انخفاض الحرارة.
   monitoring:
-    en: Get urgent help for confusion, marked sleepiness or repeated vomiting.
-    ar: اطلب المساعدة العاجلة عند التشوش أو النعاس الشديد أو القيء المتكرر.
+    en: Urgent medical help is needed for confusion, marked sleepiness or repeated vomiting.
+    ar: تلزم مساعدة طبية عاجلة عند التشوش الذهني أو النعاس الشديد أو القيء المتكرر.
   source: US prescribing information for valproate (2026-03-31) and topiramate (2026-03-12)
 
 - code: valproate-carbapenem
@@ -127,10 +127,10 @@
     ar: يخفض هذا المضاد الحيوي مستوى الفالبروات بسرعة، فقد تعود النوبات.
   precaution:
     en: Choose another antibiotic or add other antiseizure cover, and monitor valproate levels frequently.
-    ar: اختر مضادًا حيويًا آخر أو أضف دواء صرع آخر، وقس مستوى الفالبروات بتكرار.
+    ar: اختر مضادًا حيويًا آخر أو أضف دواء صرع آخر، وقس مستوى الفالبروات على فترات متقاربة.
   monitoring:
-    en: Tell your doctor promptly about more seizures, a change in mood, unsteadiness or unusual drowsiness.
-    ar: أخبر طبيبك سريعًا بزيادة النوبات أو تغير المزاج أو عدم الاتزان أو النعاس غير المعتاد.
+    en: A blood level test may be needed. Prompt medical advice is needed for more seizures, a change in mood, unsteadiness or unusual drowsiness.
+    ar: قد يلزم قياس مستوى الدواء في الدم. تلزم استشارة طبية سريعة عند زيادة النوبات أو تغير المزاج أو اختلال التوازن أو النعاس غير المعتاد.
   source: US prescribing information for valproate (2026-03-31)
 
 - code: valproate-increase
@@ -139,13 +139,13 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of valproate and increase its side effects.
-    ar: قد يرفع هذا الجمع مستوى الفالبروات ويزيد آثاره الجانبية.
+    ar: قد يرفع الجمع بين الدواءين مستوى الفالبروات ويزيد آثاره الجانبية.
   precaution:
     en: Measure the level of the affected medicine when the other starts, changes dose or ends, and adjust to the result.
     ar: قس مستوى الدواء المتأثر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط الجرعة وفق النتيجة.
   monitoring:
-    en: Tell your doctor promptly about unsteadiness, double vision, slurred speech, vomiting or unusual drowsiness.
-    ar: أخبر طبيبك سريعًا بأي عدم اتزان أو ازدواج في الرؤية أو ثقل في الكلام أو قيء أو نعاس غير معتاد.
+    en: A blood level test may be needed. Prompt medical advice is needed for unsteadiness, double vision, slurred speech, vomiting or unusual drowsiness.
+    ar: قد يلزم قياس مستوى الدواء في الدم. تلزم استشارة طبية سريعة عند اختلال التوازن أو ازدواج الرؤية أو ثقل الكلام أو القيء أو النعاس غير المعتاد.
   source: US prescribing information for erythromycin (2025-09-25), clarithromycin (2025-10-16) and isoniazid (2026-11-06)
 
 - code: valproate-psychotropic
@@ -154,11 +154,11 @@
   severity: moderate
   consequence:
     en: This combination can add to drowsiness and other side effects, and can change the level of either medicine.
-    ar: قد يزيد هذا الجمع النعاس وآثارًا جانبية أخرى، وقد يغير مستوى أي من الدواءين.
+    ar: قد يزيد الجمع بين الدواءين من النعاس وآثارًا جانبية أخرى، وقد يغير مستوى أي منهما.
   precaution:
     en: Monitor sedation, weight, blood count and liver enzymes. Valproate raises amitriptyline and nortriptyline levels.
-    ar: راقب التهدئة والوزن وتعداد الدم وإنزيمات الكبد. يرفع الفالبروات مستوى الأميتريبتيلين والنورتريبتيلين.
+    ar: راقب درجة النعاس والوزن وتعداد الدم وإنزيمات الكبد. يرفع الفالبروات مستوى الأميتريبتيلين والنورتريبتيلين.
   monitoring:
-    en: Avoid alcohol, and do not drive until you know how you react. Tell your doctor about heavy drowsiness, confusion or falls.
-    ar: تجنب الكحول، ولا تقد السيارة حتى تعرف تأثير الدواءين فيك. أخبر طبيبك بأي نعاس شديد أو تشوش أو سقوط.
+    en: Watch for heavy drowsiness, confusion or falls. Alcohol adds to the effect, and driving is unsafe while drowsy.
+    ar: ينبغي الانتباه إلى النعاس الشديد أو التشوش الذهني أو السقوط. يزيد الكحول هذا التأثير، والقيادة غير آمنة مع النعاس.
   source: US prescribing information for valproate (2026-03-31), risperidone (2026-11-23), quetiapine (2026-04-10) and olanzapine (2026-03-06)

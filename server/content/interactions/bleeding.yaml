@@ -7,10 +7,10 @@
     ar: الجمع بين دواءين مميعين للدم يزيد كثيرًا خطر النزيف الشديد.
   precaution:
     en: Avoid, except for a planned switch or bridging period with a set end date. Check blood count, renal function and, with warfarin, INR.
-    ar: يُتجنب الجمع إلا في فترة تحويل أو تجسير مخططة ومحددة النهاية. افحص تعداد الدم ووظائف الكلى، وINR مع الوارفارين.
+    ar: يُتجنب الجمع إلا في فترة تحويل أو علاج جسري مخططة ومحددة النهاية. افحص تعداد الدم ووظائف الكلى، وINR مع الوارفارين.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for warfarin (2026-08-31), apixaban (2026-08-17), rivaroxaban (2026-09-10) and enoxaparin (2026-09-17)
 
 - code: anticoagulant-antiplatelet-bleeding
@@ -24,8 +24,8 @@
     en: Combine only for a clear indication and for the shortest period. Consider gastroprotection and check hemoglobin.
     ar: لا يُجمع بينهما إلا لداعٍ واضح ولأقصر مدة. فكّر في وقاية المعدة وافحص الهيموجلوبين.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for warfarin (2026-08-31), apixaban (2026-08-17), rivaroxaban (2026-09-10) and enoxaparin (2026-09-17)
 
 - code: anticoagulant-nsaid-bleeding
@@ -39,8 +39,8 @@
     en: Prefer another analgesic. If the NSAID is essential, use the lowest dose briefly, consider gastroprotection, and check hemoglobin and, with warfarin, INR.
     ar: يُفضل مسكن آخر. إن كان مضاد الالتهاب ضروريًا فاستخدم أقل جرعة لمدة قصيرة، وفكّر في وقاية المعدة، وافحص الهيموجلوبين، وINR مع الوارفارين.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for warfarin (2026-08-31), apixaban (2026-08-17), ibuprofen (2024-07-18) and celecoxib (2024-11-22)
 
 - code: warfarin-paracetamol-inr
@@ -54,8 +54,8 @@
     en: Occasional doses rarely matter. Check INR when regular use starts or ends, especially at high daily doses.
     ar: نادرًا ما تؤثر الجرعات المتفرقة. افحص INR عند بدء الاستخدام المنتظم أو انتهائه، وخاصة مع الجرعات اليومية العالية.
   monitoring:
-    en: Ask your doctor whether you need an extra INR blood test. Report unusual bruising or bleeding, and get urgent help for black stools or bleeding that does not stop.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تحليل سيولة (INR) إضافي. أبلغه بأي كدمات أو نزيف غير معتاد، واطلب المساعدة العاجلة عند ظهور براز أسود أو نزيف لا يتوقف.
+    en: Extra INR blood tests may be needed, especially with unusual bruising or bleeding. Urgent medical help is needed for black stools or bleeding that does not stop.
+    ar: قد تلزم تحاليل سيولة (INR) إضافية، وخاصة عند ظهور كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو نزيف لا يتوقف.
   source: US prescribing information for paracetamol (2026-06-15); Parcetol (paracetamol) prescribing information, MIMS, excerpt
 
 - code: antiplatelet-duplication
@@ -69,8 +69,8 @@
     en: Use one P2Y12 inhibitor. After a switch, confirm that the previous one has ended.
     ar: استخدم مثبط P2Y12 واحدًا، وتأكد بعد التحويل من انتهاء الدواء السابق.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for ticagrelor (2026-05-07) and clopidogrel (2025-05-30)
 
 - code: dual-antiplatelet-bleeding
@@ -82,10 +82,10 @@
     ar: كثيرًا ما يوصف الدواءان معًا للوقاية من الجلطات، لكن الجمع بينهما يزيد احتمال النزيف.
   precaution:
     en: Confirm the indication and duration, and consider gastroprotection. With ticagrelor, keep maintenance aspirin at 100 mg daily or less.
-    ar: تحقق من الداعي والمدة، وفكّر في وقاية المعدة. مع التيكاجريلور لا تتجاوز جرعة الأسبرين الداعمة 100 ملغ يوميًا.
+    ar: تحقق من الداعي والمدة، وفكّر في وقاية المعدة. مع التيكاجريلور لا تتجاوز جرعة المداومة من الأسبرين 100 ملغ يوميًا.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for clopidogrel (2025-05-30) and ticagrelor (2026-05-07)
 
 - code: antiplatelet-nsaid-bleeding
@@ -99,8 +99,8 @@
     en: Use the lowest NSAID dose for the shortest time. Consider gastroprotection and check hemoglobin during prolonged use.
     ar: استخدم أقل جرعة من مضاد الالتهاب لأقصر مدة. فكّر في وقاية المعدة وافحص الهيموجلوبين عند الاستخدام المطول.
   monitoring:
-    en: Tell your doctor about stomach pain. Get urgent help for black stools or vomiting blood.
-    ar: أخبر طبيبك إن شعرت بألم في المعدة. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي.
+    en: Watch for stomach pain. Urgent medical help is needed for black stools or vomiting blood.
+    ar: ينبغي الانتباه إلى ألم المعدة. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي.
   source: US prescribing information for clopidogrel (2025-05-30) and celecoxib (2024-11-22)
 
 - code: aspirin-nsaid-bleeding
@@ -114,8 +114,8 @@
     en: Use the lowest NSAID dose for the shortest time. Consider gastroprotection and check hemoglobin during prolonged use.
     ar: استخدم أقل جرعة من مضاد الالتهاب لأقصر مدة. فكّر في وقاية المعدة وافحص الهيموجلوبين عند الاستخدام المطول.
   monitoring:
-    en: Tell your doctor about stomach pain. Get urgent help for black stools or vomiting blood.
-    ar: أخبر طبيبك إن شعرت بألم في المعدة. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي.
+    en: Watch for stomach pain. Urgent medical help is needed for black stools or vomiting blood.
+    ar: ينبغي الانتباه إلى ألم المعدة. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي.
   source: US prescribing information for ibuprofen (2024-07-18), naproxen (2025-09-22), celecoxib (2024-11-22) and meloxicam (2024-12-05)
 
 - code: aspirin-ibuprofen-antagonism
@@ -129,8 +129,8 @@
     en: Prefer an analgesic that does not interfere with the antiplatelet effect of aspirin, especially for regular use.
     ar: يُفضل مسكن لا يعيق تأثير الأسبرين المضاد للصفيحات، وخاصة عند الاستخدام المنتظم.
   monitoring:
-    en: Ask a doctor or pharmacist which painkiller suits you. Get urgent help for chest pain, black stools or vomiting blood.
-    ar: اسأل الطبيب أو الصيدلي عن المسكن المناسب لك. اطلب المساعدة العاجلة عند ألم الصدر أو البراز الأسود أو القيء الدموي.
+    en: Watch for stomach pain. Urgent medical help is needed for chest pain, black stools or vomiting blood.
+    ar: ينبغي الانتباه إلى ألم المعدة. تلزم مساعدة طبية عاجلة عند ألم الصدر أو ظهور براز أسود أو قيء دموي.
   source: US prescribing information for ibuprofen (2024-07-18) and aspirin (2025-06-24)
 
 - code: serotonin-reuptake-inhibitor-bleeding
@@ -139,13 +139,13 @@
   severity: moderate
   consequence:
     en: Medicines that raise serotonin can weaken platelets, so this combination makes bruising and bleeding more likely.
-    ar: الأدوية التي ترفع السيروتونين قد تضعف عمل الصفيحات، لذا يزيد هذا الجمع احتمال الكدمات والنزيف.
+    ar: الأدوية التي ترفع السيروتونين قد تضعف عمل الصفيحات، لذا يزيد الجمع بين الدواءين احتمال الكدمات والنزيف.
   precaution:
     en: Assess bleeding risk and consider gastroprotection. With warfarin, check INR when the serotonergic drug starts or ends.
     ar: قيّم خطر النزيف وفكّر في وقاية المعدة. مع الوارفارين افحص INR عند بدء الدواء السيروتونيني أو انتهائه.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for sertraline (2023-08-08), escitalopram (2023-10-01), duloxetine (2025-07-21) and venlafaxine (2026-02-11)
 
 - code: topical-diclofenac-bleeding
@@ -160,8 +160,8 @@
     en: Systemic exposure is low. Limit the treated area and the duration.
     ar: التعرض الجهازي منخفض. قلل المساحة المعالجة ومدة الاستخدام.
   monitoring:
-    en: Tell your doctor about stomach pain. Get urgent help for black stools or vomiting blood.
-    ar: أخبر طبيبك إن شعرت بألم في المعدة. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي.
+    en: Watch for stomach pain. Urgent medical help is needed for black stools or vomiting blood.
+    ar: ينبغي الانتباه إلى ألم المعدة. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي.
   source: US prescribing information for diclofenac (2025-06-01) and warfarin (2026-08-31)
 
 - code: corticosteroid-nsaid-ulcer
@@ -175,8 +175,8 @@
     en: Use the lowest NSAID dose for the shortest time. Consider gastroprotection and check hemoglobin during prolonged use.
     ar: استخدم أقل جرعة من مضاد الالتهاب لأقصر مدة. فكّر في وقاية المعدة وافحص الهيموجلوبين عند الاستخدام المطول.
   monitoring:
-    en: Tell your doctor about stomach pain. Get urgent help for black stools or vomiting blood.
-    ar: أخبر طبيبك إن شعرت بألم في المعدة. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي.
+    en: Watch for stomach pain. Urgent medical help is needed for black stools or vomiting blood.
+    ar: ينبغي الانتباه إلى ألم المعدة. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي.
   source: US prescribing information for celecoxib (2024-11-22) and dexamethasone (2026-11-02)
 
 - code: bisphosphonate-nsaid-irritation
@@ -190,8 +190,8 @@
     en: Ask about upper gastrointestinal symptoms and confirm that alendronate is taken correctly.
     ar: اسأل عن أعراض الجهاز الهضمي العلوي وتأكد من تناول الأليندرونات بالطريقة الصحيحة.
   monitoring:
-    en: Tell your doctor about new heartburn, stomach pain or pain on swallowing. Get urgent help for black stools.
-    ar: أخبر طبيبك بأي حرقة جديدة أو ألم في المعدة أو عند البلع. اطلب المساعدة العاجلة عند ظهور براز أسود.
+    en: Watch for new heartburn, stomach pain or pain on swallowing. Urgent medical help is needed for black stools.
+    ar: ينبغي الانتباه إلى أي حرقة جديدة أو ألم في المعدة أو عند البلع. تلزم مساعدة طبية عاجلة عند ظهور براز أسود.
   source: US prescribing information for alendronate (2026-03-12)
 
 - code: warfarin-major-inr-increase
@@ -200,13 +200,13 @@
   severity: major
   consequence:
     en: This combination can make warfarin much stronger and cause serious bleeding.
-    ar: قد يزيد هذا الجمع مفعول الوارفارين كثيرًا ويسبب نزيفًا شديدًا.
+    ar: قد يزيد الجمع بين الدواءين مفعول الوارفارين كثيرًا ويسبب نزيفًا شديدًا.
   precaution:
     en: Use an alternative where possible. Otherwise check INR within days of starting and after ending, and expect to lower the warfarin dose.
     ar: استخدم بديلًا إن أمكن. وإلا فافحص INR خلال أيام من البدء وبعد الانتهاء، وتوقع الحاجة إلى خفض جرعة الوارفارين.
   monitoring:
-    en: Ask your doctor whether you need an extra INR blood test. Report unusual bruising or bleeding, and get urgent help for black stools or bleeding that does not stop.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تحليل سيولة (INR) إضافي. أبلغه بأي كدمات أو نزيف غير معتاد، واطلب المساعدة العاجلة عند ظهور براز أسود أو نزيف لا يتوقف.
+    en: Extra INR blood tests may be needed, especially with unusual bruising or bleeding. Urgent medical help is needed for black stools or bleeding that does not stop.
+    ar: قد تلزم تحاليل سيولة (INR) إضافية، وخاصة عند ظهور كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو نزيف لا يتوقف.
   source: US prescribing information for warfarin (2026-08-31), amiodarone (2026-03-11), fluconazole (2026-04-02), metronidazole (2026-05-22), sulfamethoxazole (2025-04-03), clarithromycin (2025-10-16), levofloxacin (2024-07-10) and fenofibrate (2026-11-03)
 
 - code: warfarin-antibiotic-inr
@@ -220,9 +220,9 @@
     en: Check INR when the other medicine starts, changes dose or ends, and adjust warfarin to the result.
     ar: افحص INR عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط جرعة الوارفارين وفق النتيجة.
   monitoring:
-    en: Ask your doctor whether you need an extra INR blood test. Report unusual bruising or bleeding, and get urgent help for black stools or bleeding that does not stop.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تحليل سيولة (INR) إضافي. أبلغه بأي كدمات أو نزيف غير معتاد، واطلب المساعدة العاجلة عند ظهور براز أسود أو نزيف لا يتوقف.
-  source: US prescribing information for warfarin (2026-08-31), amoxicillin (2025-12-22), cefixime (None--), ceftriaxone (2026-01-19), azithromycin (2025-12-17) and doxycycline (2026-07-24)
+    en: Extra INR blood tests may be needed, especially with unusual bruising or bleeding. Urgent medical help is needed for black stools or bleeding that does not stop.
+    ar: قد تلزم تحاليل سيولة (INR) إضافية، وخاصة عند ظهور كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو نزيف لا يتوقف.
+  source: US prescribing information for warfarin (2026-08-31), amoxicillin (2025-12-22), cefixime (undated), ceftriaxone (2026-01-19), azithromycin (2025-12-17) and doxycycline (2026-07-24)
 
 - code: warfarin-inr-increase
   sideA: [warfarin]
@@ -230,13 +230,13 @@
   severity: moderate
   consequence:
     en: This combination can strengthen warfarin in some people and make bleeding more likely.
-    ar: قد يقوي هذا الجمع مفعول الوارفارين لدى بعض الأشخاص ويزيد احتمال النزيف.
+    ar: قد يقوي الجمع بين الدواءين مفعول الوارفارين لدى بعض الأشخاص ويزيد احتمال النزيف.
   precaution:
     en: Check INR when the other medicine starts, changes dose or ends, and adjust warfarin to the result.
     ar: افحص INR عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط جرعة الوارفارين وفق النتيجة.
   monitoring:
-    en: Ask your doctor whether you need an extra INR blood test. Report unusual bruising or bleeding, and get urgent help for black stools or bleeding that does not stop.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تحليل سيولة (INR) إضافي. أبلغه بأي كدمات أو نزيف غير معتاد، واطلب المساعدة العاجلة عند ظهور براز أسود أو نزيف لا يتوقف.
+    en: Extra INR blood tests may be needed, especially with unusual bruising or bleeding. Urgent medical help is needed for black stools or bleeding that does not stop.
+    ar: قد تلزم تحاليل سيولة (INR) إضافية، وخاصة عند ظهور كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو نزيف لا يتوقف.
   source: US prescribing information for warfarin (2026-08-31), allopurinol (2025-01-09), rosuvastatin (2026-09-23), levothyroxine (2024-02-20), tramadol (2026-01-23), valproate (2026-03-31), omeprazole (2025-02-12), propranolol (2026-01-15) and mirtazapine (2025-08-06); US Veterans Health Administration NDF-RT (2014)
 
 - code: warfarin-small-inr-increase
@@ -245,13 +245,13 @@
   severity: minor
   consequence:
     en: A change in the effect of warfarin is possible but uncommon with this combination.
-    ar: تغير مفعول الوارفارين مع هذا الجمع ممكن لكنه غير شائع.
+    ar: تغير مفعول الوارفارين عند الجمع بين الدواءين ممكن لكنه غير شائع.
   precaution:
     en: Check INR when the other medicine starts, changes dose or ends, and adjust warfarin to the result.
     ar: افحص INR عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط جرعة الوارفارين وفق النتيجة.
   monitoring:
-    en: Keep your regular INR blood tests.
-    ar: واظب على تحاليل السيولة (INR) المعتادة.
+    en: The regular INR blood tests will show any change.
+    ar: تكشف تحاليل السيولة (INR) المعتادة أي تغير.
   source: US prescribing information for warfarin (2026-08-31) and pantoprazole (2024-07-17)
 
 - code: warfarin-variable-inr
@@ -260,13 +260,13 @@
   severity: moderate
   consequence:
     en: This combination can change how well warfarin works, which can lead to clots or bleeding.
-    ar: قد يغير هذا الجمع فعالية الوارفارين، مما قد يؤدي إلى جلطات أو نزيف.
+    ar: قد يغير الجمع بين الدواءين فعالية الوارفارين، مما قد يؤدي إلى جلطات أو نزيف.
   precaution:
     en: Check INR when the other medicine starts, changes dose or ends, and adjust warfarin to the result.
     ar: افحص INR عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط جرعة الوارفارين وفق النتيجة.
   monitoring:
-    en: Ask your doctor about extra INR blood tests. Get urgent help for heavy bleeding, chest pain, a swollen leg or sudden weakness.
-    ar: اسأل طبيبك عن تحاليل سيولة (INR) إضافية. اطلب المساعدة العاجلة عند نزيف غزير أو ألم في الصدر أو تورم في الساق أو ضعف مفاجئ.
+    en: Extra INR blood tests are needed. Urgent medical help is needed for heavy bleeding, chest pain, a swollen leg or sudden weakness.
+    ar: تلزم تحاليل سيولة (INR) إضافية. تلزم مساعدة طبية عاجلة عند النزيف الغزير أو ألم الصدر أو تورم الساق أو الضعف المفاجئ.
   source: US prescribing information for warfarin (2026-08-31), dexamethasone (2026-11-02) and azathioprine (2026-09-21)
 
 - code: warfarin-enzyme-induction
@@ -275,13 +275,13 @@
   severity: major
   consequence:
     en: This combination can greatly change the effect of warfarin, usually weakening it. Clots can form, and bleeding can follow when the other medicine ends.
-    ar: قد يغير هذا الجمع مفعول الوارفارين كثيرًا ويضعفه غالبًا، فقد تتكون جلطات، وقد يحدث نزيف بعد انتهاء الدواء الآخر.
+    ar: قد يغير الجمع بين الدواءين مفعول الوارفارين كثيرًا ويضعفه غالبًا، فقد تتكون جلطات، وقد يحدث نزيف بعد انتهاء الدواء الآخر.
   precaution:
     en: Check INR frequently for several weeks after the inducer starts or ends. Phenytoin can raise INR at first.
-    ar: افحص INR بتكرار لعدة أسابيع بعد بدء المحفز أو انتهائه. قد يرفع الفينيتوين INR في البداية.
+    ar: افحص INR على فترات متقاربة لعدة أسابيع بعد بدء المحفز أو انتهائه. قد يرفع الفينيتوين INR في البداية.
   monitoring:
-    en: Ask your doctor about extra INR blood tests. Get urgent help for heavy bleeding, chest pain, a swollen leg or sudden weakness.
-    ar: اسأل طبيبك عن تحاليل سيولة (INR) إضافية. اطلب المساعدة العاجلة عند نزيف غزير أو ألم في الصدر أو تورم في الساق أو ضعف مفاجئ.
+    en: Extra INR blood tests are needed. Urgent medical help is needed for heavy bleeding, chest pain, a swollen leg or sudden weakness.
+    ar: تلزم تحاليل سيولة (INR) إضافية. تلزم مساعدة طبية عاجلة عند النزيف الغزير أو ألم الصدر أو تورم الساق أو الضعف المفاجئ.
   source: US prescribing information for warfarin (2026-08-31), rifampicin (2026-05-27), carbamazepine (2026-08-20) and phenytoin (2026-05-22)
 
 - code: direct-anticoagulant-strong-inhibition
@@ -295,8 +295,8 @@
     en: Combined P-gp and strong CYP3A inhibition. Avoid with rivaroxaban; with apixaban or dabigatran, reduce or avoid according to dose and renal function.
     ar: تثبيط مشترك لـ P-gp وCYP3A. يُتجنب مع الريفاروكسابان، ومع الأبيكسابان أو الدابيجاتران تُخفض الجرعة أو يُتجنب الجمع بحسب الجرعة ووظائف الكلى.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for apixaban (2026-08-17), rivaroxaban (2026-09-10), dabigatran (2025-06-25) and itraconazole (2026-07-13)
 
 - code: direct-anticoagulant-moderate-inhibition
@@ -305,13 +305,13 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of the blood thinner, especially if your kidneys are weak.
-    ar: قد يرفع هذا الجمع مستوى مميع الدم، وخاصة عند ضعف الكلى.
+    ar: قد يرفع الجمع بين الدواءين مستوى مميع الدم، وخاصة عند ضعف الكلى.
   precaution:
     en: Check renal function and bleeding risk. With renal impairment, consider an alternative or the labeled dose reduction.
     ar: افحص وظائف الكلى وقيّم خطر النزيف. عند القصور الكلوي فكّر في بديل أو في خفض الجرعة وفق النشرة.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for dabigatran (2025-06-25), rivaroxaban (2026-09-10), apixaban (2026-08-17) and ciclosporin (2026-08-10); US FDA table of CYP enzyme and transporter inhibitors, inducers and substrates (2026)
 
 - code: factor-xa-inhibitor-cyp3a-inhibition
@@ -320,13 +320,13 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of the blood thinner, especially if your kidneys are weak.
-    ar: قد يرفع هذا الجمع مستوى مميع الدم، وخاصة عند ضعف الكلى.
+    ar: قد يرفع الجمع بين الدواءين مستوى مميع الدم، وخاصة عند ضعف الكلى.
   precaution:
     en: Check renal function and bleeding risk. With renal impairment, consider an alternative or the labeled dose reduction.
     ar: افحص وظائف الكلى وقيّم خطر النزيف. عند القصور الكلوي فكّر في بديل أو في خفض الجرعة وفق النشرة.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for rivaroxaban (2026-09-10) and apixaban (2026-08-17); US FDA table of CYP enzyme and transporter inhibitors, inducers and substrates (2026)
 
 - code: ticagrelor-strong-inhibition
@@ -335,13 +335,13 @@
   severity: major
   consequence:
     en: This combination greatly raises the level of ticagrelor and can cause serious bleeding or breathlessness.
-    ar: يرفع هذا الجمع مستوى التيكاجريلور كثيرًا وقد يسبب نزيفًا شديدًا أو ضيقًا في التنفس.
+    ar: يرفع الجمع بين الدواءين مستوى التيكاجريلور كثيرًا وقد يسبب نزيفًا شديدًا أو ضيقًا في التنفس.
   precaution:
     en: Avoid; choose an anti-infective that does not inhibit CYP3A. The itraconazole label contraindicates the combination.
-    ar: يُتجنب الجمع؛ اختر مضاد عدوى لا يثبط CYP3A. نشرة الإيتراكونازول تمنع هذا الجمع.
+    ar: يُتجنب الجمع؛ اختر مضاد عدوى لا يثبط CYP3A. نشرة الإيتراكونازول تمنع الجمع بين الدواءين.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for ticagrelor (2026-05-07) and itraconazole (2026-07-13)
 
 - code: ticagrelor-moderate-inhibition
@@ -350,13 +350,13 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of ticagrelor and make bleeding more likely.
-    ar: قد يرفع هذا الجمع مستوى التيكاجريلور ويزيد احتمال النزيف.
+    ar: قد يرفع الجمع بين الدواءين مستوى التيكاجريلور ويزيد احتمال النزيف.
   precaution:
     en: No routine dose change is needed. Watch for bleeding, dyspnea and bradycardia.
     ar: لا يلزم تعديل الجرعة عادةً. راقب النزيف وضيق التنفس وبطء القلب.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for ticagrelor (2026-05-07); US FDA table of CYP enzyme and transporter inhibitors, inducers and substrates (2026)
 
 - code: clopidogrel-rifampicin-bleeding
@@ -370,8 +370,8 @@
     en: CYP2C19 induction increases the active metabolite. Avoid the combination where possible.
     ar: تحفيز CYP2C19 يزيد المستقلب الفعال. يُتجنب الجمع إن أمكن.
   monitoring:
-    en: Tell your doctor about unusual bruising or bleeding. Get urgent help for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
-    ar: أخبر طبيبك بأي كدمات أو نزيف غير معتاد. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
+    en: Watch for unusual bruising or bleeding. Urgent medical help is needed for black stools, vomiting blood, a sudden severe headache or bleeding that does not stop.
+    ar: ينبغي الانتباه إلى أي كدمات أو نزيف غير معتاد. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي أو صداع شديد مفاجئ أو نزيف لا يتوقف.
   source: US prescribing information for clopidogrel (2025-05-30) and rifampicin (2026-05-27)
 
 - code: valproate-aspirin-toxicity
@@ -385,6 +385,6 @@
     en: Check platelets and free valproate, especially with analgesic aspirin doses.
     ar: افحص الصفيحات والفالبروات الحر، وخاصة مع جرعات الأسبرين المسكنة.
   monitoring:
-    en: Tell your doctor about unusual drowsiness, shaking, bruising or bleeding.
-    ar: أخبر طبيبك بأي نعاس غير معتاد أو رعشة أو كدمات أو نزيف.
+    en: Watch for unusual drowsiness, shaking, bruising or bleeding.
+    ar: ينبغي الانتباه إلى النعاس غير المعتاد أو الرعشة أو الكدمات أو النزيف.
   source: US prescribing information for valproate (2026-03-31)

@@ -7,10 +7,10 @@
     ar: الجمع بين الدواءين قد يسبب نعاسًا شديدًا وبطء التنفس أو توقفه، وقد يكون ذلك مميتًا.
   precaution:
     en: Combine only when alternatives are inadequate, at the lowest doses for the shortest time. Monitor sedation and breathing, and consider naloxone.
-    ar: لا يُجمع بينهما إلا إذا لم تكفِ البدائل، وبأقل الجرعات ولأقصر مدة. راقب التهدئة والتنفس وفكّر في توفير النالوكسون.
+    ar: لا يُجمع بينهما إلا إذا لم تكفِ البدائل، وبأقل الجرعات ولأقصر مدة. راقب درجة النعاس والتنفس وفكّر في توفير النالوكسون.
   monitoring:
-    en: Avoid alcohol and driving. Anyone with you should call emergency services if your breathing is slow or you are hard to wake.
-    ar: تجنب الكحول والقيادة. على من معك الاتصال بالطوارئ إذا أصبح تنفسك بطيئًا أو صعب إيقاظك.
+    en: Slow breathing or being hard to wake needs an emergency call. Alcohol and driving are unsafe with these medicines.
+    ar: يستدعي بطء التنفس أو صعوبة الإيقاظ الاتصال بالطوارئ. الكحول والقيادة غير آمنين مع هذين الدواءين.
   source: US prescribing information for morphine (2026-02-03), codeine (2026-01-16), tramadol (2026-01-23), alprazolam (2024-04-15), gabapentin (2026-11-15) and pregabalin (2026-11-15)
 
 - code: opioid-duplication
@@ -22,10 +22,10 @@
     ar: الجمع بين الدواءين قد يسبب نعاسًا شديدًا وبطء التنفس أو توقفه، وقد يكون ذلك مميتًا.
   precaution:
     en: Combine only when alternatives are inadequate, at the lowest doses for the shortest time. Monitor sedation and breathing, and consider naloxone.
-    ar: لا يُجمع بينهما إلا إذا لم تكفِ البدائل، وبأقل الجرعات ولأقصر مدة. راقب التهدئة والتنفس وفكّر في توفير النالوكسون.
+    ar: لا يُجمع بينهما إلا إذا لم تكفِ البدائل، وبأقل الجرعات ولأقصر مدة. راقب درجة النعاس والتنفس وفكّر في توفير النالوكسون.
   monitoring:
-    en: Avoid alcohol and driving. Anyone with you should call emergency services if your breathing is slow or you are hard to wake.
-    ar: تجنب الكحول والقيادة. على من معك الاتصال بالطوارئ إذا أصبح تنفسك بطيئًا أو صعب إيقاظك.
+    en: Slow breathing or being hard to wake needs an emergency call. Alcohol and driving are unsafe with these medicines.
+    ar: يستدعي بطء التنفس أو صعوبة الإيقاظ الاتصال بالطوارئ. الكحول والقيادة غير آمنين مع هذين الدواءين.
   source: US prescribing information for morphine (2026-02-03), codeine (2026-01-16) and tramadol (2026-01-23)
 
 - code: opioid-sedating-medicine
@@ -34,13 +34,13 @@
   severity: moderate
   consequence:
     en: This combination adds to the drowsiness caused by the opioid and can slow breathing.
-    ar: يزيد هذا الجمع النعاس الذي يسببه المسكن الأفيوني وقد يبطئ التنفس.
+    ar: يزيد الجمع بين الدواءين من النعاس الذي يسببه المسكن الأفيوني وقد يبطئ التنفس.
   precaution:
     en: Start low and monitor sedation, breathing and bowel function.
-    ar: ابدأ بجرعة منخفضة وراقب التهدئة والتنفس وحركة الأمعاء.
+    ar: ابدأ بجرعة منخفضة وراقب درجة النعاس والتنفس وحركة الأمعاء.
   monitoring:
-    en: Avoid alcohol and driving. Anyone with you should call emergency services if your breathing is slow or you are hard to wake.
-    ar: تجنب الكحول والقيادة. على من معك الاتصال بالطوارئ إذا أصبح تنفسك بطيئًا أو صعب إيقاظك.
+    en: Slow breathing or being hard to wake needs an emergency call. Alcohol and driving are unsafe with these medicines.
+    ar: يستدعي بطء التنفس أو صعوبة الإيقاظ الاتصال بالطوارئ. الكحول والقيادة غير آمنين مع هذين الدواءين.
   source: US prescribing information for morphine (2026-02-03), codeine (2026-01-16), topiramate (2026-03-12), valproate (2026-03-31) and metoclopramide (2026-02-09)
 
 - code: sedative-combination
@@ -49,13 +49,13 @@
   severity: moderate
   consequence:
     en: Both medicines can cause drowsiness. Together they can slow your reactions and make confusion and falls more likely.
-    ar: كلا الدواءين قد يسبب النعاس، والجمع بينهما قد يبطئ ردود فعلك ويزيد احتمال التشوش والسقوط.
+    ar: كلا الدواءين قد يسبب النعاس، والجمع بينهما قد يبطئ ردود فعلك ويزيد احتمال التشوش الذهني والسقوط.
   precaution:
     en: Use the lowest effective doses and reassess sedation and fall risk, especially in older patients and in respiratory disease.
-    ar: استخدم أقل الجرعات الفعالة وأعد تقييم التهدئة وخطر السقوط، وخاصة لدى كبار السن ومرضى الجهاز التنفسي.
+    ar: استخدم أقل الجرعات الفعالة وأعد تقييم درجة النعاس وخطر السقوط، وخاصة لدى كبار السن ومرضى الجهاز التنفسي.
   monitoring:
-    en: Avoid alcohol, and do not drive until you know how you react. Tell your doctor about heavy drowsiness, confusion or falls.
-    ar: تجنب الكحول، ولا تقد السيارة حتى تعرف تأثير الدواءين فيك. أخبر طبيبك بأي نعاس شديد أو تشوش أو سقوط.
+    en: Watch for heavy drowsiness, confusion or falls. Alcohol adds to the effect, and driving is unsafe while drowsy.
+    ar: ينبغي الانتباه إلى النعاس الشديد أو التشوش الذهني أو السقوط. يزيد الكحول هذا التأثير، والقيادة غير آمنة مع النعاس.
   source: US prescribing information for alprazolam (2024-04-15), zolpidem (2025-04-15), pregabalin (2026-11-15), tizanidine (2026-01-02), baclofen (2026-11-10), quetiapine (2026-04-10), mirtazapine (2025-08-06) and topiramate (2026-03-12)
 
 - code: sedative-valproate-metoclopramide
@@ -64,13 +64,13 @@
   severity: moderate
   consequence:
     en: Both medicines can cause drowsiness. Together they can slow your reactions and make confusion and falls more likely.
-    ar: كلا الدواءين قد يسبب النعاس، والجمع بينهما قد يبطئ ردود فعلك ويزيد احتمال التشوش والسقوط.
+    ar: كلا الدواءين قد يسبب النعاس، والجمع بينهما قد يبطئ ردود فعلك ويزيد احتمال التشوش الذهني والسقوط.
   precaution:
     en: Use the lowest effective doses and reassess sedation and fall risk, especially in older patients and in respiratory disease.
-    ar: استخدم أقل الجرعات الفعالة وأعد تقييم التهدئة وخطر السقوط، وخاصة لدى كبار السن ومرضى الجهاز التنفسي.
+    ar: استخدم أقل الجرعات الفعالة وأعد تقييم درجة النعاس وخطر السقوط، وخاصة لدى كبار السن ومرضى الجهاز التنفسي.
   monitoring:
-    en: Avoid alcohol, and do not drive until you know how you react. Tell your doctor about heavy drowsiness, confusion or falls.
-    ar: تجنب الكحول، ولا تقد السيارة حتى تعرف تأثير الدواءين فيك. أخبر طبيبك بأي نعاس شديد أو تشوش أو سقوط.
+    en: Watch for heavy drowsiness, confusion or falls. Alcohol adds to the effect, and driving is unsafe while drowsy.
+    ar: ينبغي الانتباه إلى النعاس الشديد أو التشوش الذهني أو السقوط. يزيد الكحول هذا التأثير، والقيادة غير آمنة مع النعاس.
   source: US prescribing information for valproate (2026-03-31), metoclopramide (2026-02-09) and diazepam (2026-11-20)
 
 - code: cetirizine-sedative
@@ -79,13 +79,13 @@
   severity: moderate
   consequence:
     en: Both medicines can cause drowsiness. Together they can slow your reactions and make confusion and falls more likely.
-    ar: كلا الدواءين قد يسبب النعاس، والجمع بينهما قد يبطئ ردود فعلك ويزيد احتمال التشوش والسقوط.
+    ar: كلا الدواءين قد يسبب النعاس، والجمع بينهما قد يبطئ ردود فعلك ويزيد احتمال التشوش الذهني والسقوط.
   precaution:
     en: Use the lowest effective doses and reassess sedation and fall risk, especially in older patients and in respiratory disease.
-    ar: استخدم أقل الجرعات الفعالة وأعد تقييم التهدئة وخطر السقوط، وخاصة لدى كبار السن ومرضى الجهاز التنفسي.
+    ar: استخدم أقل الجرعات الفعالة وأعد تقييم درجة النعاس وخطر السقوط، وخاصة لدى كبار السن ومرضى الجهاز التنفسي.
   monitoring:
-    en: Avoid alcohol, and do not drive until you know how you react. Tell your doctor about heavy drowsiness, confusion or falls.
-    ar: تجنب الكحول، ولا تقد السيارة حتى تعرف تأثير الدواءين فيك. أخبر طبيبك بأي نعاس شديد أو تشوش أو سقوط.
+    en: Watch for heavy drowsiness, confusion or falls. Alcohol adds to the effect, and driving is unsafe while drowsy.
+    ar: ينبغي الانتباه إلى النعاس الشديد أو التشوش الذهني أو السقوط. يزيد الكحول هذا التأثير، والقيادة غير آمنة مع النعاس.
   source: US prescribing information for cetirizine (2013-03-22)
 
 - code: mild-sedative-combination
@@ -99,8 +99,8 @@
     en: No routine change is needed. Ask about drowsiness.
     ar: لا يلزم تغيير في العادة. اسأل عن النعاس.
   monitoring:
-    en: Take care when driving until you know how you react.
-    ar: توخَّ الحذر عند القيادة حتى تعرف تأثير الدواءين فيك.
+    en: Watch for drowsiness or dizziness, especially before driving.
+    ar: ينبغي الانتباه إلى النعاس أو الدوخة، وخاصة قبل القيادة.
   source: US prescribing information for cetirizine (2013-03-22), levetiracetam (2026-11-23) and lamotrigine (2025-10-10)
 
 - code: olanzapine-injection-benzodiazepine
@@ -111,7 +111,7 @@
   severity: major
   consequence:
     en: Given together by injection, these medicines can cause deep sedation, low blood pressure and slow breathing.
-    ar: إعطاء الدواءين معًا بالحقن قد يسبب تهدئة عميقة وهبوط الضغط وبطء التنفس.
+    ar: إعطاء الدواءين معًا بالحقن قد يسبب نعاسًا عميقًا وهبوط الضغط وبطء التنفس.
   precaution:
     en: Intramuscular olanzapine with a parenteral benzodiazepine is not recommended.
     ar: لا يوصى بالجمع بين الأولانزابين العضلي وبنزوديازيبين بالحقن.

@@ -4,13 +4,13 @@
   severity: major
   consequence:
     en: This combination can raise digoxin to a toxic level and cause a dangerous heart rhythm.
-    ar: قد يرفع هذا الجمع الديجوكسين إلى مستوى سام ويسبب اضطرابًا خطيرًا في نظم القلب.
+    ar: قد يرفع الجمع بين الدواءين مستوى الديجوكسين إلى حد سام ويسبب اضطرابًا خطيرًا في نظم القلب.
   precaution:
     en: Measure digoxin first, expect to reduce its dose by about 30-50%, and recheck the level and ECG.
     ar: قس مستوى الديجوكسين أولًا، وتوقع خفض جرعته بنحو 30-50%، ثم أعد قياس المستوى وتخطيط القلب.
   monitoring:
-    en: Tell your doctor promptly about nausea, loss of appetite, confusion or vision changes. Get urgent help for fainting or a very slow or irregular pulse.
-    ar: أخبر طبيبك سريعًا بأي غثيان أو فقدان شهية أو تشوش أو تغير في الرؤية. اطلب المساعدة العاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
+    en: Nausea, loss of appetite, confusion or vision changes call for a prompt digoxin blood test. Urgent medical help is needed for fainting or a very slow or irregular pulse.
+    ar: يستدعي الغثيان أو فقدان الشهية أو التشوش الذهني أو تغير الرؤية قياس مستوى الديجوكسين في الدم دون تأخير. تلزم مساعدة طبية عاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
   source: US prescribing information for digoxin (2024-12-05), amiodarone (2026-03-11), clarithromycin (2025-10-16), itraconazole (2026-07-13) and ciclosporin (2026-08-10)
 
 - code: digoxin-increase
@@ -19,13 +19,13 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of digoxin and make its side effects more likely.
-    ar: قد يرفع هذا الجمع مستوى الديجوكسين ويزيد احتمال آثاره الجانبية.
+    ar: قد يرفع الجمع بين الدواءين مستوى الديجوكسين ويزيد احتمال آثاره الجانبية.
   precaution:
     en: Measure the level of the affected medicine when the other starts, changes dose or ends, and adjust to the result.
     ar: قس مستوى الدواء المتأثر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط الجرعة وفق النتيجة.
   monitoring:
-    en: Tell your doctor promptly about nausea, loss of appetite, confusion or vision changes. Get urgent help for fainting or a very slow or irregular pulse.
-    ar: أخبر طبيبك سريعًا بأي غثيان أو فقدان شهية أو تشوش أو تغير في الرؤية. اطلب المساعدة العاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
+    en: Nausea, loss of appetite, confusion or vision changes call for a prompt digoxin blood test. Urgent medical help is needed for fainting or a very slow or irregular pulse.
+    ar: يستدعي الغثيان أو فقدان الشهية أو التشوش الذهني أو تغير الرؤية قياس مستوى الديجوكسين في الدم دون تأخير. تلزم مساعدة طبية عاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
   source: US prescribing information for digoxin (2024-12-05), hydroxychloroquine (2026-04-09), celecoxib (2024-11-22) and tramadol (2026-01-23)
 
 - code: digoxin-diuretic-hypokalemia
@@ -39,8 +39,8 @@
     en: Check and correct potassium and magnesium. Obtain an ECG if either is low or there are other risk factors.
     ar: افحص البوتاسيوم والمغنيسيوم وصححهما. أجرِ تخطيط قلب عند نقص أحدهما أو وجود عوامل خطر أخرى.
   monitoring:
-    en: Tell your doctor promptly about nausea, loss of appetite, confusion or vision changes. Get urgent help for fainting or a very slow or irregular pulse.
-    ar: أخبر طبيبك سريعًا بأي غثيان أو فقدان شهية أو تشوش أو تغير في الرؤية. اطلب المساعدة العاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
+    en: Nausea, loss of appetite, confusion or vision changes call for a prompt digoxin blood test. Urgent medical help is needed for fainting or a very slow or irregular pulse.
+    ar: يستدعي الغثيان أو فقدان الشهية أو التشوش الذهني أو تغير الرؤية قياس مستوى الديجوكسين في الدم دون تأخير. تلزم مساعدة طبية عاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
   source: US prescribing information for digoxin (2024-12-05), furosemide (2025-09-30) and hydrochlorothiazide (2025-06-13)
 
 - code: digoxin-small-change
@@ -54,8 +54,8 @@
     en: Check digoxin if renal function changes or symptoms occur.
     ar: قس مستوى الديجوكسين عند تغير وظائف الكلى أو ظهور أعراض.
   monitoring:
-    en: Tell your doctor promptly about nausea, loss of appetite, confusion or vision changes. Get urgent help for fainting or a very slow or irregular pulse.
-    ar: أخبر طبيبك سريعًا بأي غثيان أو فقدان شهية أو تشوش أو تغير في الرؤية. اطلب المساعدة العاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
+    en: Nausea, loss of appetite, confusion or vision changes call for a prompt digoxin blood test. Urgent medical help is needed for fainting or a very slow or irregular pulse.
+    ar: يستدعي الغثيان أو فقدان الشهية أو التشوش الذهني أو تغير الرؤية قياس مستوى الديجوكسين في الدم دون تأخير. تلزم مساعدة طبية عاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
   source: US prescribing information for digoxin (2024-12-05) and simvastatin (2025-03-28)
 
 - code: digoxin-decrease
@@ -64,13 +64,13 @@
   severity: moderate
   consequence:
     en: This combination can lower the level or effect of digoxin.
-    ar: قد يخفض هذا الجمع مستوى الديجوكسين أو مفعوله.
+    ar: قد يخفض الجمع بين الدواءين مستوى الديجوكسين أو مفعوله.
   precaution:
     en: Measure the level of the affected medicine when the other starts, changes dose or ends, and adjust to the result.
     ar: قس مستوى الدواء المتأثر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط الجرعة وفق النتيجة.
   monitoring:
-    en: Tell your doctor about more breathlessness, swelling or palpitations.
-    ar: أخبر طبيبك بزيادة ضيق التنفس أو التورم أو الخفقان.
+    en: Watch for more breathlessness, swelling or palpitations.
+    ar: ينبغي الانتباه إلى زيادة ضيق التنفس أو التورم أو الخفقان.
   source: US prescribing information for digoxin (2024-12-05) and levothyroxine (2024-02-20)
 
 - code: digoxin-salbutamol
@@ -85,6 +85,6 @@
     en: Check digoxin and potassium if salbutamol is used often or systemically.
     ar: افحص الديجوكسين والبوتاسيوم عند استخدام السالبوتامول بكثرة أو جهازيًا.
   monitoring:
-    en: Tell your doctor about more breathlessness, swelling or palpitations.
-    ar: أخبر طبيبك بزيادة ضيق التنفس أو التورم أو الخفقان.
+    en: Watch for more breathlessness, swelling or palpitations.
+    ar: ينبغي الانتباه إلى زيادة ضيق التنفس أو التورم أو الخفقان.
   source: US prescribing information for salbutamol (2025-12-16) and digoxin (2024-12-05)

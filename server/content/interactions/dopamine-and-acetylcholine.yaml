@@ -9,8 +9,8 @@
     en: Avoid. Choose an antiemetic that does not block dopamine.
     ar: يُتجنب الجمع. اختر مضاد قيء لا يحصر الدوبامين.
   monitoring:
-    en: Tell your doctor promptly about spasms, shaking, restlessness or movements you cannot control. Get urgent help for fever with stiff muscles or confusion.
-    ar: أخبر طبيبك سريعًا بأي تقلصات أو رعشة أو تململ أو حركات لا إرادية. اطلب المساعدة العاجلة عند حمى مع تيبس العضلات أو التشوش.
+    en: Prompt medical advice is needed for spasms, shaking, restlessness or involuntary movements. Urgent medical help is needed for fever with stiff muscles or confusion.
+    ar: تلزم استشارة طبية سريعة عند التقلصات أو الرعشة أو التململ أو الحركات اللاإرادية. تلزم مساعدة طبية عاجلة عند الحمى المصحوبة بتيبس العضلات أو التشوش الذهني.
   source: US prescribing information for metoclopramide (2026-02-09)
 
 - code: metoclopramide-antidepressant
@@ -19,13 +19,13 @@
   severity: moderate
   consequence:
     en: This combination makes abnormal movements more likely and can rarely cause a reaction with fever and stiff muscles.
-    ar: يزيد هذا الجمع احتمال الحركات اللاإرادية، وقد يسبب نادرًا تفاعلًا مع حمى وتيبس في العضلات.
+    ar: يزيد الجمع بين الدواءين احتمال الحركات اللاإرادية، وقد يسبب نادرًا تفاعلًا مع حمى وتيبس في العضلات.
   precaution:
     en: Keep the course short. Reduce the metoclopramide dose with fluoxetine or paroxetine.
     ar: اجعل مدة العلاج قصيرة، واخفض جرعة الميتوكلوبراميد مع الفلوكسيتين أو الباروكسيتين.
   monitoring:
-    en: Tell your doctor promptly about spasms, shaking, restlessness or movements you cannot control. Get urgent help for fever with stiff muscles or confusion.
-    ar: أخبر طبيبك سريعًا بأي تقلصات أو رعشة أو تململ أو حركات لا إرادية. اطلب المساعدة العاجلة عند حمى مع تيبس العضلات أو التشوش.
+    en: Prompt medical advice is needed for spasms, shaking, restlessness or involuntary movements. Urgent medical help is needed for fever with stiff muscles or confusion.
+    ar: تلزم استشارة طبية سريعة عند التقلصات أو الرعشة أو التململ أو الحركات اللاإرادية. تلزم مساعدة طبية عاجلة عند الحمى المصحوبة بتيبس العضلات أو التشوش الذهني.
   source: US prescribing information for metoclopramide (2026-02-09); US Veterans Health Administration NDF-RT (2014)
 
 - code: antipsychotic-duplication
@@ -39,8 +39,8 @@
     en: Confirm that the overlap is intended. Monitor ECG, extrapyramidal symptoms and metabolic measures.
     ar: تأكد من أن الجمع مقصود. راقب تخطيط القلب والأعراض خارج الهرمية والمؤشرات الأيضية.
   monitoring:
-    en: Tell your doctor promptly about spasms, shaking, restlessness or movements you cannot control. Get urgent help for fever with stiff muscles or confusion.
-    ar: أخبر طبيبك سريعًا بأي تقلصات أو رعشة أو تململ أو حركات لا إرادية. اطلب المساعدة العاجلة عند حمى مع تيبس العضلات أو التشوش.
+    en: Prompt medical advice is needed for spasms, shaking, restlessness or involuntary movements. Urgent medical help is needed for fever with stiff muscles or confusion.
+    ar: تلزم استشارة طبية سريعة عند التقلصات أو الرعشة أو التململ أو الحركات اللاإرادية. تلزم مساعدة طبية عاجلة عند الحمى المصحوبة بتيبس العضلات أو التشوش الذهني.
   source: US prescribing information for haloperidol (2025-01-15), risperidone (2026-11-23), quetiapine (2026-04-10) and olanzapine (2026-03-06)
 
 - code: lithium-antipsychotic-neurotoxicity
@@ -54,8 +54,8 @@
     en: Monitor lithium levels, ECG and neurological status. Neurotoxicity can occur at therapeutic lithium levels.
     ar: راقب مستوى الليثيوم وتخطيط القلب والحالة العصبية. قد تحدث السمية العصبية مع مستويات ليثيوم علاجية.
   monitoring:
-    en: Tell your doctor promptly about spasms, shaking, restlessness or movements you cannot control. Get urgent help for fever with stiff muscles or confusion.
-    ar: أخبر طبيبك سريعًا بأي تقلصات أو رعشة أو تململ أو حركات لا إرادية. اطلب المساعدة العاجلة عند حمى مع تيبس العضلات أو التشوش.
+    en: Prompt medical advice is needed for spasms, shaking, restlessness or involuntary movements. Urgent medical help is needed for fever with stiff muscles or confusion.
+    ar: تلزم استشارة طبية سريعة عند التقلصات أو الرعشة أو التململ أو الحركات اللاإرادية. تلزم مساعدة طبية عاجلة عند الحمى المصحوبة بتيبس العضلات أو التشوش الذهني.
   source: US prescribing information for lithium (2026-11-04)
 
 - code: lithium-haloperidol-encephalopathy
@@ -69,8 +69,8 @@
     en: Monitor lithium levels, ECG and neurological status. Neurotoxicity can occur at therapeutic lithium levels.
     ar: راقب مستوى الليثيوم وتخطيط القلب والحالة العصبية. قد تحدث السمية العصبية مع مستويات ليثيوم علاجية.
   monitoring:
-    en: Tell your doctor promptly about spasms, shaking, restlessness or movements you cannot control. Get urgent help for fever with stiff muscles or confusion.
-    ar: أخبر طبيبك سريعًا بأي تقلصات أو رعشة أو تململ أو حركات لا إرادية. اطلب المساعدة العاجلة عند حمى مع تيبس العضلات أو التشوش.
+    en: Prompt medical advice is needed for spasms, shaking, restlessness or involuntary movements. Urgent medical help is needed for fever with stiff muscles or confusion.
+    ar: تلزم استشارة طبية سريعة عند التقلصات أو الرعشة أو التململ أو الحركات اللاإرادية. تلزم مساعدة طبية عاجلة عند الحمى المصحوبة بتيبس العضلات أو التشوش الذهني.
   source: US prescribing information for haloperidol (2025-01-15) and lithium (2026-11-04)
 
 - code: selegiline-dopamine-antagonism
@@ -84,8 +84,8 @@
     en: Use the lowest dose of an antipsychotic with few motor effects. Monitor motor function and standing blood pressure.
     ar: استخدم أقل جرعة من مضاد ذهان قليل الآثار الحركية. راقب الحركة وضغط الدم وقوفًا.
   monitoring:
-    en: Tell your doctor about more stiffness, shaking, slowness or falls.
-    ar: أخبر طبيبك بزيادة التيبس أو الرعشة أو بطء الحركة أو السقوط.
+    en: Watch for more stiffness, shaking, slowness or falls.
+    ar: ينبغي الانتباه إلى زيادة التيبس أو الرعشة أو بطء الحركة أو السقوط.
   source: US prescribing information for risperidone (2026-11-23) and olanzapine (2026-03-06)
 
 - code: anticholinergic-combination
@@ -99,8 +99,8 @@
     en: Reduce the anticholinergic burden where possible, especially in older patients, glaucoma and prostatic enlargement.
     ar: قلل العبء المضاد للكولين إن أمكن، وخاصة لدى كبار السن ومع الجلوكوما وتضخم البروستاتا.
   monitoring:
-    en: Tell your doctor about confusion or severe constipation. Get urgent help if you cannot pass urine or have sudden eye pain.
-    ar: أخبر طبيبك بأي تشوش أو إمساك شديد. اطلب المساعدة العاجلة إن تعذر التبول أو حدث ألم مفاجئ في العين.
+    en: Watch for confusion or severe constipation. Urgent medical help is needed for being unable to pass urine or sudden eye pain.
+    ar: ينبغي الانتباه إلى التشوش الذهني أو الإمساك الشديد. تلزم مساعدة طبية عاجلة عند تعذر التبول أو حدوث ألم مفاجئ في العين.
   source: US prescribing information for amitriptyline (2026-09-08), olanzapine (2026-03-06), quetiapine (2026-04-10) and paroxetine (2026-09-29)
 
 - code: donepezil-anticholinergic
@@ -109,13 +109,13 @@
   severity: moderate
   consequence:
     en: These medicines work against each other, which can worsen memory and confusion.
-    ar: يعاكس كل من الدواءين مفعول الآخر، مما قد يزيد ضعف الذاكرة والتشوش.
+    ar: يعاكس كل من الدواءين مفعول الآخر، مما قد يزيد ضعف الذاكرة والتشوش الذهني.
   precaution:
     en: Prefer an alternative without anticholinergic effects and reassess cognition.
     ar: يُفضل بديل ليس له تأثير مضاد للكولين، مع إعادة تقييم الإدراك.
   monitoring:
-    en: Tell the doctor about worsening memory, confusion or changes in behavior.
-    ar: أخبر الطبيب بأي تراجع في الذاكرة أو تشوش أو تغير في السلوك.
+    en: Watch for worsening memory, confusion or changes in behavior.
+    ar: ينبغي الانتباه إلى تراجع الذاكرة أو التشوش الذهني أو تغير السلوك.
   source: US prescribing information for donepezil (2026-02-05)
 
 - code: potassium-tablet-anticholinergic
@@ -130,8 +130,8 @@
     en: Avoid solid oral potassium; a liquid form does not carry this risk.
     ar: تجنب أشكال البوتاسيوم الفموية الصلبة؛ فالشكل السائل لا يحمل هذا الخطر.
   monitoring:
-    en: Tell your doctor about stomach pain. Get urgent help for black stools or vomiting blood.
-    ar: أخبر طبيبك إن شعرت بألم في المعدة. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي.
+    en: Watch for stomach pain. Urgent medical help is needed for black stools or vomiting blood.
+    ar: ينبغي الانتباه إلى ألم المعدة. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي.
   source: US prescribing information for potassium chloride (2026-11-06)
 
 - code: topiramate-anticholinergic-overheating
@@ -145,6 +145,6 @@
     en: Warn about heat exposure, especially in children. Topiramate can also raise amitriptyline levels.
     ar: حذّر من التعرض للحر، وخاصة لدى الأطفال. وقد يرفع التوبيرامات مستوى الأميتريبتيلين.
   monitoring:
-    en: Drink enough and take care in hot weather. Get urgent help for a high temperature with little sweating.
-    ar: اشرب ما يكفي من السوائل واحذر الطقس الحار. اطلب المساعدة العاجلة عند ارتفاع الحرارة مع قلة التعرق.
+    en: Enough fluids matter, especially in hot weather. Urgent medical help is needed for a high temperature with little sweating.
+    ar: من المهم شرب ما يكفي من السوائل، وخاصة في الطقس الحار. تلزم مساعدة طبية عاجلة عند ارتفاع الحرارة مع قلة التعرق.
   source: US prescribing information for topiramate (2026-03-12)

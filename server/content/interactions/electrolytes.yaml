@@ -9,8 +9,8 @@
     en: Avoid. If a specialist combines them, monitor potassium, creatinine and blood pressure closely.
     ar: يُتجنب الجمع. وإن قرره متخصص فراقب البوتاسيوم والكرياتينين وضغط الدم بدقة.
   monitoring:
-    en: Ask your doctor about potassium and kidney blood tests. Get urgent help for marked muscle weakness or a slow or irregular heartbeat.
-    ar: اسأل طبيبك عن تحاليل البوتاسيوم ووظائف الكلى. اطلب المساعدة العاجلة عند ضعف شديد في العضلات أو بطء ضربات القلب أو عدم انتظامها.
+    en: Potassium and kidney blood tests are needed. Urgent medical help is needed for marked muscle weakness or a slow or irregular heartbeat.
+    ar: تلزم تحاليل البوتاسيوم ووظائف الكلى. تلزم مساعدة طبية عاجلة عند ضعف العضلات الشديد أو بطء ضربات القلب أو عدم انتظامها.
   source: US prescribing information for lisinopril (2025-01-02), losartan (2026-01-20) and telmisartan (2026-01-28)
 
 - code: renin-angiotensin-hyperkalemia
@@ -24,8 +24,8 @@
     en: Check potassium and creatinine within a week of starting or changing a dose, then regularly. The risk is higher in renal impairment, diabetes and old age.
     ar: افحص البوتاسيوم والكرياتينين خلال أسبوع من البدء أو تغيير الجرعة ثم دوريًا. يزداد الخطر مع القصور الكلوي والسكري وتقدم السن.
   monitoring:
-    en: Ask your doctor about potassium and kidney blood tests. Get urgent help for marked muscle weakness or a slow or irregular heartbeat.
-    ar: اسأل طبيبك عن تحاليل البوتاسيوم ووظائف الكلى. اطلب المساعدة العاجلة عند ضعف شديد في العضلات أو بطء ضربات القلب أو عدم انتظامها.
+    en: Potassium and kidney blood tests are needed. Urgent medical help is needed for marked muscle weakness or a slow or irregular heartbeat.
+    ar: تلزم تحاليل البوتاسيوم ووظائف الكلى. تلزم مساعدة طبية عاجلة عند ضعف العضلات الشديد أو بطء ضربات القلب أو عدم انتظامها.
   source: US prescribing information for lisinopril (2025-01-02), valsartan (2026-08-11), spironolactone (2026-11-18), ciclosporin (2026-08-10) and tacrolimus (2023-08-25)
 
 - code: potassium-raising-combination
@@ -39,8 +39,8 @@
     en: Check potassium and creatinine within a week of starting or changing a dose, then regularly. The risk is higher in renal impairment, diabetes and old age.
     ar: افحص البوتاسيوم والكرياتينين خلال أسبوع من البدء أو تغيير الجرعة ثم دوريًا. يزداد الخطر مع القصور الكلوي والسكري وتقدم السن.
   monitoring:
-    en: Ask your doctor about potassium and kidney blood tests. Get urgent help for marked muscle weakness or a slow or irregular heartbeat.
-    ar: اسأل طبيبك عن تحاليل البوتاسيوم ووظائف الكلى. اطلب المساعدة العاجلة عند ضعف شديد في العضلات أو بطء ضربات القلب أو عدم انتظامها.
+    en: Potassium and kidney blood tests are needed. Urgent medical help is needed for marked muscle weakness or a slow or irregular heartbeat.
+    ar: تلزم تحاليل البوتاسيوم ووظائف الكلى. تلزم مساعدة طبية عاجلة عند ضعف العضلات الشديد أو بطء ضربات القلب أو عدم انتظامها.
   source: US prescribing information for spironolactone (2026-11-18), enoxaparin (2026-09-17) and trimethoprim (2024-06-04)
 
 - code: spironolactone-potassium
@@ -52,10 +52,10 @@
     ar: الجمع بين الدواءين قد يرفع البوتاسيوم إلى مستوى خطير على القلب.
   precaution:
     en: Avoid unless hypokalemia is documented and persists. If combined, check potassium and creatinine frequently.
-    ar: يُتجنب الجمع إلا مع نقص بوتاسيوم مثبت ومستمر. عند الجمع افحص البوتاسيوم والكرياتينين بتكرار.
+    ar: يُتجنب الجمع إلا مع نقص بوتاسيوم مثبت ومستمر. عند الجمع افحص البوتاسيوم والكرياتينين على فترات متقاربة.
   monitoring:
-    en: Ask your doctor about potassium and kidney blood tests. Get urgent help for marked muscle weakness or a slow or irregular heartbeat.
-    ar: اسأل طبيبك عن تحاليل البوتاسيوم ووظائف الكلى. اطلب المساعدة العاجلة عند ضعف شديد في العضلات أو بطء ضربات القلب أو عدم انتظامها.
+    en: Potassium and kidney blood tests are needed. Urgent medical help is needed for marked muscle weakness or a slow or irregular heartbeat.
+    ar: تلزم تحاليل البوتاسيوم ووظائف الكلى. تلزم مساعدة طبية عاجلة عند ضعف العضلات الشديد أو بطء ضربات القلب أو عدم انتظامها.
   source: US prescribing information for spironolactone (2026-11-18) and potassium chloride (2026-11-06)
 
 - code: calcineurin-inhibitor-hyperkalemia
@@ -67,10 +67,10 @@
     ar: الجمع بين الدواءين قد يرفع البوتاسيوم إلى مستوى خطير على القلب.
   precaution:
     en: Avoid unless hypokalemia is documented and persists. If combined, check potassium and creatinine frequently.
-    ar: يُتجنب الجمع إلا مع نقص بوتاسيوم مثبت ومستمر. عند الجمع افحص البوتاسيوم والكرياتينين بتكرار.
+    ar: يُتجنب الجمع إلا مع نقص بوتاسيوم مثبت ومستمر. عند الجمع افحص البوتاسيوم والكرياتينين على فترات متقاربة.
   monitoring:
-    en: Ask your doctor about potassium and kidney blood tests. Get urgent help for marked muscle weakness or a slow or irregular heartbeat.
-    ar: اسأل طبيبك عن تحاليل البوتاسيوم ووظائف الكلى. اطلب المساعدة العاجلة عند ضعف شديد في العضلات أو بطء ضربات القلب أو عدم انتظامها.
+    en: Potassium and kidney blood tests are needed. Urgent medical help is needed for marked muscle weakness or a slow or irregular heartbeat.
+    ar: تلزم تحاليل البوتاسيوم ووظائف الكلى. تلزم مساعدة طبية عاجلة عند ضعف العضلات الشديد أو بطء ضربات القلب أو عدم انتظامها.
   source: US prescribing information for ciclosporin (2026-08-10) and tacrolimus (2023-08-25)
 
 - code: trimethoprim-severe-hyperkalemia
@@ -84,8 +84,8 @@
     en: Prefer another antibiotic, especially in older patients or renal impairment. Otherwise check potassium within the first few days.
     ar: يُفضل مضاد حيوي آخر، وخاصة لدى كبار السن أو مع القصور الكلوي. وإلا فافحص البوتاسيوم خلال الأيام الأولى.
   monitoring:
-    en: Ask your doctor about potassium and kidney blood tests. Get urgent help for marked muscle weakness or a slow or irregular heartbeat.
-    ar: اسأل طبيبك عن تحاليل البوتاسيوم ووظائف الكلى. اطلب المساعدة العاجلة عند ضعف شديد في العضلات أو بطء ضربات القلب أو عدم انتظامها.
+    en: Potassium and kidney blood tests are needed. Urgent medical help is needed for marked muscle weakness or a slow or irregular heartbeat.
+    ar: تلزم تحاليل البوتاسيوم ووظائف الكلى. تلزم مساعدة طبية عاجلة عند ضعف العضلات الشديد أو بطء ضربات القلب أو عدم انتظامها.
   source: US prescribing information for sulfamethoxazole (2025-04-03), trimethoprim (2024-06-04) and spironolactone (2026-11-18)
 
 - code: co-trimoxazole-spironolactone
@@ -99,8 +99,8 @@
     en: Prefer another antibiotic, especially in older patients or renal impairment. Otherwise check potassium within the first few days.
     ar: يُفضل مضاد حيوي آخر، وخاصة لدى كبار السن أو مع القصور الكلوي. وإلا فافحص البوتاسيوم خلال الأيام الأولى.
   monitoring:
-    en: Ask your doctor about potassium and kidney blood tests. Get urgent help for marked muscle weakness or a slow or irregular heartbeat.
-    ar: اسأل طبيبك عن تحاليل البوتاسيوم ووظائف الكلى. اطلب المساعدة العاجلة عند ضعف شديد في العضلات أو بطء ضربات القلب أو عدم انتظامها.
+    en: Potassium and kidney blood tests are needed. Urgent medical help is needed for marked muscle weakness or a slow or irregular heartbeat.
+    ar: تلزم تحاليل البوتاسيوم ووظائف الكلى. تلزم مساعدة طبية عاجلة عند ضعف العضلات الشديد أو بطء ضربات القلب أو عدم انتظامها.
   source: US prescribing information for sulfamethoxazole (2025-04-03); US Veterans Health Administration NDF-RT (2014)
 
 - code: nsaid-potassium
@@ -114,8 +114,8 @@
     en: Check potassium and creatinine within a week of starting or changing a dose, then regularly. The risk is higher in renal impairment, diabetes and old age.
     ar: افحص البوتاسيوم والكرياتينين خلال أسبوع من البدء أو تغيير الجرعة ثم دوريًا. يزداد الخطر مع القصور الكلوي والسكري وتقدم السن.
   monitoring:
-    en: Ask your doctor about potassium and kidney blood tests. Get urgent help for marked muscle weakness or a slow or irregular heartbeat.
-    ar: اسأل طبيبك عن تحاليل البوتاسيوم ووظائف الكلى. اطلب المساعدة العاجلة عند ضعف شديد في العضلات أو بطء ضربات القلب أو عدم انتظامها.
+    en: Potassium and kidney blood tests are needed. Urgent medical help is needed for marked muscle weakness or a slow or irregular heartbeat.
+    ar: تلزم تحاليل البوتاسيوم ووظائف الكلى. تلزم مساعدة طبية عاجلة عند ضعف العضلات الشديد أو بطء ضربات القلب أو عدم انتظامها.
   source: US prescribing information for celecoxib (2024-11-22), ibuprofen (2024-07-18) and sulfamethoxazole (2025-04-03)
 
 - code: potassium-lowering-combination
@@ -129,8 +129,8 @@
     en: Check and correct potassium and magnesium. Obtain an ECG if either is low or there are other risk factors.
     ar: افحص البوتاسيوم والمغنيسيوم وصححهما. أجرِ تخطيط قلب عند نقص أحدهما أو وجود عوامل خطر أخرى.
   monitoring:
-    en: Ask your doctor about a potassium blood test. Report muscle cramps or weakness, and get urgent help for fainting or an irregular heartbeat.
-    ar: اسأل طبيبك عن تحليل البوتاسيوم. أبلغه بأي تشنج أو ضعف في العضلات، واطلب المساعدة العاجلة عند الإغماء أو عدم انتظام ضربات القلب.
+    en: A potassium blood test may be needed, especially with muscle cramps or weakness. Urgent medical help is needed for fainting or an irregular heartbeat.
+    ar: قد يلزم تحليل البوتاسيوم، وخاصة عند تقلص العضلات أو ضعفها. تلزم مساعدة طبية عاجلة عند الإغماء أو عدم انتظام ضربات القلب.
   source: US prescribing information for hydrochlorothiazide (2025-06-13), furosemide (2025-09-30), dexamethasone (2026-11-02) and theophylline (2026-01-29)
 
 - code: salbutamol-hypokalemia
@@ -145,8 +145,8 @@
     en: Check and correct potassium and magnesium. Obtain an ECG if either is low or there are other risk factors.
     ar: افحص البوتاسيوم والمغنيسيوم وصححهما. أجرِ تخطيط قلب عند نقص أحدهما أو وجود عوامل خطر أخرى.
   monitoring:
-    en: Ask your doctor about a potassium blood test. Report muscle cramps or weakness, and get urgent help for fainting or an irregular heartbeat.
-    ar: اسأل طبيبك عن تحليل البوتاسيوم. أبلغه بأي تشنج أو ضعف في العضلات، واطلب المساعدة العاجلة عند الإغماء أو عدم انتظام ضربات القلب.
+    en: A potassium blood test may be needed, especially with muscle cramps or weakness. Urgent medical help is needed for fainting or an irregular heartbeat.
+    ar: قد يلزم تحليل البوتاسيوم، وخاصة عند تقلص العضلات أو ضعفها. تلزم مساعدة طبية عاجلة عند الإغماء أو عدم انتظام ضربات القلب.
   source: US prescribing information for salbutamol (2025-12-16) and theophylline (2026-01-29)
 
 - code: corticosteroid-arrhythmia
@@ -160,8 +160,8 @@
     en: Check and correct potassium and magnesium. Obtain an ECG if either is low or there are other risk factors.
     ar: افحص البوتاسيوم والمغنيسيوم وصححهما. أجرِ تخطيط قلب عند نقص أحدهما أو وجود عوامل خطر أخرى.
   monitoring:
-    en: Ask your doctor about a potassium blood test. Report muscle cramps or weakness, and get urgent help for fainting or an irregular heartbeat.
-    ar: اسأل طبيبك عن تحليل البوتاسيوم. أبلغه بأي تشنج أو ضعف في العضلات، واطلب المساعدة العاجلة عند الإغماء أو عدم انتظام ضربات القلب.
+    en: A potassium blood test may be needed, especially with muscle cramps or weakness. Urgent medical help is needed for fainting or an irregular heartbeat.
+    ar: قد يلزم تحليل البوتاسيوم، وخاصة عند تقلص العضلات أو ضعفها. تلزم مساعدة طبية عاجلة عند الإغماء أو عدم انتظام ضربات القلب.
   source: US prescribing information for dexamethasone (2026-11-02), amiodarone (2026-03-11) and digoxin (2024-12-05)
 
 - code: loop-thiazide-depletion
@@ -175,8 +175,8 @@
     en: Confirm that the combination is intended. Check electrolytes, creatinine, weight and blood pressure early and regularly.
     ar: تأكد من أن الجمع مقصود. افحص الأملاح والكرياتينين والوزن وضغط الدم مبكرًا ثم دوريًا.
   monitoring:
-    en: Tell your doctor about strong thirst, dizziness on standing, cramps or passing much less urine.
-    ar: أخبر طبيبك بأي عطش شديد أو دوخة عند الوقوف أو تشنجات عضلية أو نقص واضح في البول.
+    en: Blood pressure, kidney function and blood salts may need checking. Watch for strong thirst, dizziness on standing, cramps or passing much less urine.
+    ar: قد يلزم فحص ضغط الدم ووظائف الكلى وأملاح الدم. ينبغي الانتباه إلى العطش الشديد أو الدوخة عند الوقوف أو تقلص العضلات أو قلة البول الواضحة.
   source: US prescribing information for furosemide (2025-09-30) and hydrochlorothiazide (2025-06-13)
 
 - code: hyponatremia-combination
@@ -190,8 +190,8 @@
     en: Check sodium at baseline and in the first weeks, and whenever symptoms occur.
     ar: افحص الصوديوم قبل البدء وفي الأسابيع الأولى وعند ظهور أعراض.
   monitoring:
-    en: Tell your doctor promptly about headache, confusion, weakness or unsteadiness. Get urgent help for a seizure.
-    ar: أخبر طبيبك سريعًا بأي صداع أو تشوش أو ضعف أو عدم اتزان. اطلب المساعدة العاجلة عند حدوث نوبة تشنج.
+    en: Headache, confusion, weakness or unsteadiness calls for a prompt sodium blood test. Urgent medical help is needed for a seizure.
+    ar: يستدعي الصداع أو التشوش الذهني أو الضعف أو اختلال التوازن تحليل الصوديوم دون تأخير. تلزم مساعدة طبية عاجلة عند حدوث نوبة تشنج.
   source: US prescribing information for sertraline (2023-08-08), escitalopram (2023-10-01), duloxetine (2025-07-21), carbamazepine (2026-08-20) and mirtazapine (2025-08-06)
 
 - code: topiramate-thiazide
@@ -205,8 +205,8 @@
     en: Check potassium and consider a lower topiramate dose.
     ar: افحص البوتاسيوم وفكّر في خفض جرعة التوبيرامات.
   monitoring:
-    en: Ask your doctor about a potassium blood test. Report muscle cramps or weakness, and get urgent help for fainting or an irregular heartbeat.
-    ar: اسأل طبيبك عن تحليل البوتاسيوم. أبلغه بأي تشنج أو ضعف في العضلات، واطلب المساعدة العاجلة عند الإغماء أو عدم انتظام ضربات القلب.
+    en: A potassium blood test may be needed, especially with muscle cramps or weakness. Urgent medical help is needed for fainting or an irregular heartbeat.
+    ar: قد يلزم تحليل البوتاسيوم، وخاصة عند تقلص العضلات أو ضعفها. تلزم مساعدة طبية عاجلة عند الإغماء أو عدم انتظام ضربات القلب.
   source: US prescribing information for topiramate (2026-03-12)
 
 - code: topiramate-metformin-acidosis
@@ -220,6 +220,6 @@
     en: Check bicarbonate and renal function at baseline and periodically.
     ar: افحص البيكربونات ووظائف الكلى قبل البدء ودوريًا.
   monitoring:
-    en: Get urgent help for fast or deep breathing, vomiting or extreme tiredness.
-    ar: اطلب المساعدة العاجلة عند التنفس السريع أو العميق أو القيء أو الإرهاق الشديد.
+    en: Urgent medical help is needed for fast or deep breathing, vomiting or extreme tiredness.
+    ar: تلزم مساعدة طبية عاجلة عند التنفس السريع أو العميق أو القيء أو الإرهاق الشديد.
   source: US prescribing information for metformin (2026-07-20) and topiramate (2026-03-12)

@@ -4,13 +4,13 @@
   severity: major
   consequence:
     en: This combination can greatly lower the level of the antifungal, so the infection may not clear.
-    ar: قد يخفض هذا الجمع مستوى مضاد الفطريات كثيرًا، فقد لا تزول العدوى.
+    ar: قد يخفض الجمع بين الدواءين مستوى مضاد الفطريات كثيرًا، فقد لا تزول العدوى.
   precaution:
     en: Avoid during and for 2 weeks after the inducer. Choose another antifungal.
     ar: يُتجنب أثناء استخدام المحفز ولأسبوعين بعده. اختر مضاد فطريات آخر.
   monitoring:
-    en: Tell your doctor if the infection does not improve or comes back.
-    ar: أخبر طبيبك إن لم تتحسن العدوى أو عادت.
+    en: Watch for an infection that does not improve or comes back.
+    ar: ينبغي الانتباه إلى عدم تحسن العدوى أو عودتها.
   source: US prescribing information for itraconazole (2026-07-13), rifampicin (2026-05-27), carbamazepine (2026-08-20) and phenytoin (2026-05-22)
 
 - code: induction-anti-infective
@@ -19,13 +19,13 @@
   severity: moderate
   consequence:
     en: This combination can lower the level of the medicine for your infection, so it may work less well.
-    ar: قد يخفض هذا الجمع مستوى دواء العدوى، فتقل فعاليته.
+    ar: قد يخفض الجمع بين الدواءين مستوى دواء العدوى، فتقل فعاليته.
   precaution:
     en: Monitor the response and adjust the dose or choose an alternative. Reassess when the inducer ends, as its effect fades over weeks.
     ar: راقب الاستجابة وعدّل الجرعة أو اختر بديلًا. أعد التقييم عند انتهاء المحفز، فتأثيره يزول خلال أسابيع.
   monitoring:
-    en: Tell your doctor if the infection does not improve or comes back.
-    ar: أخبر طبيبك إن لم تتحسن العدوى أو عادت.
+    en: Watch for an infection that does not improve or comes back.
+    ar: ينبغي الانتباه إلى عدم تحسن العدوى أو عودتها.
   source: US prescribing information for doxycycline (2026-07-24), clarithromycin (2025-10-16), clindamycin (2026-10-15) and rifampicin (2026-05-27)
 
 - code: rifampicin-anti-infective
@@ -34,13 +34,13 @@
   severity: moderate
   consequence:
     en: This combination can lower the level of the medicine for your infection, so it may work less well.
-    ar: قد يخفض هذا الجمع مستوى دواء العدوى، فتقل فعاليته.
+    ar: قد يخفض الجمع بين الدواءين مستوى دواء العدوى، فتقل فعاليته.
   precaution:
     en: Monitor the response and adjust the dose or choose an alternative. Reassess when the inducer ends, as its effect fades over weeks.
     ar: راقب الاستجابة وعدّل الجرعة أو اختر بديلًا. أعد التقييم عند انتهاء المحفز، فتأثيره يزول خلال أسابيع.
   monitoring:
-    en: Tell your doctor if the infection does not improve or comes back.
-    ar: أخبر طبيبك إن لم تتحسن العدوى أو عادت.
+    en: Watch for an infection that does not improve or comes back.
+    ar: ينبغي الانتباه إلى عدم تحسن العدوى أو عودتها.
   source: US prescribing information for rifampicin (2026-05-27), fluconazole (2026-04-02) and linezolid (2026-11-03); US FDA table of CYP enzyme and transporter inhibitors, inducers and substrates (2026)
 
 - code: induction-quetiapine
@@ -48,14 +48,14 @@
   sideB: [quetiapine]
   severity: major
   consequence:
-    en: This combination removes most of the quetiapine from the body, so symptoms can return.
-    ar: يزيل هذا الجمع معظم الكويتيابين من الجسم، فقد تعود الأعراض.
+    en: This combination sharply lowers the level of quetiapine, so symptoms can return.
+    ar: يخفض الجمع بين الدواءين مستوى الكويتيابين بشدة، فقد تعود الأعراض.
   precaution:
     en: Prefer an alternative. Otherwise quetiapine may need up to 5 times the dose, reduced again within 7-14 days of ending the inducer.
     ar: يُفضل بديل. وإلا فقد يحتاج الكويتيابين إلى ما يصل إلى 5 أضعاف الجرعة، ثم تُخفض خلال 7-14 يومًا من انتهاء المحفز.
   monitoring:
-    en: Tell your doctor promptly if your mood, sleep, anxiety or other symptoms get worse.
-    ar: أخبر طبيبك سريعًا إن ساء مزاجك أو نومك أو زاد القلق أو غيره من الأعراض.
+    en: Prompt medical advice is needed for worsening mood, sleep, anxiety or other symptoms.
+    ar: تلزم استشارة طبية سريعة عند تدهور المزاج أو النوم أو زيادة القلق أو غيره من الأعراض.
   source: US prescribing information for quetiapine (2026-04-10)
 
 - code: induction-psychotropic
@@ -64,13 +64,13 @@
   severity: moderate
   consequence:
     en: This combination can lower the level of the medicine for mood, sleep or thinking, so it may work less well.
-    ar: قد يخفض هذا الجمع مستوى دواء المزاج أو النوم أو الإدراك، فتقل فعاليته.
+    ar: قد يخفض الجمع بين الدواءين مستوى دواء المزاج أو النوم أو الإدراك، فتقل فعاليته.
   precaution:
     en: Monitor the response and adjust the dose or choose an alternative. Reassess when the inducer ends, as its effect fades over weeks.
     ar: راقب الاستجابة وعدّل الجرعة أو اختر بديلًا. أعد التقييم عند انتهاء المحفز، فتأثيره يزول خلال أسابيع.
   monitoring:
-    en: Tell your doctor promptly if your mood, sleep, anxiety or other symptoms get worse.
-    ar: أخبر طبيبك سريعًا إن ساء مزاجك أو نومك أو زاد القلق أو غيره من الأعراض.
+    en: Prompt medical advice is needed for worsening mood, sleep, anxiety or other symptoms.
+    ar: تلزم استشارة طبية سريعة عند تدهور المزاج أو النوم أو زيادة القلق أو غيره من الأعراض.
   source: US prescribing information for carbamazepine (2026-08-20), phenytoin (2026-05-22), rifampicin (2026-05-27), aripiprazole (2025-01-29), risperidone (2026-11-23), mirtazapine (2025-08-06), zolpidem (2025-04-15) and donepezil (2026-02-05)
 
 - code: induction-opioid
@@ -79,13 +79,13 @@
   severity: moderate
   consequence:
     en: This combination can weaken pain relief or cause withdrawal. The opioid can become stronger when the other medicine ends.
-    ar: قد يضعف هذا الجمع تسكين الألم أو يسبب أعراض انسحاب، وقد يقوى المسكن الأفيوني عند انتهاء الدواء الآخر.
+    ar: قد يضعف الجمع بين الدواءين تسكين الألم أو يسبب أعراض انسحاب، وقد يقوى المسكن الأفيوني عند انتهاء الدواء الآخر.
   precaution:
     en: Monitor the response and adjust the dose or choose an alternative. Reassess when the inducer ends, as its effect fades over weeks.
     ar: راقب الاستجابة وعدّل الجرعة أو اختر بديلًا. أعد التقييم عند انتهاء المحفز، فتأثيره يزول خلال أسابيع.
   monitoring:
-    en: Tell your doctor if pain is not controlled, and ask before changing a dose. Get urgent help for slow breathing or extreme sleepiness.
-    ar: أخبر طبيبك إن لم يهدأ الألم، واسأله قبل تغيير أي جرعة. اطلب المساعدة العاجلة عند بطء التنفس أو النعاس الشديد.
+    en: Pain that is not controlled needs medical advice before any dose change. Urgent medical help is needed for slow breathing or extreme sleepiness.
+    ar: يستدعي استمرار الألم استشارة طبية قبل أي تغيير في الجرعة. تلزم مساعدة طبية عاجلة عند بطء التنفس أو النعاس الشديد.
   source: US prescribing information for codeine (2026-01-16) and tramadol (2026-01-23)
 
 - code: rifampicin-morphine
@@ -94,13 +94,13 @@
   severity: moderate
   consequence:
     en: This combination can weaken pain relief or cause withdrawal. The opioid can become stronger when the other medicine ends.
-    ar: قد يضعف هذا الجمع تسكين الألم أو يسبب أعراض انسحاب، وقد يقوى المسكن الأفيوني عند انتهاء الدواء الآخر.
+    ar: قد يضعف الجمع بين الدواءين تسكين الألم أو يسبب أعراض انسحاب، وقد يقوى المسكن الأفيوني عند انتهاء الدواء الآخر.
   precaution:
     en: Monitor the response and adjust the dose or choose an alternative. Reassess when the inducer ends, as its effect fades over weeks.
     ar: راقب الاستجابة وعدّل الجرعة أو اختر بديلًا. أعد التقييم عند انتهاء المحفز، فتأثيره يزول خلال أسابيع.
   monitoring:
-    en: Tell your doctor if pain is not controlled, and ask before changing a dose. Get urgent help for slow breathing or extreme sleepiness.
-    ar: أخبر طبيبك إن لم يهدأ الألم، واسأله قبل تغيير أي جرعة. اطلب المساعدة العاجلة عند بطء التنفس أو النعاس الشديد.
+    en: Pain that is not controlled needs medical advice before any dose change. Urgent medical help is needed for slow breathing or extreme sleepiness.
+    ar: يستدعي استمرار الألم استشارة طبية قبل أي تغيير في الجرعة. تلزم مساعدة طبية عاجلة عند بطء التنفس أو النعاس الشديد.
   source: US prescribing information for rifampicin (2026-05-27)
 
 - code: carbamazepine-tramadol
@@ -114,8 +114,8 @@
     en: Not recommended. Choose another analgesic.
     ar: لا يوصى بالجمع. اختر مسكنًا آخر.
   monitoring:
-    en: Tell your doctor if you have ever had a seizure. Get urgent help for a seizure, confusion or marked shaking.
-    ar: أخبر طبيبك إن سبق أن أصبت بنوبة تشنج. اطلب المساعدة العاجلة عند حدوث نوبة أو تشوش أو رعشة شديدة.
+    en: The risk is higher for anyone who has had a seizure. Urgent medical help is needed for a seizure, confusion or marked shaking.
+    ar: يزداد الخطر لدى من سبق أن أصيب بنوبة تشنج. تلزم مساعدة طبية عاجلة عند حدوث نوبة تشنج أو تشوش ذهني أو رعشة شديدة.
   source: US prescribing information for tramadol (2026-01-23) and carbamazepine (2026-08-20)
 
 - code: induction-nifedipine
@@ -124,13 +124,13 @@
   severity: major
   consequence:
     en: This combination can lower the level of the heart or blood pressure medicine, so it may no longer control your condition.
-    ar: قد يخفض هذا الجمع مستوى دواء القلب أو الضغط، فلا يعود يسيطر على حالتك.
+    ar: قد يخفض الجمع بين الدواءين مستوى دواء القلب أو الضغط، فلا يعود يسيطر على حالتك.
   precaution:
     en: Avoid where possible; exposure can fall too far for a dose increase to compensate. Choose a medicine that induction does not affect.
     ar: يُتجنب الجمع إن أمكن؛ فقد ينخفض المستوى إلى حد لا تعوضه زيادة الجرعة. اختر دواءً لا يتأثر بالتحفيز.
   monitoring:
-    en: Check your blood pressure and pulse. Tell your doctor about higher readings or palpitations, and get urgent help for chest pain.
-    ar: قس ضغط دمك ونبضك. أخبر طبيبك بالقراءات المرتفعة أو الخفقان، واطلب المساعدة العاجلة عند ألم الصدر.
+    en: Watch for higher blood pressure, a faster pulse or palpitations. Urgent medical help is needed for chest pain.
+    ar: ينبغي الانتباه إلى ارتفاع ضغط الدم أو تسارع النبض أو الخفقان. تلزم مساعدة طبية عاجلة عند ألم الصدر.
   source: US prescribing information for nifedipine (2025-12-17), rifampicin (2026-05-27) and phenytoin (2026-05-22); US Veterans Health Administration NDF-RT (2014)
 
 - code: rifampicin-cardiac-major
@@ -139,13 +139,13 @@
   severity: major
   consequence:
     en: This combination can lower the level of the heart or blood pressure medicine, so it may no longer control your condition.
-    ar: قد يخفض هذا الجمع مستوى دواء القلب أو الضغط، فلا يعود يسيطر على حالتك.
+    ar: قد يخفض الجمع بين الدواءين مستوى دواء القلب أو الضغط، فلا يعود يسيطر على حالتك.
   precaution:
     en: Avoid where possible; exposure can fall too far for a dose increase to compensate. Choose a medicine that induction does not affect.
     ar: يُتجنب الجمع إن أمكن؛ فقد ينخفض المستوى إلى حد لا تعوضه زيادة الجرعة. اختر دواءً لا يتأثر بالتحفيز.
   monitoring:
-    en: Check your blood pressure and pulse. Tell your doctor about higher readings or palpitations, and get urgent help for chest pain.
-    ar: قس ضغط دمك ونبضك. أخبر طبيبك بالقراءات المرتفعة أو الخفقان، واطلب المساعدة العاجلة عند ألم الصدر.
+    en: Watch for higher blood pressure, a faster pulse or palpitations. Urgent medical help is needed for chest pain.
+    ar: ينبغي الانتباه إلى ارتفاع ضغط الدم أو تسارع النبض أو الخفقان. تلزم مساعدة طبية عاجلة عند ألم الصدر.
   source: US prescribing information for rifampicin (2026-05-27), diltiazem (2025-05-30) and verapamil (2024-11-27); US Veterans Health Administration NDF-RT (2014)
 
 - code: induction-cardiovascular
@@ -154,13 +154,13 @@
   severity: moderate
   consequence:
     en: This combination can lower the level of the heart or blood pressure medicine, so it may no longer control your condition.
-    ar: قد يخفض هذا الجمع مستوى دواء القلب أو الضغط، فلا يعود يسيطر على حالتك.
+    ar: قد يخفض الجمع بين الدواءين مستوى دواء القلب أو الضغط، فلا يعود يسيطر على حالتك.
   precaution:
     en: Monitor the response and adjust the dose or choose an alternative. Reassess when the inducer ends, as its effect fades over weeks.
     ar: راقب الاستجابة وعدّل الجرعة أو اختر بديلًا. أعد التقييم عند انتهاء المحفز، فتأثيره يزول خلال أسابيع.
   monitoring:
-    en: Check your blood pressure and pulse. Tell your doctor about higher readings or palpitations, and get urgent help for chest pain.
-    ar: قس ضغط دمك ونبضك. أخبر طبيبك بالقراءات المرتفعة أو الخفقان، واطلب المساعدة العاجلة عند ألم الصدر.
+    en: Watch for higher blood pressure, a faster pulse or palpitations. Urgent medical help is needed for chest pain.
+    ar: ينبغي الانتباه إلى ارتفاع ضغط الدم أو تسارع النبض أو الخفقان. تلزم مساعدة طبية عاجلة عند ألم الصدر.
   source: US prescribing information for amlodipine (2026-05-05), carbamazepine (2026-08-20), phenytoin (2026-05-22) and amiodarone (2026-03-11)
 
 - code: rifampicin-antihypertensive
@@ -169,13 +169,13 @@
   severity: moderate
   consequence:
     en: This combination can lower the level of the heart or blood pressure medicine, so it may no longer control your condition.
-    ar: قد يخفض هذا الجمع مستوى دواء القلب أو الضغط، فلا يعود يسيطر على حالتك.
+    ar: قد يخفض الجمع بين الدواءين مستوى دواء القلب أو الضغط، فلا يعود يسيطر على حالتك.
   precaution:
     en: Monitor the response and adjust the dose or choose an alternative. Reassess when the inducer ends, as its effect fades over weeks.
     ar: راقب الاستجابة وعدّل الجرعة أو اختر بديلًا. أعد التقييم عند انتهاء المحفز، فتأثيره يزول خلال أسابيع.
   monitoring:
-    en: Check your blood pressure and pulse. Tell your doctor about higher readings or palpitations, and get urgent help for chest pain.
-    ar: قس ضغط دمك ونبضك. أخبر طبيبك بالقراءات المرتفعة أو الخفقان، واطلب المساعدة العاجلة عند ألم الصدر.
+    en: Watch for higher blood pressure, a faster pulse or palpitations. Urgent medical help is needed for chest pain.
+    ar: ينبغي الانتباه إلى ارتفاع ضغط الدم أو تسارع النبض أو الخفقان. تلزم مساعدة طبية عاجلة عند ألم الصدر.
   source: US prescribing information for rifampicin (2026-05-27), carvedilol (2026-07-31) and bisoprolol (2026-11-11)
 
 - code: phenytoin-furosemide
@@ -189,8 +189,8 @@
     en: Monitor weight, edema and blood pressure, and adjust the diuretic dose.
     ar: راقب الوزن والوذمة وضغط الدم، واضبط جرعة مدر البول.
   monitoring:
-    en: Tell your doctor about more breathlessness, swelling or palpitations.
-    ar: أخبر طبيبك بزيادة ضيق التنفس أو التورم أو الخفقان.
+    en: Watch for more breathlessness, swelling or palpitations.
+    ar: ينبغي الانتباه إلى زيادة ضيق التنفس أو التورم أو الخفقان.
   source: US prescribing information for furosemide (2025-09-30) and phenytoin (2026-05-22)
 
 - code: induction-corticosteroid
@@ -199,13 +199,13 @@
   severity: moderate
   consequence:
     en: This combination lowers the level of the steroid, so it may work less well.
-    ar: يخفض هذا الجمع مستوى الكورتيزون، فقد تقل فعاليته.
+    ar: يخفض الجمع بين الدواءين مستوى الكورتيزون، فقد تقل فعاليته.
   precaution:
     en: Monitor the response and adjust the dose or choose an alternative. Reassess when the inducer ends, as its effect fades over weeks.
     ar: راقب الاستجابة وعدّل الجرعة أو اختر بديلًا. أعد التقييم عند انتهاء المحفز، فتأثيره يزول خلال أسابيع.
   monitoring:
-    en: Tell your doctor if your symptoms return. Get urgent help for severe weakness, vomiting or fainting.
-    ar: أخبر طبيبك إن عادت أعراضك. اطلب المساعدة العاجلة عند الضعف الشديد أو القيء أو الإغماء.
+    en: Watch for symptoms that return. Urgent medical help is needed for severe weakness, vomiting or fainting.
+    ar: ينبغي الانتباه إلى عودة الأعراض. تلزم مساعدة طبية عاجلة عند الضعف الشديد أو القيء أو الإغماء.
   source: US prescribing information for dexamethasone (2026-11-02), rifampicin (2026-05-27), carbamazepine (2026-08-20) and phenytoin (2026-05-22)
 
 - code: induction-statin
@@ -214,13 +214,13 @@
   severity: moderate
   consequence:
     en: This combination can lower the level of the statin, so cholesterol can rise.
-    ar: قد يخفض هذا الجمع مستوى الستاتين، فيرتفع الكوليسترول.
+    ar: قد يخفض الجمع بين الدواءين مستوى الستاتين، فيرتفع الكوليسترول.
   precaution:
     en: Check lipids and consider a statin not cleared by CYP3A. Give atorvastatin at the same time as rifampicin.
     ar: افحص الدهون وفكّر في ستاتين لا يُستقلب عبر CYP3A. يُعطى الأتورفاستاتين في وقت الريفامبيسين نفسه.
   monitoring:
-    en: Ask your doctor about a cholesterol test.
-    ar: اسأل طبيبك عن تحليل الكوليسترول.
+    en: A cholesterol test shows whether the statin still works well enough.
+    ar: يبين تحليل الكوليسترول إن كان مفعول الستاتين ما زال كافيًا.
   source: US prescribing information for phenytoin (2026-05-22), rifampicin (2026-05-27) and atorvastatin (2024-04-15)
 
 - code: induction-other-substrate
@@ -234,8 +234,8 @@
     en: Monitor the response and adjust the dose or choose an alternative. Reassess when the inducer ends, as its effect fades over weeks.
     ar: راقب الاستجابة وعدّل الجرعة أو اختر بديلًا. أعد التقييم عند انتهاء المحفز، فتأثيره يزول خلال أسابيع.
   monitoring:
-    en: Tell your doctor if your symptoms return or are not controlled.
-    ar: أخبر طبيبك إن عادت أعراضك أو لم تتم السيطرة عليها.
+    en: Watch for symptoms that return or are not controlled.
+    ar: ينبغي الانتباه إلى عودة الأعراض أو عدم تحسنها.
   source: US prescribing information for tadalafil (2026-06-03) and sildenafil (2023-11-17); US FDA table of CYP enzyme and transporter inhibitors, inducers and substrates (2026)
 
 - code: rifampicin-other-substrate
@@ -249,6 +249,6 @@
     en: Monitor the response and adjust the dose or choose an alternative. Reassess when the inducer ends, as its effect fades over weeks.
     ar: راقب الاستجابة وعدّل الجرعة أو اختر بديلًا. أعد التقييم عند انتهاء المحفز، فتأثيره يزول خلال أسابيع.
   monitoring:
-    en: Tell your doctor if your symptoms return or are not controlled.
-    ar: أخبر طبيبك إن عادت أعراضك أو لم تتم السيطرة عليها.
+    en: Watch for symptoms that return or are not controlled.
+    ar: ينبغي الانتباه إلى عودة الأعراض أو عدم تحسنها.
   source: US prescribing information for rifampicin (2026-05-27), omeprazole (2025-02-12), esomeprazole (2025-12-19), hydroxychloroquine (2026-04-09), celecoxib (2024-11-22) and diclofenac (2025-06-01)

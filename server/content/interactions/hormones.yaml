@@ -4,13 +4,13 @@
   severity: major
   consequence:
     en: This combination can make hormonal birth control, including the emergency pill, fail.
-    ar: قد يؤدي هذا الجمع إلى فشل منع الحمل الهرموني، بما فيه حبة الطوارئ.
+    ar: قد يؤدي الجمع بين الدواءين إلى فشل منع الحمل الهرموني، بما فيه حبة الطوارئ.
   precaution:
     en: Offer a method that enzyme induction does not affect, during treatment and for some weeks afterward.
     ar: اعرض وسيلة لا تتأثر بتحفيز الإنزيمات، أثناء العلاج ولأسابيع بعده.
   monitoring:
-    en: Ask your doctor or pharmacist about a backup birth control method. Report unexpected bleeding or a missed period.
-    ar: اسألي الطبيب أو الصيدلي عن وسيلة إضافية لمنع الحمل، وأبلغي عن أي نزف غير متوقع أو تأخر في الدورة.
+    en: A backup birth control method is needed. Watch for unexpected bleeding or a missed period.
+    ar: تلزم وسيلة إضافية لمنع الحمل. ينبغي الانتباه إلى النزف غير المتوقع أو تأخر الدورة الشهرية.
   source: US prescribing information for ethinylestradiol (2026-01-30), levonorgestrel (2013-06-30), rifampicin (2026-05-27) and carbamazepine (2026-08-20)
 
 - code: contraceptive-topiramate
@@ -24,8 +24,8 @@
     en: Recommend an additional or non-interacting method, particularly at higher topiramate doses.
     ar: أوصِ بوسيلة إضافية أو لا تتداخل معه، وخاصة مع جرعات التوبيرامات العالية.
   monitoring:
-    en: Ask your doctor or pharmacist about a backup birth control method. Report unexpected bleeding or a missed period.
-    ar: اسألي الطبيب أو الصيدلي عن وسيلة إضافية لمنع الحمل، وأبلغي عن أي نزف غير متوقع أو تأخر في الدورة.
+    en: A backup birth control method is needed. Watch for unexpected bleeding or a missed period.
+    ar: تلزم وسيلة إضافية لمنع الحمل. ينبغي الانتباه إلى النزف غير المتوقع أو تأخر الدورة الشهرية.
   source: US prescribing information for topiramate (2026-03-12) and levonorgestrel (2013-06-30)
 
 - code: contraceptive-antibiotic
@@ -39,8 +39,8 @@
     en: Advise backup contraception if vomiting or diarrhea occurs.
     ar: انصح بوسيلة إضافية لمنع الحمل عند حدوث قيء أو إسهال.
   monitoring:
-    en: Ask a pharmacist about backup birth control if you have vomiting or diarrhea.
-    ar: اسألي الصيدلي عن وسيلة إضافية لمنع الحمل إن أصابك قيء أو إسهال.
+    en: Vomiting or diarrhea can make a backup birth control method necessary.
+    ar: قد تلزم وسيلة إضافية لمنع الحمل عند القيء أو الإسهال.
   source: US prescribing information for amoxicillin (2025-12-22), doxycycline (2026-07-24) and ethinylestradiol (2026-01-30)
 
 - code: estrogen-antiseizure-decrease
@@ -53,10 +53,10 @@
     ar: قد يخفض الإستروجين مستوى دواء الصرع، وقد يعود المستوى للارتفاع في الأسبوع الخالي من الهرمون.
   precaution:
     en: Monitor levels and response when estrogen starts or ends. Lamotrigine may need up to twice the maintenance dose.
-    ar: راقب المستويات والاستجابة عند بدء الإستروجين أو انتهائه. قد يحتاج اللاموتريجين إلى ما يصل إلى ضعف الجرعة الداعمة.
+    ar: راقب المستويات والاستجابة عند بدء الإستروجين أو انتهائه. قد يحتاج اللاموتريجين إلى ما يصل إلى ضعف جرعة المداومة.
   monitoring:
-    en: Tell your doctor promptly about more seizures, a change in mood, unsteadiness or unusual drowsiness.
-    ar: أخبر طبيبك سريعًا بزيادة النوبات أو تغير المزاج أو عدم الاتزان أو النعاس غير المعتاد.
+    en: A blood level test may be needed. Prompt medical advice is needed for more seizures, a change in mood, unsteadiness or unusual drowsiness.
+    ar: قد يلزم قياس مستوى الدواء في الدم. تلزم استشارة طبية سريعة عند زيادة النوبات أو تغير المزاج أو اختلال التوازن أو النعاس غير المعتاد.
   source: US prescribing information for lamotrigine (2025-10-10), valproate (2026-03-31) and ethinylestradiol (2026-01-30)
 
 - code: levonorgestrel-lamotrigine
@@ -70,8 +70,8 @@
     en: Check whether the product contains estrogen, and ask about changes in bleeding pattern.
     ar: تحقق من احتواء المستحضر على إستروجين، واسأل عن تغير نمط النزف.
   monitoring:
-    en: Tell your doctor about unexpected bleeding or more seizures.
-    ar: أخبري طبيبك بأي نزف غير متوقع أو زيادة في النوبات.
+    en: Watch for unexpected bleeding or more seizures.
+    ar: ينبغي الانتباه إلى النزف غير المتوقع أو زيادة النوبات.
   source: US prescribing information for lamotrigine (2025-10-10); US Veterans Health Administration NDF-RT (2014)
 
 - code: levothyroxine-reduced-effect
@@ -80,13 +80,13 @@
   severity: moderate
   consequence:
     en: This combination can change thyroid hormone levels, so the levothyroxine dose may no longer suit you.
-    ar: قد يغير هذا الجمع مستويات هرمون الغدة الدرقية، فلا تعود جرعة الليفوثيروكسين مناسبة لك.
+    ar: قد يغير الجمع بين الدواءين مستويات هرمون الغدة الدرقية، فلا تعود جرعة الليفوثيروكسين مناسبة لك.
   precaution:
     en: Check TSH some weeks after the other medicine starts or ends, and adjust levothyroxine.
     ar: افحص TSH بعد أسابيع من بدء الدواء الآخر أو انتهائه، واضبط جرعة الليفوثيروكسين.
   monitoring:
-    en: Ask your doctor about a thyroid blood test. Report tiredness, feeling cold, weight change or palpitations.
-    ar: اسأل طبيبك عن تحليل الغدة الدرقية. أبلغه بأي تعب أو إحساس بالبرد أو تغير في الوزن أو خفقان.
+    en: A thyroid blood test (TSH) shows whether the dose still fits. Watch for tiredness, feeling cold, weight change or palpitations.
+    ar: يبين تحليل الغدة الدرقية (TSH) إن كانت الجرعة ما زالت مناسبة. ينبغي الانتباه إلى التعب أو الإحساس بالبرد أو تغير الوزن أو الخفقان.
   source: US prescribing information for levothyroxine (2024-02-20) and amiodarone (2026-03-11)
 
 - code: levothyroxine-tricyclic
@@ -100,6 +100,6 @@
     en: Keep the patient euthyroid and monitor heart rhythm during titration.
     ar: حافظ على وظيفة درقية طبيعية وراقب نظم القلب أثناء ضبط الجرعة.
   monitoring:
-    en: Ask your doctor about a thyroid blood test. Report tiredness, feeling cold, weight change or palpitations.
-    ar: اسأل طبيبك عن تحليل الغدة الدرقية. أبلغه بأي تعب أو إحساس بالبرد أو تغير في الوزن أو خفقان.
+    en: A thyroid blood test (TSH) shows whether the dose still fits. Watch for tiredness, feeling cold, weight change or palpitations.
+    ar: يبين تحليل الغدة الدرقية (TSH) إن كانت الجرعة ما زالت مناسبة. ينبغي الانتباه إلى التعب أو الإحساس بالبرد أو تغير الوزن أو الخفقان.
   source: US prescribing information for levothyroxine (2024-02-20) and amitriptyline (2026-09-08)

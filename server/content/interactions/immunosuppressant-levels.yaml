@@ -4,13 +4,13 @@
   severity: major
   consequence:
     en: This combination can sharply raise the level of the immune-suppressing medicine and harm the kidneys or nervous system.
-    ar: قد يرفع هذا الجمع مستوى مثبط المناعة بشدة ويضر بالكلى أو الجهاز العصبي.
+    ar: قد يرفع الجمع بين الدواءين مستوى مثبط المناعة بشدة ويضر بالكلى أو الجهاز العصبي.
   precaution:
     en: Plan a dose reduction with the specialist team. Check trough levels within 1-3 days, with creatinine and potassium, and again when the inhibitor ends.
     ar: خطط لخفض الجرعة مع الفريق المتخصص. افحص المستوى القاعي خلال 1-3 أيام مع الكرياتينين والبوتاسيوم، ثم عند انتهاء المثبط.
   monitoring:
-    en: Ask your specialist about a blood level test. Report shaking, headache, confusion or passing less urine promptly.
-    ar: اسأل طبيبك المتخصص عن تحليل مستوى الدواء. أبلغه سريعًا بأي رعشة أو صداع أو تشوش أو نقص في البول.
+    en: Blood level and kidney tests are needed. Prompt medical advice is needed for shaking, headache, confusion or passing less urine.
+    ar: يلزم قياس مستوى الدواء في الدم وفحص وظائف الكلى. تلزم استشارة طبية سريعة عند الرعشة أو الصداع أو التشوش الذهني أو قلة البول.
   source: US prescribing information for tacrolimus (2023-08-25) and ciclosporin (2026-08-10)
 
 - code: calcineurin-inhibitor-increase
@@ -19,13 +19,13 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of the immune-suppressing medicine and increase its side effects.
-    ar: قد يرفع هذا الجمع مستوى مثبط المناعة ويزيد آثاره الجانبية.
+    ar: قد يرفع الجمع بين الدواءين مستوى مثبط المناعة ويزيد آثاره الجانبية.
   precaution:
     en: Measure the level of the affected medicine when the other starts, changes dose or ends, and adjust to the result.
     ar: قس مستوى الدواء المتأثر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط الجرعة وفق النتيجة.
   monitoring:
-    en: Ask your specialist about a blood level test. Report shaking, headache, confusion or passing less urine promptly.
-    ar: اسأل طبيبك المتخصص عن تحليل مستوى الدواء. أبلغه سريعًا بأي رعشة أو صداع أو تشوش أو نقص في البول.
+    en: Blood level and kidney tests are needed. Prompt medical advice is needed for shaking, headache, confusion or passing less urine.
+    ar: يلزم قياس مستوى الدواء في الدم وفحص وظائف الكلى. تلزم استشارة طبية سريعة عند الرعشة أو الصداع أو التشوش الذهني أو قلة البول.
   source: US prescribing information for tacrolimus (2023-08-25), ciclosporin (2026-08-10), amlodipine (2026-05-05) and metoclopramide (2026-02-09)
 
 - code: ciclosporin-increase
@@ -34,13 +34,13 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of the immune-suppressing medicine and increase its side effects.
-    ar: قد يرفع هذا الجمع مستوى مثبط المناعة ويزيد آثاره الجانبية.
+    ar: قد يرفع الجمع بين الدواءين مستوى مثبط المناعة ويزيد آثاره الجانبية.
   precaution:
     en: Measure the level of the affected medicine when the other starts, changes dose or ends, and adjust to the result.
     ar: قس مستوى الدواء المتأثر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط الجرعة وفق النتيجة.
   monitoring:
-    en: Ask your specialist about a blood level test. Report shaking, headache, confusion or passing less urine promptly.
-    ar: اسأل طبيبك المتخصص عن تحليل مستوى الدواء. أبلغه سريعًا بأي رعشة أو صداع أو تشوش أو نقص في البول.
+    en: Blood level and kidney tests are needed. Prompt medical advice is needed for shaking, headache, confusion or passing less urine.
+    ar: يلزم قياس مستوى الدواء في الدم وفحص وظائف الكلى. تلزم استشارة طبية سريعة عند الرعشة أو الصداع أو التشوش الذهني أو قلة البول.
   source: US prescribing information for ciclosporin (2026-08-10), allopurinol (2025-01-09), carvedilol (2026-07-31), hydroxychloroquine (2026-04-09) and ezetimibe (2026-11-16); Flagyl prescribing information, MIMS, excerpt; US Veterans Health Administration NDF-RT (2014)
 
 - code: tacrolimus-proton-pump-inhibitor
@@ -49,13 +49,13 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of the immune-suppressing medicine and increase its side effects.
-    ar: قد يرفع هذا الجمع مستوى مثبط المناعة ويزيد آثاره الجانبية.
+    ar: قد يرفع الجمع بين الدواءين مستوى مثبط المناعة ويزيد آثاره الجانبية.
   precaution:
     en: Measure the level of the affected medicine when the other starts, changes dose or ends, and adjust to the result.
     ar: قس مستوى الدواء المتأثر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط الجرعة وفق النتيجة.
   monitoring:
-    en: Ask your specialist about a blood level test. Report shaking, headache, confusion or passing less urine promptly.
-    ar: اسأل طبيبك المتخصص عن تحليل مستوى الدواء. أبلغه سريعًا بأي رعشة أو صداع أو تشوش أو نقص في البول.
+    en: Blood level and kidney tests are needed. Prompt medical advice is needed for shaking, headache, confusion or passing less urine.
+    ar: يلزم قياس مستوى الدواء في الدم وفحص وظائف الكلى. تلزم استشارة طبية سريعة عند الرعشة أو الصداع أو التشوش الذهني أو قلة البول.
   source: US prescribing information for tacrolimus (2023-08-25), omeprazole (2025-02-12) and esomeprazole (2025-12-19)
 
 - code: calcineurin-inhibitor-corticosteroid
@@ -69,8 +69,8 @@
     en: Check trough levels when the corticosteroid dose changes, and monitor glucose and blood pressure.
     ar: افحص المستوى القاعي عند تغيير جرعة الكورتيكوستيرويد، وراقب السكر وضغط الدم.
   monitoring:
-    en: Keep your blood tests, and report fever or other signs of infection promptly.
-    ar: واظب على تحاليل الدم، وأبلغ سريعًا عن الحمى أو أي علامة أخرى للعدوى.
+    en: Regular blood tests are needed. Prompt medical advice is needed for fever or other signs of infection.
+    ar: تلزم تحاليل دم منتظمة. تلزم استشارة طبية سريعة عند الحمى أو ظهور علامات أخرى للعدوى.
   source: US prescribing information for ciclosporin (2026-08-10), tacrolimus (2023-08-25) and dexamethasone (2026-11-02)
 
 - code: calcineurin-inhibitor-induction
@@ -79,11 +79,11 @@
   severity: major
   consequence:
     en: This combination can sharply lower the level of the immune-suppressing medicine, risking transplant rejection or a flare of disease.
-    ar: قد يخفض هذا الجمع مستوى مثبط المناعة بشدة، مما يهدد برفض العضو المزروع أو نشاط المرض.
+    ar: قد يخفض الجمع بين الدواءين مستوى مثبط المناعة بشدة، مما يهدد برفض العضو المزروع أو نشاط المرض.
   precaution:
     en: Prefer a non-inducing alternative. Otherwise adjust by frequent trough levels when the inducer starts and ends.
-    ar: يُفضل بديل غير محفز. وإلا فاضبط الجرعة بقياس المستوى القاعي بتكرار عند بدء المحفز وانتهائه.
+    ar: يُفضل بديل غير محفز. وإلا فاضبط الجرعة بقياس المستوى القاعي على فترات متقاربة عند بدء المحفز وانتهائه.
   monitoring:
-    en: Contact your specialist promptly to arrange blood level tests.
-    ar: تواصل مع طبيبك المتخصص سريعًا لترتيب تحاليل مستوى الدواء.
+    en: Blood level tests are needed promptly, under specialist care.
+    ar: يلزم قياس مستوى الدواء في الدم دون تأخير، بإشراف الطبيب المتخصص.
   source: US prescribing information for tacrolimus (2023-08-25) and ciclosporin (2026-08-10)

@@ -9,8 +9,8 @@
     en: Keep NSAID use brief and check blood pressure, creatinine and potassium. The risk is highest with both a diuretic and a renin-angiotensin blocker.
     ar: اجعل استخدام مضاد الالتهاب قصيرًا وافحص الضغط والكرياتينين والبوتاسيوم. يبلغ الخطر أقصاه مع مدر للبول ومثبط للرينين والأنجيوتنسين معًا.
   monitoring:
-    en: Ask your doctor about kidney blood tests. Report swelling, passing less urine or a rise in blood pressure.
-    ar: اسأل طبيبك عن تحاليل وظائف الكلى. أبلغه بأي تورم أو نقص في البول أو ارتفاع في ضغط الدم.
+    en: Kidney blood tests may be needed. Watch for swelling, passing less urine or a rise in blood pressure.
+    ar: قد تلزم تحاليل وظائف الكلى. ينبغي الانتباه إلى التورم أو قلة البول أو ارتفاع ضغط الدم.
   source: US prescribing information for ibuprofen (2024-07-18), celecoxib (2024-11-22), lisinopril (2025-01-02), losartan (2026-01-20), furosemide (2025-09-30) and spironolactone (2026-11-18)
 
 - code: aspirin-antihypertensive
@@ -24,8 +24,8 @@
     en: Check blood pressure and renal function if aspirin is used regularly at analgesic doses.
     ar: افحص ضغط الدم ووظائف الكلى إن استُخدم الأسبرين بانتظام بجرعات مسكنة.
   monitoring:
-    en: Ask a pharmacist before using aspirin for pain.
-    ar: اسأل الصيدلي قبل استخدام الأسبرين لتسكين الألم.
+    en: Blood pressure and kidney function need checking if aspirin is used regularly for pain.
+    ar: يلزم فحص ضغط الدم ووظائف الكلى إذا استُخدم الأسبرين بانتظام لتسكين الألم.
   source: US prescribing information for furosemide (2025-09-30), spironolactone (2026-11-18) and lisinopril (2025-01-02)
 
 - code: calcineurin-inhibitor-nephrotoxin
@@ -39,8 +39,8 @@
     en: Avoid where possible. Otherwise monitor creatinine, electrolytes and relevant drug levels closely.
     ar: يُتجنب الجمع إن أمكن. وإلا فراقب الكرياتينين والأملاح ومستويات الأدوية المعنية بدقة.
   monitoring:
-    en: Ask your doctor about kidney blood tests. Report swelling, passing less urine or a rise in blood pressure.
-    ar: اسأل طبيبك عن تحاليل وظائف الكلى. أبلغه بأي تورم أو نقص في البول أو ارتفاع في ضغط الدم.
+    en: Kidney blood tests may be needed. Watch for swelling, passing less urine or a rise in blood pressure.
+    ar: قد تلزم تحاليل وظائف الكلى. ينبغي الانتباه إلى التورم أو قلة البول أو ارتفاع ضغط الدم.
   source: US prescribing information for ciclosporin (2026-08-10), tacrolimus (2023-08-25) and celecoxib (2024-11-22)
 
 - code: aminoglycoside-nephrotoxin
@@ -55,8 +55,8 @@
     en: Avoid where possible. Otherwise monitor creatinine, electrolytes and relevant drug levels closely.
     ar: يُتجنب الجمع إن أمكن. وإلا فراقب الكرياتينين والأملاح ومستويات الأدوية المعنية بدقة.
   monitoring:
-    en: Ask your doctor about kidney blood tests. Report swelling, passing less urine or a rise in blood pressure.
-    ar: اسأل طبيبك عن تحاليل وظائف الكلى. أبلغه بأي تورم أو نقص في البول أو ارتفاع في ضغط الدم.
+    en: Kidney blood tests may be needed. Watch for swelling, passing less urine or a rise in blood pressure.
+    ar: قد تلزم تحاليل وظائف الكلى. ينبغي الانتباه إلى التورم أو قلة البول أو ارتفاع ضغط الدم.
   source: US prescribing information for ciclosporin (2026-08-10), tacrolimus (2023-08-25) and furosemide (2025-09-30)
 
 - code: calcineurin-inhibitor-duplication
@@ -70,8 +70,8 @@
     en: Do not use together. Leave at least 24 hours between them when switching, and longer if levels are high.
     ar: لا يُستخدمان معًا. اترك 24 ساعة على الأقل بينهما عند التحويل، وأكثر إن كانت المستويات مرتفعة.
   monitoring:
-    en: Ask your doctor about kidney blood tests. Report swelling, passing less urine or a rise in blood pressure.
-    ar: اسأل طبيبك عن تحاليل وظائف الكلى. أبلغه بأي تورم أو نقص في البول أو ارتفاع في ضغط الدم.
+    en: Kidney blood tests may be needed. Watch for swelling, passing less urine or a rise in blood pressure.
+    ar: قد تلزم تحاليل وظائف الكلى. ينبغي الانتباه إلى التورم أو قلة البول أو ارتفاع ضغط الدم.
   source: US prescribing information for tacrolimus (2023-08-25) and ciclosporin (2026-08-10)
 
 - code: calcineurin-inhibitor-renal-stress
@@ -80,13 +80,13 @@
   severity: moderate
   consequence:
     en: This combination can put extra strain on the kidneys.
-    ar: قد يزيد هذا الجمع إجهاد الكلى.
+    ar: قد يزيد الجمع بين الدواءين إجهاد الكلى.
   precaution:
     en: Monitor creatinine, potassium and the immunosuppressant trough level, and maintain hydration.
-    ar: راقب الكرياتينين والبوتاسيوم والمستوى القاعي لمثبط المناعة، وحافظ على الإماهة.
+    ar: راقب الكرياتينين والبوتاسيوم والمستوى القاعي لمثبط المناعة، واحرص على كفاية السوائل.
   monitoring:
-    en: Ask your doctor about kidney blood tests. Report swelling, passing less urine or a rise in blood pressure.
-    ar: اسأل طبيبك عن تحاليل وظائف الكلى. أبلغه بأي تورم أو نقص في البول أو ارتفاع في ضغط الدم.
+    en: Kidney blood tests may be needed. Watch for swelling, passing less urine or a rise in blood pressure.
+    ar: قد تلزم تحاليل وظائف الكلى. ينبغي الانتباه إلى التورم أو قلة البول أو ارتفاع ضغط الدم.
   source: US prescribing information for ciclosporin (2026-08-10), tacrolimus (2023-08-25), aciclovir (2025-11-20), fenofibrate (2026-11-03) and furosemide (2025-09-30)
 
 - code: sglt2-diuretic-depletion
@@ -100,8 +100,8 @@
     en: Assess volume status and renal function before and after starting. The diuretic dose may need to be lowered.
     ar: قيّم حالة السوائل ووظائف الكلى قبل البدء وبعده. قد يلزم خفض جرعة مدر البول.
   monitoring:
-    en: Tell your doctor about strong thirst, dizziness on standing, cramps or passing much less urine.
-    ar: أخبر طبيبك بأي عطش شديد أو دوخة عند الوقوف أو تشنجات عضلية أو نقص واضح في البول.
+    en: Blood pressure, kidney function and blood salts may need checking. Watch for strong thirst, dizziness on standing, cramps or passing much less urine.
+    ar: قد يلزم فحص ضغط الدم ووظائف الكلى وأملاح الدم. ينبغي الانتباه إلى العطش الشديد أو الدوخة عند الوقوف أو تقلص العضلات أو قلة البول الواضحة.
   source: US prescribing information for empagliflozin (2026-11-10) and dapagliflozin (2026-06-03)
 
 - code: furosemide-renin-angiotensin
@@ -115,8 +115,8 @@
     en: Correct volume depletion and start low. Check blood pressure, creatinine and potassium after dose changes.
     ar: صحح نقص السوائل وابدأ بجرعة منخفضة. افحص الضغط والكرياتينين والبوتاسيوم بعد تغيير الجرعات.
   monitoring:
-    en: Tell your doctor about strong thirst, dizziness on standing, cramps or passing much less urine.
-    ar: أخبر طبيبك بأي عطش شديد أو دوخة عند الوقوف أو تشنجات عضلية أو نقص واضح في البول.
+    en: Blood pressure, kidney function and blood salts may need checking. Watch for strong thirst, dizziness on standing, cramps or passing much less urine.
+    ar: قد يلزم فحص ضغط الدم ووظائف الكلى وأملاح الدم. ينبغي الانتباه إلى العطش الشديد أو الدوخة عند الوقوف أو تقلص العضلات أو قلة البول الواضحة.
   source: US prescribing information for furosemide (2025-09-30) and lisinopril (2025-01-02)
 
 - code: furosemide-cephalosporin
@@ -125,13 +125,13 @@
   severity: minor
   consequence:
     en: This combination can strain the kidneys if they are already weak.
-    ar: قد يجهد هذا الجمع الكلى إن كانت ضعيفة أصلًا.
+    ar: قد يجهد الجمع بين الدواءين الكلى إن كانت ضعيفة أصلًا.
   precaution:
     en: Check creatinine with high antibiotic doses or renal impairment.
     ar: افحص الكرياتينين مع جرعات المضاد الحيوي العالية أو القصور الكلوي.
   monitoring:
-    en: Tell your doctor if you pass much less urine.
-    ar: أخبر طبيبك إن قل البول بوضوح.
+    en: Watch for passing much less urine.
+    ar: ينبغي الانتباه إلى قلة البول الواضحة.
   source: US prescribing information for furosemide (2025-09-30)
 
 - code: furosemide-risperidone
@@ -140,11 +140,11 @@
   severity: moderate
   consequence:
     en: In older people with dementia, this combination was linked to more deaths. It can also cause dizziness on standing.
-    ar: ارتبط هذا الجمع بزيادة الوفيات لدى كبار السن المصابين بالخرف، وقد يسبب أيضًا دوخة عند الوقوف.
+    ar: ارتبط الجمع بين الدواءين بزيادة الوفيات لدى كبار السن المصابين بالخرف، وقد يسبب أيضًا دوخة عند الوقوف.
   precaution:
     en: Weigh the benefit in older patients with dementia, and prevent dehydration.
     ar: وازن الفائدة لدى كبار السن المصابين بالخرف، واحرص على منع الجفاف.
   monitoring:
-    en: Tell your doctor about strong thirst, dizziness on standing, cramps or passing much less urine.
-    ar: أخبر طبيبك بأي عطش شديد أو دوخة عند الوقوف أو تشنجات عضلية أو نقص واضح في البول.
+    en: Blood pressure, kidney function and blood salts may need checking. Watch for strong thirst, dizziness on standing, cramps or passing much less urine.
+    ar: قد يلزم فحص ضغط الدم ووظائف الكلى وأملاح الدم. ينبغي الانتباه إلى العطش الشديد أو الدوخة عند الوقوف أو تقلص العضلات أو قلة البول الواضحة.
   source: US prescribing information for risperidone (2026-11-23)

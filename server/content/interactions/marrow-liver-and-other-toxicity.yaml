@@ -4,13 +4,13 @@
   severity: major
   consequence:
     en: This combination can severely lower blood cell counts, which can be fatal.
-    ar: قد يخفض هذا الجمع خلايا الدم بشدة، وقد يكون ذلك مميتًا.
+    ar: قد يخفض الجمع بين الدواءين خلايا الدم بشدة، وقد يكون ذلك مميتًا.
   precaution:
     en: Avoid trimethoprim and co-trimoxazole even with low-dose methotrexate. Any other sulfonamide needs close blood count monitoring.
     ar: تجنب التريميثوبريم والكوتريموكسازول حتى مع جرعات الميثوتريكسات المنخفضة. وأي سلفوناميد آخر يتطلب مراقبة دقيقة لتعداد الدم.
   monitoring:
-    en: Keep your blood tests. Get urgent help for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
-    ar: واظب على تحاليل الدم. اطلب المساعدة العاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
+    en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
+    ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
   source: US prescribing information for methotrexate (2026-10-15), sulfamethoxazole (2025-04-03) and trimethoprim (2024-06-04)
 
 - code: methotrexate-reduced-clearance
@@ -19,13 +19,13 @@
   severity: major
   consequence:
     en: This combination can make methotrexate build up and harm the bone marrow, kidneys or gut.
-    ar: قد يؤدي هذا الجمع إلى تراكم الميثوتريكسات والإضرار بنخاع العظم أو الكلى أو الأمعاء.
+    ar: قد يؤدي الجمع بين الدواءين إلى تراكم الميثوتريكسات والإضرار بنخاع العظم أو الكلى أو الأمعاء.
   precaution:
     en: Avoid with high-dose methotrexate. With weekly low doses, monitor blood count and renal and liver function more often.
     ar: يُتجنب مع جرعات الميثوتريكسات العالية. مع الجرعات الأسبوعية المنخفضة أكثِر من فحص تعداد الدم ووظائف الكلى والكبد.
   monitoring:
-    en: Keep your blood tests. Get urgent help for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
-    ar: واظب على تحاليل الدم. اطلب المساعدة العاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
+    en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
+    ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
   source: US prescribing information for methotrexate (2026-10-15), ibuprofen (2024-07-18) and ciclosporin (2026-08-10)
 
 - code: methotrexate-increased-toxicity
@@ -34,13 +34,13 @@
   severity: moderate
   consequence:
     en: This combination can raise the level of methotrexate and increase its side effects, especially at high doses.
-    ar: قد يرفع هذا الجمع مستوى الميثوتريكسات ويزيد آثاره الجانبية، وخاصة مع الجرعات العالية.
+    ar: قد يرفع الجمع بين الدواءين مستوى الميثوتريكسات ويزيد آثاره الجانبية، وخاصة مع الجرعات العالية.
   precaution:
     en: Monitor blood count and renal function. Consider an alternative during high-dose methotrexate.
     ar: راقب تعداد الدم ووظائف الكلى، وفكّر في بديل أثناء جرعات الميثوتريكسات العالية.
   monitoring:
-    en: Keep your blood tests. Get urgent help for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
-    ar: واظب على تحاليل الدم. اطلب المساعدة العاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
+    en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
+    ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
   source: US prescribing information for methotrexate (2026-10-15), omeprazole (2025-02-12), ciprofloxacin (2026-03-02) and furosemide (2025-09-30); Health Canada safety review of levetiracetam and methotrexate (2016-10-24)
 
 - code: methotrexate-hepatotoxin
@@ -54,8 +54,8 @@
     en: Check liver enzymes at baseline and regularly, and advise against alcohol.
     ar: افحص إنزيمات الكبد قبل البدء ودوريًا، وانصح بتجنب الكحول.
   monitoring:
-    en: Tell your doctor promptly about ongoing nausea, unusual tiredness, dark urine or yellow skin or eyes.
-    ar: أخبر طبيبك سريعًا بأي غثيان مستمر أو تعب غير معتاد أو بول داكن أو اصفرار في الجلد أو العينين.
+    en: Liver blood tests may be needed. Prompt medical advice is needed for ongoing nausea, unusual tiredness, dark urine or yellow skin or eyes.
+    ar: قد تلزم تحاليل وظائف الكبد. تلزم استشارة طبية سريعة عند الغثيان المستمر أو التعب غير المعتاد أو تغير لون البول إلى الداكن أو اصفرار الجلد أو العينين.
   source: US prescribing information for methotrexate (2026-10-15), isotretinoin (2026-08-27), isoniazid (2026-11-06), valproate (2026-03-31) and amiodarone (2026-03-11)
 
 - code: methotrexate-folic-acid
@@ -69,8 +69,8 @@
     en: Supplement in inflammatory disease. In oncology, use folate only as the protocol specifies.
     ar: يُعطى في الأمراض الالتهابية. في الأورام لا يُستخدم الفولات إلا وفق البروتوكول.
   monitoring:
-    en: Follow the folic acid schedule your doctor gave you.
-    ar: اتبع جدول حمض الفوليك الذي حدده طبيبك.
+    en: The prescribed folic acid schedule and the regular blood tests still apply.
+    ar: يبقى جدول حمض الفوليك الموصوف وتحاليل الدم المعتادة كما هي.
   source: US prescribing information for methotrexate (2026-10-15)
 
 - code: methotrexate-hydroxychloroquine
@@ -84,8 +84,8 @@
     en: Continue routine blood count and liver monitoring.
     ar: تابع الفحص المعتاد لتعداد الدم ووظائف الكبد.
   monitoring:
-    en: Keep your regular blood tests.
-    ar: واظب على تحاليل الدم المعتادة.
+    en: The regular blood tests will show any change.
+    ar: تكشف تحاليل الدم المعتادة أي تغير.
   source: US prescribing information for hydroxychloroquine (2026-04-09)
 
 - code: azathioprine-allopurinol
@@ -97,10 +97,10 @@
     ar: يؤدي الألوبيورينول إلى تراكم الأزاثيوبرين، مما قد يسبب نقصًا في خلايا الدم يهدد الحياة.
   precaution:
     en: Avoid, or reduce azathioprine to one third to one quarter of the usual dose and check blood counts frequently.
-    ar: يُتجنب الجمع، أو يُخفض الأزاثيوبرين إلى ثلث الجرعة المعتادة أو ربعها مع فحص تعداد الدم بتكرار.
+    ar: يُتجنب الجمع، أو يُخفض الأزاثيوبرين إلى ثلث الجرعة المعتادة أو ربعها مع فحص تعداد الدم على فترات متقاربة.
   monitoring:
-    en: Keep your blood tests. Get urgent help for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
-    ar: واظب على تحاليل الدم. اطلب المساعدة العاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
+    en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
+    ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
   source: US prescribing information for azathioprine (2026-09-21) and allopurinol (2025-01-09)
 
 - code: additive-myelosuppression
@@ -109,13 +109,13 @@
   severity: moderate
   consequence:
     en: This combination can lower blood cell counts more than either medicine alone.
-    ar: قد يخفض هذا الجمع خلايا الدم أكثر مما يفعل كل دواء وحده.
+    ar: قد يخفض الجمع بين الدواءين خلايا الدم أكثر مما يفعل كل دواء وحده.
   precaution:
     en: Check blood counts more often while the medicines are combined.
     ar: افحص تعداد الدم مرات أكثر أثناء الجمع بين الدواءين.
   monitoring:
-    en: Keep your blood tests. Get urgent help for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
-    ar: واظب على تحاليل الدم. اطلب المساعدة العاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
+    en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
+    ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
   source: US prescribing information for azathioprine (2026-09-21) and linezolid (2026-11-03)
 
 - code: linezolid-methotrexate-myelosuppression
@@ -124,13 +124,13 @@
   severity: moderate
   consequence:
     en: This combination can lower blood cell counts more than either medicine alone.
-    ar: قد يخفض هذا الجمع خلايا الدم أكثر مما يفعل كل دواء وحده.
+    ar: قد يخفض الجمع بين الدواءين خلايا الدم أكثر مما يفعل كل دواء وحده.
   precaution:
     en: Check blood counts more often while the medicines are combined.
     ar: افحص تعداد الدم مرات أكثر أثناء الجمع بين الدواءين.
   monitoring:
-    en: Keep your blood tests. Get urgent help for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
-    ar: واظب على تحاليل الدم. اطلب المساعدة العاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
+    en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
+    ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
   source: US prescribing information for linezolid (2026-11-03) and methotrexate (2026-10-15)
 
 - code: additive-immunosuppression
@@ -144,8 +144,8 @@
     en: Use under specialist care, with blood counts and infection and skin surveillance.
     ar: يُستخدم بإشراف متخصص مع فحص تعداد الدم ومراقبة العدوى والجلد.
   monitoring:
-    en: Keep your blood tests. Get urgent help for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
-    ar: واظب على تحاليل الدم. اطلب المساعدة العاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
+    en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
+    ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
   source: US prescribing information for azathioprine (2026-09-21), ciclosporin (2026-08-10) and tacrolimus (2023-08-25)
 
 - code: isoniazid-hepatotoxin
@@ -159,8 +159,8 @@
     en: Check liver enzymes at baseline and regularly, and advise against alcohol.
     ar: افحص إنزيمات الكبد قبل البدء ودوريًا، وانصح بتجنب الكحول.
   monitoring:
-    en: Tell your doctor promptly about ongoing nausea, unusual tiredness, dark urine or yellow skin or eyes.
-    ar: أخبر طبيبك سريعًا بأي غثيان مستمر أو تعب غير معتاد أو بول داكن أو اصفرار في الجلد أو العينين.
+    en: Liver blood tests may be needed. Prompt medical advice is needed for ongoing nausea, unusual tiredness, dark urine or yellow skin or eyes.
+    ar: قد تلزم تحاليل وظائف الكبد. تلزم استشارة طبية سريعة عند الغثيان المستمر أو التعب غير المعتاد أو تغير لون البول إلى الداكن أو اصفرار الجلد أو العينين.
   source: US prescribing information for isoniazid (2026-11-06) and rifampicin (2026-05-27)
 
 - code: paracetamol-enzyme-induction
@@ -169,13 +169,13 @@
   severity: moderate
   consequence:
     en: This combination can make paracetamol work less well and may strain the liver with high or prolonged doses.
-    ar: قد يقلل هذا الجمع فعالية الباراسيتامول، وقد يجهد الكبد مع الجرعات العالية أو المطولة.
+    ar: قد يقلل الجمع بين الدواءين فعالية الباراسيتامول، وقد يجهد الكبد مع الجرعات العالية أو المطولة.
   precaution:
     en: Avoid prolonged maximum doses of paracetamol. Check liver enzymes if use is regular.
     ar: تجنب الجرعات القصوى المطولة من الباراسيتامول، وافحص إنزيمات الكبد عند الاستخدام المنتظم.
   monitoring:
-    en: Tell your doctor promptly about ongoing nausea, unusual tiredness, dark urine or yellow skin or eyes.
-    ar: أخبر طبيبك سريعًا بأي غثيان مستمر أو تعب غير معتاد أو بول داكن أو اصفرار في الجلد أو العينين.
+    en: Liver blood tests may be needed. Prompt medical advice is needed for ongoing nausea, unusual tiredness, dark urine or yellow skin or eyes.
+    ar: قد تلزم تحاليل وظائف الكبد. تلزم استشارة طبية سريعة عند الغثيان المستمر أو التعب غير المعتاد أو تغير لون البول إلى الداكن أو اصفرار الجلد أو العينين.
   source: US prescribing information for carbamazepine (2026-08-20); Parcetol (paracetamol) prescribing information, MIMS, excerpt
 
 - code: allopurinol-hypersensitivity
@@ -184,13 +184,13 @@
   severity: moderate
   consequence:
     en: This combination makes a rash or an allergic reaction more likely.
-    ar: يزيد هذا الجمع احتمال الطفح الجلدي أو تفاعل الحساسية.
+    ar: يزيد الجمع بين الدواءين احتمال الطفح الجلدي أو تفاعل الحساسية.
   precaution:
     en: Check renal function and assess any rash at once as possible allopurinol hypersensitivity.
     ar: افحص وظائف الكلى، وقيّم أي طفح فورًا لاحتمال فرط التحسس للألوبيورينول.
   monitoring:
-    en: Contact your doctor at once about any rash. Get urgent help if it comes with fever, blisters or mouth sores.
-    ar: تواصل مع طبيبك فورًا عند ظهور أي طفح. اطلب المساعدة العاجلة إن صاحبته حمى أو فقاعات أو تقرحات في الفم.
+    en: Any rash needs medical advice at once. Urgent medical help is needed for a rash with fever, blisters or mouth sores.
+    ar: يستدعي أي طفح جلدي استشارة طبية فورية. تلزم مساعدة طبية عاجلة عند ظهور طفح مع حمى أو فقاعات أو تقرحات في الفم.
   source: US prescribing information for allopurinol (2025-01-09) and amoxicillin (2025-12-22); Allopurinol interaction summary, rxreasoner.com, excerpt
 
 - code: retinoid-tetracycline-intracranial-pressure
@@ -204,8 +204,8 @@
     en: Avoid. If symptoms occur, examine for papilledema urgently.
     ar: يُتجنب الجمع. عند ظهور أعراض افحص وذمة حليمة العصب البصري عاجلًا.
   monitoring:
-    en: Get urgent help for a severe headache, vomiting or changes in vision.
-    ar: اطلب المساعدة العاجلة عند الصداع الشديد أو القيء أو تغير الرؤية.
+    en: Urgent medical help is needed for a severe headache, vomiting or changes in vision.
+    ar: تلزم مساعدة طبية عاجلة عند الصداع الشديد أو القيء أو تغير الرؤية.
   source: US prescribing information for isotretinoin (2026-08-27) and doxycycline (2026-07-24)
 
 - code: ezetimibe-fibrate-gallstones
@@ -219,6 +219,6 @@
     en: Fibrates other than fenofibrate are not recommended with ezetimibe. Investigate biliary symptoms.
     ar: لا يوصى مع الإيزيتيميب بفيبرات غير الفينوفيبرات. استقصِ أي أعراض مرارية.
   monitoring:
-    en: Tell your doctor promptly about pain in the upper right belly or yellow skin or eyes.
-    ar: أخبر طبيبك سريعًا بأي ألم في أعلى يمين البطن أو اصفرار في الجلد أو العينين.
+    en: Prompt medical advice is needed for pain in the upper right belly or yellow skin or eyes.
+    ar: تلزم استشارة طبية سريعة عند الألم في أعلى يمين البطن أو اصفرار الجلد أو العينين.
   source: US prescribing information for ezetimibe (2026-11-16)

@@ -9,8 +9,8 @@
     en: Avoid where possible. Otherwise obtain an ECG before and during treatment, and correct potassium and magnesium.
     ar: يُتجنب الجمع إن أمكن. وإلا فأجرِ تخطيط قلب قبل العلاج وأثناءه، وصحح البوتاسيوم والمغنيسيوم.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: US prescribing information for amiodarone (2026-03-11), citalopram (2023-10-09), clarithromycin (2025-10-16), moxifloxacin (2026-08-17), hydroxychloroquine (2026-04-09), quetiapine (2026-04-10) and fluconazole (2026-04-02); ONC high-priority drug interaction list (Phansalkar et al. 2012)
 
 - code: qt-amiodarone-combination
@@ -24,8 +24,8 @@
     en: Avoid where possible. Otherwise obtain an ECG before and during treatment, and correct potassium and magnesium.
     ar: يُتجنب الجمع إن أمكن. وإلا فأجرِ تخطيط قلب قبل العلاج وأثناءه، وصحح البوتاسيوم والمغنيسيوم.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: US prescribing information for amiodarone (2026-03-11), ciprofloxacin (2026-03-02) and tacrolimus (2023-08-25)
 
 - code: qt-lower-risk-combination
@@ -39,8 +39,8 @@
     en: Review QT risk factors. Check ECG and electrolytes in older patients, in heart disease and at high doses.
     ar: راجع عوامل خطر إطالة QT. افحص تخطيط القلب والأملاح لدى كبار السن ومرضى القلب ومع الجرعات العالية.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: US prescribing information for citalopram (2023-10-09), hydroxychloroquine (2026-04-09), ciprofloxacin (2026-03-02), fluoxetine (2026-01-08), sertraline (2023-08-08), mirtazapine (2025-08-06), metronidazole (2026-05-22), tacrolimus (2023-08-25), tramadol (2026-01-23) and donepezil (2026-02-05)
 
 - code: qt-ciprofloxacin-combination
@@ -54,8 +54,8 @@
     en: Review QT risk factors. Check ECG and electrolytes in older patients, in heart disease and at high doses.
     ar: راجع عوامل خطر إطالة QT. افحص تخطيط القلب والأملاح لدى كبار السن ومرضى القلب ومع الجرعات العالية.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: US prescribing information for ciprofloxacin (2026-03-02) and fluoxetine (2026-01-08)
 
 - code: qt-tacrolimus-combination
@@ -69,8 +69,8 @@
     en: Review QT risk factors. Check ECG and electrolytes in older patients, in heart disease and at high doses.
     ar: راجع عوامل خطر إطالة QT. افحص تخطيط القلب والأملاح لدى كبار السن ومرضى القلب ومع الجرعات العالية.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: US prescribing information for tacrolimus (2023-08-25), fluoxetine (2026-01-08) and sertraline (2023-08-08)
 
 - code: qt-antipsychotic-combination
@@ -84,8 +84,8 @@
     en: Review QT risk factors. Check ECG and electrolytes in older patients, in heart disease and at high doses.
     ar: راجع عوامل خطر إطالة QT. افحص تخطيط القلب والأملاح لدى كبار السن ومرضى القلب ومع الجرعات العالية.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: US prescribing information for moxifloxacin (2026-08-17), citalopram (2023-10-09) and aripiprazole (2025-01-29)
 
 - code: qt-tizanidine-combination
@@ -99,8 +99,8 @@
     en: Review QT risk factors. Check ECG and electrolytes in older patients, in heart disease and at high doses.
     ar: راجع عوامل خطر إطالة QT. افحص تخطيط القلب والأملاح لدى كبار السن ومرضى القلب ومع الجرعات العالية.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: Sirdalud prescribing information, MIMS, excerpt; US Veterans Health Administration NDF-RT (2014)
 
 - code: qt-trimethoprim-combination
@@ -114,8 +114,8 @@
     en: Review QT risk factors. Check ECG and electrolytes in older patients, in heart disease and at high doses.
     ar: راجع عوامل خطر إطالة QT. افحص تخطيط القلب والأملاح لدى كبار السن ومرضى القلب ومع الجرعات العالية.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: US prescribing information for sulfamethoxazole (2025-04-03); US Veterans Health Administration NDF-RT (2014)
 
 - code: qt-diuretic-hypokalemia
@@ -129,8 +129,8 @@
     en: Check and correct potassium and magnesium. Obtain an ECG if either is low or there are other risk factors.
     ar: افحص البوتاسيوم والمغنيسيوم وصححهما. أجرِ تخطيط قلب عند نقص أحدهما أو وجود عوامل خطر أخرى.
   monitoring:
-    en: Ask your doctor about a potassium blood test. Report muscle cramps or weakness, and get urgent help for fainting or an irregular heartbeat.
-    ar: اسأل طبيبك عن تحليل البوتاسيوم. أبلغه بأي تشنج أو ضعف في العضلات، واطلب المساعدة العاجلة عند الإغماء أو عدم انتظام ضربات القلب.
+    en: A potassium blood test may be needed, especially with muscle cramps or weakness. Urgent medical help is needed for fainting or an irregular heartbeat.
+    ar: قد يلزم تحليل البوتاسيوم، وخاصة عند تقلص العضلات أو ضعفها. تلزم مساعدة طبية عاجلة عند الإغماء أو عدم انتظام ضربات القلب.
   source: US prescribing information for amiodarone (2026-03-11), citalopram (2023-10-09), haloperidol (2025-01-15), ondansetron (2025-06-30) and hydrochlorothiazide (2025-06-13)
 
 - code: qt-fluconazole-erythromycin
@@ -144,8 +144,8 @@
     en: Contraindicated. Choose another antibiotic or antifungal.
     ar: الجمع ممنوع. اختر مضادًا حيويًا أو مضاد فطريات آخر.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: US prescribing information for fluconazole (2026-04-02)
 
 - code: qt-erythromycin-cyp3a-inhibition
@@ -159,8 +159,8 @@
     en: Prefer another antibiotic. Otherwise monitor ECG, heart rate and blood pressure.
     ar: يُفضل مضاد حيوي آخر. وإلا فراقب تخطيط القلب والنبض وضغط الدم.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: US prescribing information for erythromycin (2025-09-25), verapamil (2024-11-27) and itraconazole (2026-07-13); US Veterans Health Administration NDF-RT (2014)
 
 - code: qt-citalopram-cyp2c19-inhibition
@@ -174,6 +174,6 @@
     en: Limit citalopram to 20 mg daily and review the escitalopram dose, or choose another acid suppressant.
     ar: لا تتجاوز 20 ملغ يوميًا من السيتالوبرام وراجع جرعة الإسيتالوبرام، أو اختر مثبط حمض آخر.
   monitoring:
-    en: Ask your doctor whether you need a heart tracing (ECG). Get urgent help for fainting, severe dizziness or a racing or irregular heartbeat.
-    ar: اسأل طبيبك إن كنت تحتاج إلى تخطيط قلب. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
+    en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
+    ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
   source: US prescribing information for citalopram (2023-10-09) and omeprazole (2025-02-12); US Veterans Health Administration NDF-RT (2014)

@@ -9,8 +9,8 @@
     en: Consider an alternative in epilepsy, renal impairment or other seizure risk, and avoid high doses.
     ar: فكّر في بديل عند وجود صرع أو قصور كلوي أو خطر آخر للتشنجات، وتجنب الجرعات العالية.
   monitoring:
-    en: Tell your doctor if you have ever had a seizure. Get urgent help for a seizure, confusion or marked shaking.
-    ar: أخبر طبيبك إن سبق أن أصبت بنوبة تشنج. اطلب المساعدة العاجلة عند حدوث نوبة أو تشوش أو رعشة شديدة.
+    en: The risk is higher for anyone who has had a seizure. Urgent medical help is needed for a seizure, confusion or marked shaking.
+    ar: يزداد الخطر لدى من سبق أن أصيب بنوبة تشنج. تلزم مساعدة طبية عاجلة عند حدوث نوبة تشنج أو تشوش ذهني أو رعشة شديدة.
   source: US prescribing information for tramadol (2026-01-23), ciprofloxacin (2026-03-02), theophylline (2026-01-29), hydroxychloroquine (2026-04-09) and donepezil (2026-02-05)
 
 - code: fluoroquinolone-seizure-threshold
@@ -19,13 +19,13 @@
   severity: moderate
   consequence:
     en: This combination can overstimulate the nervous system and, rarely, trigger a seizure.
-    ar: قد يسبب هذا الجمع تنبيهًا زائدًا للجهاز العصبي، ونادرًا نوبة تشنج.
+    ar: قد يسبب الجمع بين الدواءين تنبيهًا زائدًا للجهاز العصبي، ونادرًا نوبة تشنج.
   precaution:
     en: Consider an alternative in epilepsy, renal impairment or other seizure risk, and avoid high doses.
     ar: فكّر في بديل عند وجود صرع أو قصور كلوي أو خطر آخر للتشنجات، وتجنب الجرعات العالية.
   monitoring:
-    en: Tell your doctor if you have ever had a seizure. Get urgent help for a seizure, confusion or marked shaking.
-    ar: أخبر طبيبك إن سبق أن أصبت بنوبة تشنج. اطلب المساعدة العاجلة عند حدوث نوبة أو تشوش أو رعشة شديدة.
+    en: The risk is higher for anyone who has had a seizure. Urgent medical help is needed for a seizure, confusion or marked shaking.
+    ar: يزداد الخطر لدى من سبق أن أصيب بنوبة تشنج. تلزم مساعدة طبية عاجلة عند حدوث نوبة تشنج أو تشوش ذهني أو رعشة شديدة.
   source: US prescribing information for ciprofloxacin (2026-03-02), levofloxacin (2024-07-10) and moxifloxacin (2026-08-17)
 
 - code: hydroxychloroquine-seizure-control
@@ -39,6 +39,6 @@
     en: In epilepsy, monitor seizure control after hydroxychloroquine starts.
     ar: لدى مرضى الصرع راقب السيطرة على النوبات بعد بدء الهيدروكسي كلوروكين.
   monitoring:
-    en: Tell your doctor if you have ever had a seizure. Get urgent help for a seizure, confusion or marked shaking.
-    ar: أخبر طبيبك إن سبق أن أصبت بنوبة تشنج. اطلب المساعدة العاجلة عند حدوث نوبة أو تشوش أو رعشة شديدة.
+    en: The risk is higher for anyone who has had a seizure. Urgent medical help is needed for a seizure, confusion or marked shaking.
+    ar: يزداد الخطر لدى من سبق أن أصيب بنوبة تشنج. تلزم مساعدة طبية عاجلة عند حدوث نوبة تشنج أو تشوش ذهني أو رعشة شديدة.
   source: US prescribing information for hydroxychloroquine (2026-04-09)

@@ -9,8 +9,8 @@
     en: Use one NSAID at a time, and ask about nonprescription products.
     ar: استخدم مضاد التهاب واحدًا، واسأل عن الأدوية المصروفة دون وصفة.
   monitoring:
-    en: Tell your doctor about stomach pain. Get urgent help for black stools or vomiting blood.
-    ar: أخبر طبيبك إن شعرت بألم في المعدة. اطلب المساعدة العاجلة عند ظهور براز أسود أو قيء دموي.
+    en: Watch for stomach pain. Urgent medical help is needed for black stools or vomiting blood.
+    ar: ينبغي الانتباه إلى ألم المعدة. تلزم مساعدة طبية عاجلة عند ظهور براز أسود أو قيء دموي.
   source: US prescribing information for celecoxib (2024-11-22), meloxicam (2024-12-05) and diclofenac (2025-06-01)
 
 - code: beta-blocker-duplication
@@ -24,8 +24,8 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Check your pulse and tell your doctor if it is unusually slow. Get urgent help for fainting, severe dizziness or breathlessness.
-    ar: قس نبضك وأخبر طبيبك إن كان أبطأ من المعتاد. اطلب المساعدة العاجلة عند الإغماء أو الدوخة الشديدة أو ضيق التنفس.
+    en: Watch for an unusually slow pulse. Urgent medical help is needed for fainting, severe dizziness or breathlessness.
+    ar: ينبغي الانتباه إلى بطء النبض غير المعتاد. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو ضيق التنفس.
   source: US prescribing information for bisoprolol (2026-11-11)
 
 - code: pde5-inhibitor-duplication
@@ -39,8 +39,8 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Get urgent help for fainting, sudden loss of vision or hearing, or an erection lasting more than 4 hours.
-    ar: اطلب المساعدة العاجلة عند الإغماء أو فقدان البصر أو السمع المفاجئ أو انتصاب يستمر أكثر من 4 ساعات.
+    en: Urgent medical help is needed for fainting, sudden loss of vision or hearing, or an erection lasting more than 4 hours.
+    ar: تلزم مساعدة طبية عاجلة عند الإغماء أو الفقدان المفاجئ للبصر أو السمع أو استمرار الانتصاب أكثر من 4 ساعات.
   source: US prescribing information for sildenafil (2023-11-17) and tadalafil (2026-06-03)
 
 - code: triptan-duplication
@@ -54,8 +54,8 @@
     en: Contraindicated within 24 hours of each other.
     ar: يُمنع استخدام أحدهما خلال 24 ساعة من الآخر.
   monitoring:
-    en: Ask a doctor or pharmacist before taking these together. Get urgent help for a severe headache, chest pain or a pounding heartbeat.
-    ar: اسأل الطبيب أو الصيدلي قبل تناول الدواءين معًا. اطلب المساعدة العاجلة عند الصداع الشديد أو ألم الصدر أو الخفقان القوي.
+    en: Medical advice is needed before these are taken together. Urgent medical help is needed for a severe headache, chest pain or a pounding heartbeat.
+    ar: يجب الرجوع إلى الطبيب أو الصيدلي قبل تناول الدواءين معًا. تلزم مساعدة طبية عاجلة عند الصداع الشديد أو ألم الصدر أو الخفقان القوي.
   source: US prescribing information for sumatriptan (2025-12-09)
 
 - code: statin-duplication
@@ -69,8 +69,8 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Ask your doctor or pharmacist whether you are meant to take both.
-    ar: اسأل الطبيب أو الصيدلي إن كان المقصود أن تتناول الدواءين معًا.
+    en: Watch for more side effects. It is worth confirming that both medicines are intended.
+    ar: ينبغي الانتباه إلى زيادة الآثار الجانبية. يحسن التأكد من أن تناول الدواءين معًا مقصود.
   source: US prescribing information for atorvastatin (2024-04-15), rosuvastatin (2026-09-23) and simvastatin (2025-03-28)
 
 - code: fibrate-duplication
@@ -84,8 +84,8 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Ask your doctor or pharmacist whether you are meant to take both.
-    ar: اسأل الطبيب أو الصيدلي إن كان المقصود أن تتناول الدواءين معًا.
+    en: Watch for more side effects. It is worth confirming that both medicines are intended.
+    ar: ينبغي الانتباه إلى زيادة الآثار الجانبية. يحسن التأكد من أن تناول الدواءين معًا مقصود.
   source: US prescribing information for fenofibrate (2026-11-03) and gemfibrozil (2026-04-10)
 
 - code: dihydropyridine-duplication
@@ -99,8 +99,8 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Ask your doctor or pharmacist whether you are meant to take both.
-    ar: اسأل الطبيب أو الصيدلي إن كان المقصود أن تتناول الدواءين معًا.
+    en: Watch for more side effects. It is worth confirming that both medicines are intended.
+    ar: ينبغي الانتباه إلى زيادة الآثار الجانبية. يحسن التأكد من أن تناول الدواءين معًا مقصود.
   source: US prescribing information for amlodipine (2026-05-05) and nifedipine (2025-12-17)
 
 - code: proton-pump-inhibitor-duplication
@@ -114,8 +114,8 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Ask your doctor or pharmacist whether you are meant to take both.
-    ar: اسأل الطبيب أو الصيدلي إن كان المقصود أن تتناول الدواءين معًا.
+    en: Watch for more side effects. It is worth confirming that both medicines are intended.
+    ar: ينبغي الانتباه إلى زيادة الآثار الجانبية. يحسن التأكد من أن تناول الدواءين معًا مقصود.
   source: US prescribing information for omeprazole (2025-02-12), esomeprazole (2025-12-19) and pantoprazole (2024-07-17)
 
 - code: sglt2-inhibitor-duplication
@@ -129,8 +129,8 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Ask your doctor or pharmacist whether you are meant to take both.
-    ar: اسأل الطبيب أو الصيدلي إن كان المقصود أن تتناول الدواءين معًا.
+    en: Watch for more side effects. It is worth confirming that both medicines are intended.
+    ar: ينبغي الانتباه إلى زيادة الآثار الجانبية. يحسن التأكد من أن تناول الدواءين معًا مقصود.
   source: US prescribing information for empagliflozin (2026-11-10) and dapagliflozin (2026-06-03)
 
 - code: corticosteroid-duplication
@@ -144,8 +144,8 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Ask your doctor or pharmacist whether you are meant to take both.
-    ar: اسأل الطبيب أو الصيدلي إن كان المقصود أن تتناول الدواءين معًا.
+    en: Watch for more side effects. It is worth confirming that both medicines are intended.
+    ar: ينبغي الانتباه إلى زيادة الآثار الجانبية. يحسن التأكد من أن تناول الدواءين معًا مقصود.
   source: US prescribing information for prednisolone (2024-06-17) and dexamethasone (2026-11-02)
 
 - code: antihistamine-duplication
@@ -159,9 +159,9 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Ask your doctor or pharmacist whether you are meant to take both.
-    ar: اسأل الطبيب أو الصيدلي إن كان المقصود أن تتناول الدواءين معًا.
-  source: US prescribing information for cetirizine (2013-03-22), loratadine (None--), desloratadine (2026-11-17) and chlorphenamine (None--)
+    en: Watch for more side effects. It is worth confirming that both medicines are intended.
+    ar: ينبغي الانتباه إلى زيادة الآثار الجانبية. يحسن التأكد من أن تناول الدواءين معًا مقصود.
+  source: US prescribing information for cetirizine (2013-03-22), loratadine (undated), desloratadine (2026-11-17) and chlorphenamine (undated)
 
 - code: fluoroquinolone-duplication
   sideA: [fluoroquinolones]
@@ -174,8 +174,8 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Ask your doctor or pharmacist whether you are meant to take both.
-    ar: اسأل الطبيب أو الصيدلي إن كان المقصود أن تتناول الدواءين معًا.
+    en: Watch for more side effects. It is worth confirming that both medicines are intended.
+    ar: ينبغي الانتباه إلى زيادة الآثار الجانبية. يحسن التأكد من أن تناول الدواءين معًا مقصود.
   source: US prescribing information for ciprofloxacin (2026-03-02) and levofloxacin (2024-07-10)
 
 - code: cephalosporin-duplication
@@ -189,9 +189,9 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Ask your doctor or pharmacist whether you are meant to take both.
-    ar: اسأل الطبيب أو الصيدلي إن كان المقصود أن تتناول الدواءين معًا.
-  source: US prescribing information for cefalexin (2026-11-13) and cefixime (None--)
+    en: Watch for more side effects. It is worth confirming that both medicines are intended.
+    ar: ينبغي الانتباه إلى زيادة الآثار الجانبية. يحسن التأكد من أن تناول الدواءين معًا مقصود.
+  source: US prescribing information for cefalexin (2026-11-13) and cefixime (undated)
 
 - code: penicillin-duplication
   sideA: [penicillins]
@@ -204,8 +204,8 @@
     en: Confirm that both are intended. Usually one medicine of the class is enough; after a switch, end the previous one.
     ar: تأكد من أن الدواءين مقصودان. يكفي عادةً دواء واحد من الفئة، وبعد التحويل يُنهى الدواء السابق.
   monitoring:
-    en: Ask your doctor or pharmacist whether you are meant to take both.
-    ar: اسأل الطبيب أو الصيدلي إن كان المقصود أن تتناول الدواءين معًا.
+    en: Watch for more side effects. It is worth confirming that both medicines are intended.
+    ar: ينبغي الانتباه إلى زيادة الآثار الجانبية. يحسن التأكد من أن تناول الدواءين معًا مقصود.
   source: US prescribing information for amoxicillin (2025-12-22) and ampicillin (2025-07-17)
 
 - code: incretin-duplication
@@ -219,6 +219,6 @@
     en: Review whether sitagliptin is still needed once semaglutide starts.
     ar: راجع الحاجة إلى السيتاجليبتين بعد بدء السيماجلوتايد.
   monitoring:
-    en: Ask your doctor whether you need both. Get urgent help for severe stomach pain that does not go away.
-    ar: اسأل طبيبك إن كنت تحتاج إلى الدواءين. اطلب المساعدة العاجلة عند ألم شديد ومستمر في البطن.
+    en: Urgent medical help is needed for severe stomach pain that does not go away.
+    ar: تلزم مساعدة طبية عاجلة عند حدوث ألم شديد ومستمر في البطن.
   source: US prescribing information for semaglutide (2026-06-01) and sitagliptin (2024-11-14)
