@@ -310,7 +310,7 @@
 - code: p2y12-inhibitors
   nameEn: P2Y12 antiplatelet medicines
   nameAr: مضادات الصفيحات من فئة P2Y12
-  members: [clopidogrel, ticagrelor]
+  members: [clopidogrel, ticagrelor, prasugrel]
 
 - code: non-aspirin-nsaids
   nameEn: NSAIDs other than aspirin
@@ -408,17 +408,18 @@
   nameEn: Other medicines that cause marked drowsiness
   nameAr: أدوية أخرى تسبب نعاسًا واضحًا
   members: [gabapentin, pregabalin, haloperidol, quetiapine, olanzapine, risperidone, aripiprazole, amitriptyline,
-    nortriptyline, imipramine, clomipramine, mirtazapine, chlorphenamine, topiramate]
+    nortriptyline, imipramine, clomipramine, mirtazapine, chlorphenamine, hydroxyzine, topiramate]
 
 - code: anticholinergics
   nameEn: Medicines with anticholinergic effects
   nameAr: الأدوية ذات التأثير المضاد للكولين
-  members: [amitriptyline, nortriptyline, imipramine, clomipramine, chlorphenamine, olanzapine, quetiapine]
+  members: [amitriptyline, nortriptyline, imipramine, clomipramine, chlorphenamine, hydroxyzine, olanzapine,
+    quetiapine]
 
 - code: antihistamines
   nameEn: Antihistamines
   nameAr: مضادات الهيستامين
-  members: [cetirizine, loratadine, desloratadine, chlorphenamine]
+  members: [cetirizine, loratadine, desloratadine, chlorphenamine, hydroxyzine]
 
 - code: hormonal-contraceptives
   nameEn: Contraceptive hormones

@@ -168,5 +168,5 @@
 - {code: benzocaine, nameEn: Benzocaine, nameAr: بنزوكايين}
 - {code: tetracaine, nameEn: Tetracaine, nameAr: تتراكايين, aliases: [amethocaine, tetracaine (amethocaine) hydrochloride]}
 - {code: hydroxyzine, nameEn: Hydroxyzine, nameAr: هيدروكسيزين, aliases: [hydroxyzine hydrochloride, hydroxyzine pamoate]}
-- {code: valaciclovir, nameEn: Valaciclovir, nameAr: فالاسيكلوفير, aliases: [valacyclovir, valaciclovir hydrochloride, valacyclovir hydrochloride]}
-- {code: prasugrel, nameEn: Prasugrel, nameAr: براسوجريل, aliases: [prasugrel hydrochloride]}
+- {code: valaciclovir, nameEn: Valaciclovir, nameAr: فالاسيكلوفير, aliases: [valacyclovir, valaciclovir hydrochloride, valaciclovir hydrochloride monohydrate, valacyclovir hydrochloride]}
+- {code: prasugrel, nameEn: Prasugrel, nameAr: براسوجريل, aliases: [prasugrel hydrochloride, prasugrel hcl]}

@@ -15,7 +15,7 @@
 
 - code: carbamazepine-increase
   sideA: [carbamazepine]
-  sideB: [ciprofloxacin, fluoxetine, fluvoxamine, omeprazole, cimetidine, metronidazole, cefixime]
+  sideB: [ciprofloxacin, fluoxetine, fluvoxamine, omeprazole, cimetidine, metronidazole, cefixime, ibuprofen]
   severity: moderate
   consequence:
     en: This combination can raise the level of carbamazepine and increase its side effects.
@@ -118,6 +118,21 @@
     ar: تلزم مساعدة طبية عاجلة عند التشوش الذهني أو النعاس الشديد أو القيء المتكرر.
   source: US prescribing information for valproate (2026-03-31) and topiramate (2026-03-12)
 
+- code: valproate-phenytoin-ammonia
+  sideA: [valproate]
+  sideB: [phenytoin]
+  severity: moderate
+  consequence:
+    en: These medicines change each other's levels, and together they can raise ammonia in the blood.
+    ar: يغير كل من الدواءين مستوى الآخر، وقد يرفعان معًا الأمونيا في الدم.
+  precaution:
+    en: Adjust doses by levels and response. Measure ammonia if lethargy, vomiting or altered mental status occurs.
+    ar: اضبط الجرعات وفق المستويات والاستجابة. قس الأمونيا عند الخمول أو القيء أو تغير الوعي.
+  monitoring:
+    en: Blood level tests are needed, especially with more seizures or unsteadiness. Urgent medical help is needed for confusion, marked sleepiness or repeated vomiting.
+    ar: يلزم قياس مستوى الدواءين في الدم، وخاصة عند زيادة النوبات أو اختلال التوازن. تلزم مساعدة طبية عاجلة عند التشوش الذهني أو النعاس الشديد أو القيء المتكرر.
+  source: US prescribing information for phenytoin (2026-05-22) and valproate (2026-03-31)
+
 - code: valproate-carbapenem
   sideA: [valproate]
   sideB: [carbapenems]
@@ -129,8 +144,8 @@
     en: Choose another antibiotic or add other antiseizure cover, and monitor valproate levels frequently.
     ar: اختر مضادًا حيويًا آخر أو أضف دواء صرع آخر، وقس مستوى الفالبروات على فترات متقاربة.
   monitoring:
-    en: A blood level test may be needed. Prompt medical advice is needed for more seizures, a change in mood, unsteadiness or unusual drowsiness.
-    ar: قد يلزم قياس مستوى الدواء في الدم. تلزم استشارة طبية سريعة عند زيادة النوبات أو تغير المزاج أو اختلال التوازن أو النعاس غير المعتاد.
+    en: Frequent valproate blood tests are needed. Urgent medical help is needed for a seizure.
+    ar: يلزم قياس مستوى الفالبروات في الدم على فترات متقاربة. تلزم مساعدة طبية عاجلة عند حدوث نوبة تشنج.
   source: US prescribing information for valproate (2026-03-31)
 
 - code: valproate-increase
@@ -154,7 +169,7 @@
   severity: moderate
   consequence:
     en: This combination can add to drowsiness and other side effects, and can change the level of either medicine.
-    ar: قد يزيد الجمع بين الدواءين من النعاس وآثارًا جانبية أخرى، وقد يغير مستوى أي منهما.
+    ar: قد يزيد الجمع بين الدواءين من النعاس والآثار الجانبية الأخرى، وقد يغير مستوى أي منهما.
   precaution:
     en: Monitor sedation, weight, blood count and liver enzymes. Valproate raises amitriptyline and nortriptyline levels.
     ar: راقب درجة النعاس والوزن وتعداد الدم وإنزيمات الكبد. يرفع الفالبروات مستوى الأميتريبتيلين والنورتريبتيلين.

@@ -30,7 +30,7 @@
 
 - code: clopidogrel-cyp2c19-inhibition
   sideA: [clopidogrel]
-  sideB: [omeprazole, esomeprazole, fluconazole, fluoxetine, fluvoxamine]
+  sideB: [omeprazole, esomeprazole]
   severity: major
   consequence:
     en: This combination reduces the activation of clopidogrel, so it may protect less against heart attack and stroke.
@@ -41,7 +41,22 @@
   monitoring:
     en: 'Urgent medical help is needed for signs of a clot: chest pain, breathlessness, a swollen leg, sudden weakness or trouble speaking.'
     ar: 'تلزم مساعدة طبية عاجلة عند ظهور علامات جلطة: ألم الصدر أو ضيق التنفس أو تورم الساق أو الضعف المفاجئ أو صعوبة الكلام.'
-  source: US prescribing information for clopidogrel (2025-05-30), omeprazole (2025-02-12) and esomeprazole (2025-12-19); US FDA table of CYP enzyme and transporter inhibitors, inducers and substrates (2026)
+  source: US prescribing information for clopidogrel (2025-05-30), omeprazole (2025-02-12) and esomeprazole (2025-12-19)
+
+- code: clopidogrel-strong-cyp2c19-inhibition
+  sideA: [clopidogrel]
+  sideB: [fluconazole, fluoxetine, fluvoxamine]
+  severity: major
+  consequence:
+    en: This combination can reduce the activation of clopidogrel, so it may protect less against heart attack and stroke.
+    ar: قد يقلل الجمع بين الدواءين تنشيط الكلوبيدوجريل، فتضعف وقايته من النوبة القلبية والسكتة الدماغية.
+  precaution:
+    en: Choose an alternative that does not inhibit CYP2C19, or another antiplatelet medicine.
+    ar: اختر بديلًا لا يثبط CYP2C19، أو مضاد صفيحات آخر.
+  monitoring:
+    en: 'Urgent medical help is needed for signs of a clot: chest pain, breathlessness, a swollen leg, sudden weakness or trouble speaking.'
+    ar: 'تلزم مساعدة طبية عاجلة عند ظهور علامات جلطة: ألم الصدر أو ضيق التنفس أو تورم الساق أو الضعف المفاجئ أو صعوبة الكلام.'
+  source: US prescribing information for clopidogrel (2025-05-30); US FDA table of CYP enzyme and transporter inhibitors, inducers and substrates (2026)
 
 - code: antiplatelet-opioid-absorption
   sideA: [p2y12-inhibitors]

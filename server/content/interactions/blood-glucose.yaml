@@ -45,7 +45,7 @@
 
 - code: hypoglycemia-potentiation
   sideA: [insulins-and-sulfonylureas]
-  sideB: [fibrates, fluoxetine, mao-inhibitors, hydroxychloroquine, sulfamethoxazole, clarithromycin, tramadol]
+  sideB: [fibrates, fluoxetine, mao-inhibitors, sulfamethoxazole, clarithromycin, tramadol]
   severity: moderate
   consequence:
     en: This combination makes low blood sugar more likely.
@@ -56,7 +56,37 @@
   monitoring:
     en: Blood sugar needs checking more often, with fast-acting sugar at hand for sweating, shaking or hunger. Urgent medical help is needed for confusion or fainting.
     ar: يلزم قياس سكر الدم أكثر من المعتاد، مع توفير سكر سريع المفعول لتناوله عند التعرق أو الرعشة أو الجوع. تلزم مساعدة طبية عاجلة عند التشوش الذهني أو الإغماء.
-  source: US prescribing information for insulin glargine (2026-11-23), glimepiride (2026-06-22), hydroxychloroquine (2026-04-09), linezolid (2026-11-03), clarithromycin (2025-10-16) and tramadol (2026-01-23)
+  source: US prescribing information for insulin glargine (2026-11-23), glimepiride (2026-06-22), linezolid (2026-11-03), clarithromycin (2025-10-16) and tramadol (2026-01-23)
+
+- code: pioglitazone-clarithromycin
+  sideA: [pioglitazone]
+  sideB: [clarithromycin]
+  severity: moderate
+  consequence:
+    en: This combination makes low blood sugar more likely.
+    ar: يزيد الجمع بين الدواءين احتمال هبوط سكر الدم.
+  precaution:
+    en: Monitor glucose when the other medicine starts, changes dose or ends, and adjust diabetes treatment as needed.
+    ar: راقب السكر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، وعدّل علاج السكري حسب الحاجة.
+  monitoring:
+    en: Blood sugar needs checking more often, with fast-acting sugar at hand for sweating, shaking or hunger. Urgent medical help is needed for confusion or fainting.
+    ar: يلزم قياس سكر الدم أكثر من المعتاد، مع توفير سكر سريع المفعول لتناوله عند التعرق أو الرعشة أو الجوع. تلزم مساعدة طبية عاجلة عند التشوش الذهني أو الإغماء.
+  source: US prescribing information for clarithromycin (2025-10-16)
+
+- code: antidiabetic-hydroxychloroquine
+  sideA: [antidiabetics]
+  sideB: [hydroxychloroquine]
+  severity: moderate
+  consequence:
+    en: This combination makes low blood sugar more likely.
+    ar: يزيد الجمع بين الدواءين احتمال هبوط سكر الدم.
+  precaution:
+    en: Monitor glucose when the other medicine starts, changes dose or ends, and adjust diabetes treatment as needed.
+    ar: راقب السكر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، وعدّل علاج السكري حسب الحاجة.
+  monitoring:
+    en: Blood sugar needs checking more often, with fast-acting sugar at hand for sweating, shaking or hunger. Urgent medical help is needed for confusion or fainting.
+    ar: يلزم قياس سكر الدم أكثر من المعتاد، مع توفير سكر سريع المفعول لتناوله عند التعرق أو الرعشة أو الجوع. تلزم مساعدة طبية عاجلة عند التشوش الذهني أو الإغماء.
+  source: US prescribing information for hydroxychloroquine (2026-04-09)
 
 - code: sulfonylurea-potentiation
   sideA: [sulfonylureas]
@@ -165,7 +195,7 @@
 
 - code: hyperglycemia-antagonism
   sideA: [antidiabetics]
-  sideB: [corticosteroids, olanzapine, quetiapine, risperidone, tacrolimus]
+  sideB: [corticosteroids]
   severity: moderate
   consequence:
     en: This combination can raise blood sugar and work against diabetes treatment.
@@ -176,7 +206,37 @@
   monitoring:
     en: Blood sugar needs checking more often. Watch for high readings, strong thirst or passing more urine.
     ar: يلزم قياس سكر الدم أكثر من المعتاد. ينبغي الانتباه إلى القراءات المرتفعة أو العطش الشديد أو كثرة التبول.
-  source: US prescribing information for metformin (2026-07-20), insulin glargine (2026-11-23), glimepiride (2026-06-22), dexamethasone (2026-11-02), olanzapine (2026-03-06), quetiapine (2026-04-10), risperidone (2026-11-23) and tacrolimus (2023-08-25)
+  source: US prescribing information for metformin (2026-07-20), insulin glargine (2026-11-23), glimepiride (2026-06-22) and dexamethasone (2026-11-02)
+
+- code: antipsychotic-hyperglycemia
+  sideA: [insulins-and-sulfonylureas]
+  sideB: [olanzapine, quetiapine, risperidone]
+  severity: moderate
+  consequence:
+    en: This combination can raise blood sugar and work against diabetes treatment.
+    ar: قد يرفع الجمع بين الدواءين سكر الدم ويعاكس علاج السكري.
+  precaution:
+    en: Monitor glucose when the other medicine starts, changes dose or ends, and adjust diabetes treatment as needed.
+    ar: راقب السكر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، وعدّل علاج السكري حسب الحاجة.
+  monitoring:
+    en: Blood sugar needs checking more often. Watch for high readings, strong thirst or passing more urine.
+    ar: يلزم قياس سكر الدم أكثر من المعتاد. ينبغي الانتباه إلى القراءات المرتفعة أو العطش الشديد أو كثرة التبول.
+  source: US prescribing information for insulin glargine (2026-11-23), glimepiride (2026-06-22), olanzapine (2026-03-06), quetiapine (2026-04-10) and risperidone (2026-11-23)
+
+- code: indirect-hyperglycemia
+  sideA: [antidiabetics]
+  sideB: [olanzapine, quetiapine, risperidone, tacrolimus]
+  severity: minor
+  consequence:
+    en: One of these medicines can raise blood sugar, so diabetes can be harder to control.
+    ar: قد يرفع أحد الدواءين سكر الدم، فتصعب السيطرة على السكري.
+  precaution:
+    en: Monitor glucose when the other medicine starts, changes dose or ends, and adjust diabetes treatment as needed.
+    ar: راقب السكر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، وعدّل علاج السكري حسب الحاجة.
+  monitoring:
+    en: Blood sugar needs checking more often. Watch for high readings, strong thirst or passing more urine.
+    ar: يلزم قياس سكر الدم أكثر من المعتاد. ينبغي الانتباه إلى القراءات المرتفعة أو العطش الشديد أو كثرة التبول.
+  source: US prescribing information for olanzapine (2026-03-06), quetiapine (2026-04-10), risperidone (2026-11-23) and tacrolimus (2023-08-25)
 
 - code: mild-hyperglycemia-antagonism
   sideA: [insulins-and-sulfonylureas, metformin]
@@ -192,6 +252,21 @@
     en: The usual blood sugar checks will show any change.
     ar: تكشف قياسات سكر الدم المعتادة أي تغير.
   source: US prescribing information for metformin (2026-07-20), insulin glargine (2026-11-23) and glimepiride (2026-06-22)
+
+- code: pioglitazone-topiramate
+  sideA: [pioglitazone]
+  sideB: [topiramate]
+  severity: minor
+  consequence:
+    en: Blood sugar can run a little higher with this combination.
+    ar: قد يرتفع سكر الدم قليلًا عند الجمع بين الدواءين.
+  precaution:
+    en: Monitor glucose when the other medicine starts, changes dose or ends, and adjust diabetes treatment as needed.
+    ar: راقب السكر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، وعدّل علاج السكري حسب الحاجة.
+  monitoring:
+    en: The usual blood sugar checks will show any change.
+    ar: تكشف قياسات سكر الدم المعتادة أي تغير.
+  source: US prescribing information for pioglitazone (2025-03-28)
 
 - code: antidiabetic-rifampicin-induction
   sideA: [sulfonylureas, pioglitazone]

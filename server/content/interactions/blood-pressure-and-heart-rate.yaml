@@ -140,7 +140,7 @@
   severity: moderate
   consequence:
     en: This combination is usually well tolerated, but it can occasionally cause very low blood pressure or worsen heart failure or angina.
-    ar: لا يسبب الجمع بين الدواءين مشكلات في العادة، لكنه قد يسبب أحيانًا هبوطًا شديدًا في الضغط أو يزيد قصور القلب أو الذبحة.
+    ar: الجمع بين الدواءين جيد التحمل عادةً، لكنه قد يسبب أحيانًا هبوطًا شديدًا في الضغط أو يفاقم قصور القلب أو الذبحة.
   precaution:
     en: Monitor blood pressure and signs of heart failure during titration.
     ar: راقب ضغط الدم وعلامات قصور القلب أثناء ضبط الجرعة.
@@ -184,8 +184,8 @@
   sideB: [metoclopramide]
   severity: major
   consequence:
-    en: This combination can raise blood pressure sharply. Metoclopramide can also worsen Parkinson's symptoms.
-    ar: قد يرفع الجمع بين الدواءين ضغط الدم بشدة، كما قد يزيد الميتوكلوبراميد أعراض باركنسون.
+    en: This combination can raise blood pressure sharply. In people with Parkinson's disease, metoclopramide can also worsen symptoms.
+    ar: قد يرفع الجمع بين الدواءين ضغط الدم بشدة، كما قد يزيد الميتوكلوبراميد الأعراض لدى مرضى باركنسون.
   precaution:
     en: Avoid. Choose another antiemetic.
     ar: يُتجنب الجمع. اختر مضاد قيء آخر.

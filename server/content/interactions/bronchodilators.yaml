@@ -75,3 +75,18 @@
     en: Watch for more wheezing. Urgent medical help is needed for breathlessness that the usual treatment does not relieve.
     ar: ينبغي الانتباه إلى زيادة صفير الصدر. تلزم مساعدة طبية عاجلة عند ضيق تنفس لا يخففه العلاج المعتاد.
   source: US prescribing information for theophylline (2026-01-29), carbamazepine (2026-08-20), phenytoin (2026-05-22) and rifampicin (2026-05-27)
+
+- code: theophylline-benzodiazepine
+  sideA: [theophylline, aminophylline]
+  sideB: [benzodiazepines]
+  severity: moderate
+  consequence:
+    en: The breathing medicine can weaken the sedative, which can then become too strong when the breathing medicine ends.
+    ar: قد يضعف دواء التنفس مفعول المهدئ، ثم قد يشتد مفعول المهدئ بعد انتهاء العلاج بدواء التنفس.
+  precaution:
+    en: A higher benzodiazepine dose may be needed. Reduce it when theophylline ends, to prevent respiratory depression.
+    ar: قد تلزم جرعة أعلى من البنزوديازيبين. اخفضها عند انتهاء الثيوفيللين لتفادي تثبيط التنفس.
+  monitoring:
+    en: Watch for a weaker or stronger sedative effect. Slow breathing or being hard to wake needs an emergency call.
+    ar: ينبغي الانتباه إلى ضعف مفعول المهدئ أو اشتداده. يستدعي بطء التنفس أو صعوبة الإيقاظ الاتصال بالطوارئ.
+  source: US prescribing information for theophylline (2026-01-29)

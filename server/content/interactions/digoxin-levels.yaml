@@ -1,6 +1,6 @@
 - code: digoxin-major-increase
   sideA: [digoxin]
-  sideB: [amiodarone, verapamil, clarithromycin, erythromycin, itraconazole, ciclosporin]
+  sideB: [amiodarone, verapamil, clarithromycin, erythromycin, itraconazole]
   severity: major
   consequence:
     en: This combination can raise digoxin to a toxic level and cause a dangerous heart rhythm.
@@ -11,7 +11,22 @@
   monitoring:
     en: Nausea, loss of appetite, confusion or vision changes call for a prompt digoxin blood test. Urgent medical help is needed for fainting or a very slow or irregular pulse.
     ar: يستدعي الغثيان أو فقدان الشهية أو التشوش الذهني أو تغير الرؤية قياس مستوى الديجوكسين في الدم دون تأخير. تلزم مساعدة طبية عاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
-  source: US prescribing information for digoxin (2024-12-05), amiodarone (2026-03-11), clarithromycin (2025-10-16), itraconazole (2026-07-13) and ciclosporin (2026-08-10)
+  source: US prescribing information for digoxin (2024-12-05), amiodarone (2026-03-11), clarithromycin (2025-10-16) and itraconazole (2026-07-13)
+
+- code: digoxin-ciclosporin
+  sideA: [digoxin]
+  sideB: [ciclosporin]
+  severity: major
+  consequence:
+    en: This combination can raise digoxin to a toxic level and cause a dangerous heart rhythm.
+    ar: قد يرفع الجمع بين الدواءين مستوى الديجوكسين إلى حد سام ويسبب اضطرابًا خطيرًا في نظم القلب.
+  precaution:
+    en: Measure digoxin before and soon after ciclosporin starts, and reduce its dose to the result.
+    ar: قس مستوى الديجوكسين قبل بدء السيكلوسبورين وبعده بوقت قصير، واخفض جرعته وفق النتيجة.
+  monitoring:
+    en: Nausea, loss of appetite, confusion or vision changes call for a prompt digoxin blood test. Urgent medical help is needed for fainting or a very slow or irregular pulse.
+    ar: يستدعي الغثيان أو فقدان الشهية أو التشوش الذهني أو تغير الرؤية قياس مستوى الديجوكسين في الدم دون تأخير. تلزم مساعدة طبية عاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
+  source: US prescribing information for digoxin (2024-12-05) and ciclosporin (2026-08-10)
 
 - code: digoxin-increase
   sideA: [digoxin]
@@ -54,8 +69,8 @@
     en: Check digoxin if renal function changes or symptoms occur.
     ar: قس مستوى الديجوكسين عند تغير وظائف الكلى أو ظهور أعراض.
   monitoring:
-    en: Nausea, loss of appetite, confusion or vision changes call for a prompt digoxin blood test. Urgent medical help is needed for fainting or a very slow or irregular pulse.
-    ar: يستدعي الغثيان أو فقدان الشهية أو التشوش الذهني أو تغير الرؤية قياس مستوى الديجوكسين في الدم دون تأخير. تلزم مساعدة طبية عاجلة عند الإغماء أو بطء النبض الشديد أو عدم انتظامه.
+    en: Watch for nausea, loss of appetite or a slow pulse, especially if kidney function changes.
+    ar: ينبغي الانتباه إلى الغثيان أو فقدان الشهية أو بطء النبض، وخاصة عند تغير وظائف الكلى.
   source: US prescribing information for digoxin (2024-12-05) and simvastatin (2025-03-28)
 
 - code: digoxin-decrease

@@ -1,5 +1,5 @@
 - code: induction-treatment-failure
-  sideA: [strong-cyp3a-inducers, isoniazid]
+  sideA: [strong-cyp3a-inducers]
   sideB: [itraconazole, ketoconazole, voriconazole, posaconazole]
   severity: major
   consequence:
@@ -12,6 +12,21 @@
     en: Watch for an infection that does not improve or comes back.
     ar: ينبغي الانتباه إلى عدم تحسن العدوى أو عودتها.
   source: US prescribing information for itraconazole (2026-07-13), rifampicin (2026-05-27), carbamazepine (2026-08-20) and phenytoin (2026-05-22)
+
+- code: itraconazole-isoniazid
+  sideA: [isoniazid]
+  sideB: [itraconazole, ketoconazole]
+  severity: major
+  consequence:
+    en: This combination can greatly lower the level of the antifungal, so the infection may not clear.
+    ar: قد يخفض الجمع بين الدواءين مستوى مضاد الفطريات كثيرًا، فقد لا تزول العدوى.
+  precaution:
+    en: Avoid during and for 2 weeks after isoniazid. Choose another antifungal.
+    ar: يُتجنب أثناء استخدام الأيزونيازيد ولأسبوعين بعده. اختر مضاد فطريات آخر.
+  monitoring:
+    en: Watch for an infection that does not improve or comes back.
+    ar: ينبغي الانتباه إلى عدم تحسن العدوى أو عودتها.
+  source: US prescribing information for itraconazole (2026-07-13)
 
 - code: induction-anti-infective
   sideA: [strong-cyp3a-inducers]
@@ -114,8 +129,8 @@
     en: Not recommended. Choose another analgesic.
     ar: لا يوصى بالجمع. اختر مسكنًا آخر.
   monitoring:
-    en: The risk is higher for anyone who has had a seizure. Urgent medical help is needed for a seizure, confusion or marked shaking.
-    ar: يزداد الخطر لدى من سبق أن أصيب بنوبة تشنج. تلزم مساعدة طبية عاجلة عند حدوث نوبة تشنج أو تشوش ذهني أو رعشة شديدة.
+    en: Watch for pain that is not controlled. Urgent medical help is needed for a seizure.
+    ar: ينبغي الانتباه إلى استمرار الألم. تلزم مساعدة طبية عاجلة عند حدوث نوبة تشنج.
   source: US prescribing information for tramadol (2026-01-23) and carbamazepine (2026-08-20)
 
 - code: induction-nifedipine

@@ -134,7 +134,7 @@
   source: US prescribing information for alprazolam (2024-04-15) and itraconazole (2026-07-13)
 
 - code: sedative-cyp3a-inhibition
-  sideA: [alprazolam, diazepam, clonazepam, midazolam, zolpidem]
+  sideA: [alprazolam, diazepam, midazolam]
   sideB: [strong-cyp3a-inhibitors, moderate-cyp3a-inhibitors]
   severity: moderate
   consequence:
@@ -146,7 +146,22 @@
   monitoring:
     en: Watch for heavy drowsiness, confusion or falls. Alcohol adds to the effect, and driving is unsafe while drowsy.
     ar: ينبغي الانتباه إلى النعاس الشديد أو التشوش الذهني أو السقوط. يزيد الكحول هذا التأثير، والقيادة غير آمنة مع النعاس.
-  source: US prescribing information for alprazolam (2024-04-15), diazepam (2026-11-20), clonazepam (2026-12-03), zolpidem (2025-04-15), clarithromycin (2025-10-16) and diltiazem (2025-05-30); US FDA table of CYP enzyme and transporter inhibitors, inducers and substrates (2026)
+  source: US prescribing information for alprazolam (2024-04-15), diazepam (2026-11-20), clarithromycin (2025-10-16) and diltiazem (2025-05-30); US FDA table of CYP enzyme and transporter inhibitors, inducers and substrates (2026)
+
+- code: clonazepam-zolpidem-cyp3a-inhibition
+  sideA: [clonazepam, zolpidem]
+  sideB: [strong-cyp3a-inhibitors, fluconazole, erythromycin]
+  severity: moderate
+  consequence:
+    en: This combination can raise the level of the sedating medicine and cause stronger, longer drowsiness.
+    ar: قد يرفع الجمع بين الدواءين مستوى الدواء المهدئ ويسبب نعاسًا أشد وأطول.
+  precaution:
+    en: Consider an alternative or a lower dose of the sedating medicine, and monitor sedation.
+    ar: فكّر في بديل أو في خفض جرعة الدواء المهدئ، وراقب درجة النعاس.
+  monitoring:
+    en: Watch for heavy drowsiness, confusion or falls. Alcohol adds to the effect, and driving is unsafe while drowsy.
+    ar: ينبغي الانتباه إلى النعاس الشديد أو التشوش الذهني أو السقوط. يزيد الكحول هذا التأثير، والقيادة غير آمنة مع النعاس.
+  source: US prescribing information for clonazepam (2026-12-03) and zolpidem (2025-04-15); US FDA table of CYP enzyme and transporter inhibitors, inducers and substrates (2026)
 
 - code: benzodiazepine-fluoxetine
   sideA: [alprazolam, diazepam]
@@ -483,8 +498,8 @@
   sideB: [moderate-cyp3a-inhibitors, ciprofloxacin]
   severity: moderate
   consequence:
-    en: This combination raises the level of the erection or lung pressure medicine, which can cause low blood pressure, vision changes or a prolonged erection.
-    ar: يرفع الجمع بين الدواءين مستوى دواء الانتصاب أو الضغط الرئوي، مما قد يسبب هبوط الضغط أو تغير الرؤية أو انتصابًا مطولًا.
+    en: This combination can raise the level of the erection or lung pressure medicine, which can cause low blood pressure, vision changes or a prolonged erection.
+    ar: قد يرفع الجمع بين الدواءين مستوى دواء الانتصاب أو الضغط الرئوي، مما قد يسبب هبوط الضغط أو تغير الرؤية أو انتصابًا مطولًا.
   precaution:
     en: Start the PDE5 inhibitor at a low dose and monitor blood pressure.
     ar: ابدأ مثبط PDE5 بجرعة منخفضة وراقب ضغط الدم.

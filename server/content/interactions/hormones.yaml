@@ -24,8 +24,8 @@
     en: Recommend an additional or non-interacting method, particularly at higher topiramate doses.
     ar: أوصِ بوسيلة إضافية أو لا تتداخل معه، وخاصة مع جرعات التوبيرامات العالية.
   monitoring:
-    en: A backup birth control method is needed. Watch for unexpected bleeding or a missed period.
-    ar: تلزم وسيلة إضافية لمنع الحمل. ينبغي الانتباه إلى النزف غير المتوقع أو تأخر الدورة الشهرية.
+    en: A backup birth control method may be needed. Watch for unexpected bleeding or a missed period.
+    ar: قد تلزم وسيلة إضافية لمنع الحمل. ينبغي الانتباه إلى النزف غير المتوقع أو تأخر الدورة الشهرية.
   source: US prescribing information for topiramate (2026-03-12) and levonorgestrel (2013-06-30)
 
 - code: contraceptive-antibiotic

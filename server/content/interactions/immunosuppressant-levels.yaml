@@ -58,6 +58,21 @@
     ar: يلزم قياس مستوى الدواء في الدم وفحص وظائف الكلى. تلزم استشارة طبية سريعة عند الرعشة أو الصداع أو التشوش الذهني أو قلة البول.
   source: US prescribing information for tacrolimus (2023-08-25), omeprazole (2025-02-12) and esomeprazole (2025-12-19)
 
+- code: ciclosporin-omeprazole
+  sideA: [ciclosporin]
+  sideB: [omeprazole]
+  severity: moderate
+  consequence:
+    en: Omeprazole can change the level of ciclosporin in some people.
+    ar: قد يغير الأوميبرازول مستوى السيكلوسبورين لدى بعض الأشخاص.
+  precaution:
+    en: Measure the level of the affected medicine when the other starts, changes dose or ends, and adjust to the result.
+    ar: قس مستوى الدواء المتأثر عند بدء الدواء الآخر أو تغيير جرعته أو انتهائه، واضبط الجرعة وفق النتيجة.
+  monitoring:
+    en: Blood level and kidney tests are needed. Prompt medical advice is needed for shaking, headache, confusion or passing less urine.
+    ar: يلزم قياس مستوى الدواء في الدم وفحص وظائف الكلى. تلزم استشارة طبية سريعة عند الرعشة أو الصداع أو التشوش الذهني أو قلة البول.
+  source: US prescribing information for omeprazole (2025-02-12)
+
 - code: calcineurin-inhibitor-corticosteroid
   sideA: [calcineurin-inhibitors]
   sideB: [corticosteroids]

@@ -45,7 +45,7 @@
 
 - code: aminoglycoside-nephrotoxin
   sideA: [aminoglycosides]
-  sideB: [calcineurin-inhibitors, furosemide]
+  sideB: [calcineurin-inhibitors]
   routesA: [injection]
   severity: major
   consequence:
@@ -57,7 +57,23 @@
   monitoring:
     en: Kidney blood tests may be needed. Watch for swelling, passing less urine or a rise in blood pressure.
     ar: قد تلزم تحاليل وظائف الكلى. ينبغي الانتباه إلى التورم أو قلة البول أو ارتفاع ضغط الدم.
-  source: US prescribing information for ciclosporin (2026-08-10), tacrolimus (2023-08-25) and furosemide (2025-09-30)
+  source: US prescribing information for ciclosporin (2026-08-10) and tacrolimus (2023-08-25)
+
+- code: aminoglycoside-furosemide-hearing
+  sideA: [aminoglycosides]
+  sideB: [furosemide]
+  routesA: [injection]
+  severity: major
+  consequence:
+    en: Together these medicines can damage hearing, especially if your kidneys are weak.
+    ar: الجمع بين الدواءين قد يضر بالسمع، وخاصة عند ضعف الكلى.
+  precaution:
+    en: Avoid except in life-threatening situations. If combined, monitor hearing, creatinine and aminoglycoside levels.
+    ar: يُتجنب الجمع إلا في الحالات المهددة للحياة. عند الجمع راقب السمع والكرياتينين ومستوى الأمينوجليكوزيد.
+  monitoring:
+    en: Kidney blood tests are needed. Prompt medical advice is needed for hearing loss, ringing in the ears or loss of balance.
+    ar: تلزم تحاليل وظائف الكلى. تلزم استشارة طبية سريعة عند ضعف السمع أو طنين الأذن أو اختلال التوازن.
+  source: US prescribing information for furosemide (2025-09-30)
 
 - code: calcineurin-inhibitor-duplication
   sideA: [ciclosporin]
@@ -76,7 +92,7 @@
 
 - code: calcineurin-inhibitor-renal-stress
   sideA: [calcineurin-inhibitors]
-  sideB: [sulfamethoxazole, trimethoprim, aciclovir, ciprofloxacin, levofloxacin, fenofibrate, aspirin, furosemide]
+  sideB: [sulfamethoxazole, trimethoprim, aciclovir, ciprofloxacin, fenofibrate, aspirin, furosemide]
   severity: moderate
   consequence:
     en: This combination can put extra strain on the kidneys.
@@ -88,6 +104,21 @@
     en: Kidney blood tests may be needed. Watch for swelling, passing less urine or a rise in blood pressure.
     ar: قد تلزم تحاليل وظائف الكلى. ينبغي الانتباه إلى التورم أو قلة البول أو ارتفاع ضغط الدم.
   source: US prescribing information for ciclosporin (2026-08-10), tacrolimus (2023-08-25), aciclovir (2025-11-20), fenofibrate (2026-11-03) and furosemide (2025-09-30)
+
+- code: ciclosporin-fibrate
+  sideA: [ciclosporin]
+  sideB: [gemfibrozil, bezafibrate]
+  severity: moderate
+  consequence:
+    en: This combination can put extra strain on the kidneys.
+    ar: قد يزيد الجمع بين الدواءين إجهاد الكلى.
+  precaution:
+    en: Monitor creatinine, potassium and the immunosuppressant trough level, and maintain hydration.
+    ar: راقب الكرياتينين والبوتاسيوم والمستوى القاعي لمثبط المناعة، واحرص على كفاية السوائل.
+  monitoring:
+    en: Kidney blood tests may be needed. Watch for swelling, passing less urine or a rise in blood pressure.
+    ar: قد تلزم تحاليل وظائف الكلى. ينبغي الانتباه إلى التورم أو قلة البول أو ارتفاع ضغط الدم.
+  source: US prescribing information for ciclosporin (2026-08-10)
 
 - code: sglt2-diuretic-depletion
   sideA: [sglt2-inhibitors]

@@ -1,6 +1,6 @@
 - code: methotrexate-antifolate
   sideA: [methotrexate]
-  sideB: [trimethoprim, sulfonamide-antibiotics]
+  sideB: [trimethoprim, sulfamethoxazole, sulfadiazine]
   severity: major
   consequence:
     en: This combination can severely lower blood cell counts, which can be fatal.
@@ -42,6 +42,21 @@
     en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
     ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
   source: US prescribing information for methotrexate (2026-10-15), omeprazole (2025-02-12), ciprofloxacin (2026-03-02) and furosemide (2025-09-30); Health Canada safety review of levetiracetam and methotrexate (2016-10-24)
+
+- code: methotrexate-warfarin
+  sideA: [methotrexate]
+  sideB: [warfarin]
+  severity: moderate
+  consequence:
+    en: This combination can raise the level of methotrexate and increase its side effects, especially at high doses.
+    ar: قد يرفع الجمع بين الدواءين مستوى الميثوتريكسات ويزيد آثاره الجانبية، وخاصة مع الجرعات العالية.
+  precaution:
+    en: Monitor blood count and renal function. Consider an alternative during high-dose methotrexate.
+    ar: راقب تعداد الدم ووظائف الكلى، وفكّر في بديل أثناء جرعات الميثوتريكسات العالية.
+  monitoring:
+    en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
+    ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
+  source: US prescribing information for methotrexate (2026-10-15)
 
 - code: methotrexate-hepatotoxin
   sideA: [methotrexate]
@@ -118,6 +133,21 @@
     ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
   source: US prescribing information for azathioprine (2026-09-21) and linezolid (2026-11-03)
 
+- code: co-trimoxazole-thiazide
+  sideA: [sulfamethoxazole]
+  sideB: [thiazide-diuretics]
+  severity: moderate
+  consequence:
+    en: This antibiotic with a thiazide water pill can lower platelets and cause bruising, mainly in older people.
+    ar: تناول هذا المضاد الحيوي مع مدر للبول من الثيازيدات قد يخفض الصفيحات الدموية ويسبب كدمات، وخاصة لدى كبار السن.
+  precaution:
+    en: The co-trimoxazole label advises avoiding the combination. If it is needed, check platelets, especially in older patients.
+    ar: توصي نشرة الكوتريموكسازول بتجنب الجمع. وإن كان ضروريًا فافحص الصفيحات، وخاصة لدى كبار السن.
+  monitoring:
+    en: Unusual bruising, purple spots on the skin or bleeding calls for a prompt blood count.
+    ar: يستدعي ظهور كدمات غير معتادة أو بقع أرجوانية على الجلد أو نزيف فحص تعداد الدم دون تأخير.
+  source: US prescribing information for sulfamethoxazole (2025-04-03)
+
 - code: linezolid-methotrexate-myelosuppression
   sideA: [linezolid]
   sideB: [methotrexate]
@@ -132,6 +162,21 @@
     en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
     ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
   source: US prescribing information for linezolid (2026-11-03) and methotrexate (2026-10-15)
+
+- code: methotrexate-sulfasalazine
+  sideA: [methotrexate]
+  sideB: [sulfasalazine]
+  severity: moderate
+  consequence:
+    en: This combination can lower blood cell counts more than either medicine alone.
+    ar: قد يخفض الجمع بين الدواءين خلايا الدم أكثر مما يفعل كل دواء وحده.
+  precaution:
+    en: Check blood counts more often while the medicines are combined.
+    ar: افحص تعداد الدم مرات أكثر أثناء الجمع بين الدواءين.
+  monitoring:
+    en: Regular blood counts are needed. Urgent medical help is needed for fever, a sore throat, mouth ulcers, or unusual bruising or bleeding.
+    ar: يلزم فحص تعداد الدم بانتظام. تلزم مساعدة طبية عاجلة عند الحمى أو التهاب الحلق أو تقرحات الفم أو الكدمات أو النزيف غير المعتاد.
+  source: US prescribing information for methotrexate (2026-10-15)
 
 - code: additive-immunosuppression
   sideA: [azathioprine]
@@ -162,6 +207,21 @@
     en: Liver blood tests may be needed. Prompt medical advice is needed for ongoing nausea, unusual tiredness, dark urine or yellow skin or eyes.
     ar: قد تلزم تحاليل وظائف الكبد. تلزم استشارة طبية سريعة عند الغثيان المستمر أو التعب غير المعتاد أو تغير لون البول إلى الداكن أو اصفرار الجلد أو العينين.
   source: US prescribing information for isoniazid (2026-11-06) and rifampicin (2026-05-27)
+
+- code: rifampicin-co-trimoxazole
+  sideA: [rifampicin]
+  sideB: [sulfamethoxazole]
+  severity: moderate
+  consequence:
+    en: Sulfamethoxazole, given with trimethoprim, can raise the level of rifampicin and increase its side effects.
+    ar: قد يرفع السلفاميثوكسازول، الذي يُعطى مع التريميثوبريم، مستوى الريفامبيسين ويزيد آثاره الجانبية.
+  precaution:
+    en: Monitor for rifampicin toxicity, including liver injury.
+    ar: راقب علامات سمية الريفامبيسين، ومنها إصابة الكبد.
+  monitoring:
+    en: Liver blood tests may be needed. Prompt medical advice is needed for ongoing nausea, unusual tiredness, dark urine or yellow skin or eyes.
+    ar: قد تلزم تحاليل وظائف الكبد. تلزم استشارة طبية سريعة عند الغثيان المستمر أو التعب غير المعتاد أو تغير لون البول إلى الداكن أو اصفرار الجلد أو العينين.
+  source: US prescribing information for rifampicin (2026-05-27)
 
 - code: paracetamol-enzyme-induction
   sideA: [paracetamol]

@@ -75,7 +75,7 @@
 
 - code: rosuvastatin-increase
   sideA: [rosuvastatin]
-  sideB: [ticagrelor, clopidogrel]
+  sideB: [clopidogrel]
   severity: moderate
   consequence:
     en: This combination can raise the level of the statin and make muscle damage more likely.
@@ -86,7 +86,22 @@
   monitoring:
     en: Unexplained muscle pain or weakness needs prompt medical advice and a muscle enzyme (CK) test. Urgent medical help is needed for dark urine.
     ar: يستدعي ألم العضلات أو ضعفها دون سبب واضح استشارة طبية سريعة وتحليل إنزيم العضلات (CK). تلزم مساعدة طبية عاجلة عند تغير لون البول إلى الداكن.
-  source: US prescribing information for rosuvastatin (2026-09-23) and ticagrelor (2026-05-07); Drugs.com interaction report for clopidogrel and rosuvastatin, excerpt
+  source: Drugs.com interaction report for clopidogrel and rosuvastatin, excerpt
+
+- code: rosuvastatin-ticagrelor
+  sideA: [rosuvastatin]
+  sideB: [ticagrelor]
+  severity: moderate
+  consequence:
+    en: This combination can raise the level of the statin and make muscle damage more likely.
+    ar: قد يرفع الجمع بين الدواءين مستوى الستاتين ويزيد احتمال تضرر العضلات.
+  precaution:
+    en: Limit rosuvastatin to 20 mg daily, and consider less in patients at risk of rhabdomyolysis. Check creatine kinase if symptoms occur.
+    ar: لا تتجاوز 20 ملغ يوميًا من الروزوفاستاتين، وفكّر في جرعة أقل لدى المعرضين لانحلال العضلات. افحص كيناز الكرياتين عند ظهور أعراض.
+  monitoring:
+    en: Unexplained muscle pain or weakness needs prompt medical advice and a muscle enzyme (CK) test. Urgent medical help is needed for dark urine.
+    ar: يستدعي ألم العضلات أو ضعفها دون سبب واضح استشارة طبية سريعة وتحليل إنزيم العضلات (CK). تلزم مساعدة طبية عاجلة عند تغير لون البول إلى الداكن.
+  source: US prescribing information for rosuvastatin (2026-09-23) and ticagrelor (2026-05-07)
 
 - code: statin-ciclosporin-gemfibrozil
   sideA: [statins]

@@ -45,7 +45,7 @@
 
 - code: qt-ciprofloxacin-combination
   sideA: [ciprofloxacin]
-  sideB: [tricyclic-antidepressants, risperidone, fluoxetine, venlafaxine]
+  sideB: [tricyclic-antidepressants, risperidone, fluoxetine, venlafaxine, sertraline, donepezil]
   severity: moderate
   consequence:
     en: Both medicines can affect the heart's electrical rhythm (QT prolongation). The risk is higher with heart disease or low potassium or magnesium.
@@ -56,7 +56,7 @@
   monitoring:
     en: A heart tracing (ECG) may be needed. Urgent medical help is needed for fainting, severe dizziness or a racing or irregular heartbeat.
     ar: قد يلزم إجراء تخطيط للقلب. تلزم مساعدة طبية عاجلة عند الإغماء أو الدوخة الشديدة أو تسارع ضربات القلب أو عدم انتظامها.
-  source: US prescribing information for ciprofloxacin (2026-03-02) and fluoxetine (2026-01-08)
+  source: US prescribing information for ciprofloxacin (2026-03-02), fluoxetine (2026-01-08), sertraline (2023-08-08) and donepezil (2026-02-05)
 
 - code: qt-tacrolimus-combination
   sideA: [tacrolimus]
@@ -78,8 +78,8 @@
   sideB: [amiodarone, moxifloxacin, citalopram, escitalopram, hydroxychloroquine]
   severity: moderate
   consequence:
-    en: Both medicines can affect the heart's electrical rhythm (QT prolongation). The risk is higher with heart disease or low potassium or magnesium.
-    ar: كلا الدواءين قد يؤثر في النظم الكهربائي للقلب (إطالة فترة QT)، ويزداد الخطر مع أمراض القلب أو نقص البوتاسيوم أو المغنيسيوم.
+    en: The antipsychotic may add to the other medicine's effect on the heart's electrical rhythm (QT prolongation). The risk is higher with heart disease or low potassium or magnesium.
+    ar: قد يزيد مضاد الذهان تأثير الدواء الآخر في النظم الكهربائي للقلب (إطالة فترة QT)، ويزداد الخطر مع أمراض القلب أو نقص البوتاسيوم أو المغنيسيوم.
   precaution:
     en: Review QT risk factors. Check ECG and electrolytes in older patients, in heart disease and at high doses.
     ar: راجع عوامل خطر إطالة QT. افحص تخطيط القلب والأملاح لدى كبار السن ومرضى القلب ومع الجرعات العالية.

@@ -39,6 +39,6 @@
     en: In epilepsy, monitor seizure control after hydroxychloroquine starts.
     ar: لدى مرضى الصرع راقب السيطرة على النوبات بعد بدء الهيدروكسي كلوروكين.
   monitoring:
-    en: The risk is higher for anyone who has had a seizure. Urgent medical help is needed for a seizure, confusion or marked shaking.
-    ar: يزداد الخطر لدى من سبق أن أصيب بنوبة تشنج. تلزم مساعدة طبية عاجلة عند حدوث نوبة تشنج أو تشوش ذهني أو رعشة شديدة.
+    en: Prompt medical advice is needed for new or more frequent seizures.
+    ar: تلزم استشارة طبية سريعة عند حدوث نوبات تشنج جديدة أو زيادة تكرارها.
   source: US prescribing information for hydroxychloroquine (2026-04-09)
