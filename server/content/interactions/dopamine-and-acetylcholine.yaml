@@ -29,7 +29,7 @@
   source: US prescribing information for metoclopramide (2026-02-09); US Veterans Health Administration NDF-RT (2014)
 
 - code: antipsychotic-duplication
-  sideA: [antipsychotics]
+  sideA: [haloperidol, quetiapine, olanzapine, risperidone, aripiprazole]
   sideB: [antipsychotics]
   severity: moderate
   consequence:

@@ -73,6 +73,21 @@
     ar: تلزم مساعدة طبية عاجلة عند الهياج أو التشوش الذهني أو الحمى أو التعرق الغزير أو تسارع ضربات القلب أو تيبس العضلات أو ارتعاشها.
   source: US prescribing information for fluoxetine (2026-01-08), sertraline (2023-08-08), venlafaxine (2026-02-11), duloxetine (2025-07-21) and amitriptyline (2026-09-08)
 
+- code: citalopram-escitalopram-duplication
+  sideA: [citalopram]
+  sideB: [escitalopram]
+  severity: major
+  consequence:
+    en: These medicines are two forms of the same antidepressant. Taking both can cause serotonin syndrome or a dangerous heart rhythm.
+    ar: هذان الدواءان شكلان من مضاد الاكتئاب نفسه، وتناولهما معًا قد يسبب متلازمة السيروتونين أو اضطرابًا خطيرًا في نظم القلب.
+  precaution:
+    en: Escitalopram is the active isomer of citalopram. Use one, and after a switch confirm that the other has ended.
+    ar: الإسيتالوبرام هو المصاوغ الفعال للسيتالوبرام. استخدم أحدهما فقط، وتأكد بعد التحويل من انتهاء الآخر.
+  monitoring:
+    en: Urgent medical help is needed for agitation, fever, twitching muscles, fainting or an irregular heartbeat.
+    ar: تلزم مساعدة طبية عاجلة عند الهياج أو الحمى أو ارتعاش العضلات أو الإغماء أو عدم انتظام ضربات القلب.
+  source: US prescribing information for citalopram (2023-10-09) and escitalopram (2023-10-01)
+
 - code: tramadol-antidepressant
   sideA: [tramadol, pethidine]
   sideB: [serotonin-reuptake-inhibitors, tricyclic-antidepressants, mirtazapine, lithium]
