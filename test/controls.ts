@@ -10,8 +10,8 @@ export async function fillFields(textsByLabel: Record<string, string>): Promise<
   await flushTimers();
 }
 
-/** Presses the last button with this name, which is the sheet's when one is open. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+/** Presses the last control with this name, which is the sheet's when one is open. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
   await flushTimers();
 }

@@ -14,13 +14,9 @@ export function getFailureCode(error: unknown): FailureCode {
   return zErrorResponse.safeParse(error.response.data).data?.code ?? 'unexpected';
 }
 
-export function getResponseStatus(error: unknown): number | undefined {
-  return isAxiosError(error) ? error.response?.status : undefined;
-}
-
 /** Returns whether the server refused the request itself, so that repeating it cannot succeed. */
 export function isPermanentFailure(error: unknown): boolean {
-  const status = getResponseStatus(error);
+  const status = isAxiosError(error) ? error.response?.status : undefined;
   if (status === undefined) return false;
   return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
 }

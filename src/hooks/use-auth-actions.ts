@@ -3,7 +3,6 @@ import { useLanguage } from '@/i18n';
 import type { SignUpDetails } from '@/models/account-forms';
 import { useSessionContext } from '@/providers/session-provider';
 
-import { getDeviceTimeZone } from './use-account-sync';
 import { useAnonymousApi } from './use-session';
 
 interface AuthActions {
@@ -22,7 +21,7 @@ export function useAuthActions(): AuthActions {
 
   return {
     async signUp(details) {
-      const body = { ...details, locale: language, timeZone: getDeviceTimeZone() };
+      const body = { ...details, locale: language };
       await manager.startSession((await api.signUp({ body })).data);
     },
     async signIn(body) {

@@ -5,6 +5,7 @@ import type { ScreeningResult } from '@/api/generated';
 import { isAlertColor } from '@/models/screening';
 
 import { queryKeys } from './query-keys';
+import { useRefetchOnFocus } from './use-refetch-on-focus';
 import { useSession } from './use-session';
 
 export type ScreeningStatus = 'empty' | 'checking' | 'offline' | 'failed' | 'accessEnded' | 'ready';
@@ -34,9 +35,11 @@ export function useScreening(productIds: string[], patientId?: string): Screenin
   const { api } = useSession();
   const sortedIds = [...productIds].sort();
   const hasProducts = sortedIds.length > 0;
+  const queryKey = queryKeys.screening(sortedIds, patientId);
+  useRefetchOnFocus(queryKey);
 
   const query = useQuery({
-    queryKey: queryKeys.screening(sortedIds, patientId),
+    queryKey,
     queryFn: async ({ signal }) =>
       (await api.runScreening({ body: { productIds: sortedIds, patientId }, signal })).data,
     enabled: hasProducts,

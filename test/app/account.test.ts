@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { buildUser } from '@test/builders/records';
-import { fillFields, pressButton } from '@test/controls';
-import { failWith, FakeApi } from '@test/fakes/api';
+import { fillFields, pressControl } from '@test/controls';
+import { failWith, FakeApi, FakeFailure } from '@test/fakes/api';
 import { renderApp } from '@test/render-app';
 
 const doctor = buildUser({ role: 'doctor', licenceNo: 'MD-1' });
@@ -26,7 +26,7 @@ describe('a restricted account', () => {
     api.setRoute('GET /me', () => doctor);
     api.setRoute('PATCH /me', () => doctor);
 
-    await pressButton('Check again');
+    await pressControl('Check again');
 
     expect(screen).toHavePathname('/search');
   });
@@ -36,7 +36,7 @@ describe('a restricted account', () => {
     await renderApp(api, pendingDoctor);
     api.intercept = failWith();
 
-    await pressButton('Check again');
+    await pressControl('Check again');
 
     expect(screen.getByText(/Can’t connect/)).toBeVisible();
   });
@@ -44,20 +44,34 @@ describe('a restricted account', () => {
   test('can open deletion and return', async () => {
     await renderApp(new FakeApi(), pendingDoctor);
 
-    await pressButton('Delete account');
+    await pressControl('Delete account');
     expect(screen.getByText('Your licence number')).toBeVisible();
 
-    await pressButton('Back');
+    await pressControl('Back');
     expect(screen.getByRole('heading', { name: 'Verification pending' })).toBeVisible();
   });
+});
+
+test('a rejected time zone does not block the language update', async () => {
+  const api = new FakeApi();
+  const acceptedBodies: unknown[] = [];
+  api.intercept = (request, handler) => {
+    if ('timeZone' in request.body) throw new FakeFailure(422, 'validationFailed');
+    if (request.method === 'PATCH') acceptedBodies.push(request.body);
+    return handler(request);
+  };
+
+  await renderApp(api, { ...doctor, locale: 'ar', timeZone: 'Asia/Tokyo' });
+
+  expect(acceptedBodies).toEqual([{ locale: 'en' }]);
 });
 
 test('a saved name appears on the account screen', async () => {
   await renderApp(new FakeApi(), doctor, { initialUrl: '/account' });
 
-  await pressButton('Edit name');
+  await pressControl('Edit name');
   await fillFields({ 'Full name': ' Sara Ali ' });
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(screen.getByText('Sara Ali')).toBeVisible();
 });
@@ -67,9 +81,9 @@ test('changing the password returns to the account screen', async () => {
   api.setRoute('PUT /me/password', () => null);
   await renderApp(api, doctor, { initialUrl: '/account' });
 
-  await pressButton('Change password');
+  await pressControl('Change password');
   await fillFields({ 'Current password': 'old password', 'New password': 'new password' });
-  await pressButton('Save password');
+  await pressControl('Save password');
 
   expect(screen).toHavePathname('/account');
   expect(screen.getByText('Password changed')).toBeVisible();
@@ -80,9 +94,9 @@ test('deletion with an incorrect password keeps the session', async () => {
   api.setRoute('DELETE /me', failWith(403, 'incorrectPassword'));
   await renderApp(api, doctor, { initialUrl: '/delete-account' });
 
-  await pressButton('Continue to delete');
+  await pressControl('Continue to delete');
   await fillFields({ Password: 'incorrect' });
-  await pressButton('Delete my account');
+  await pressControl('Delete my account');
 
   expect(screen.getByText('This password is incorrect.')).toBeVisible();
   expect(screen).toHavePathname('/delete-account');

@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { LoginResponse, UserResponse } from '@/api/generated';
 import { buildUser } from '@test/builders/records';
-import { fillFields, pressButton } from '@test/controls';
+import { fillFields, pressControl } from '@test/controls';
 import { failWith, FakeApi } from '@test/fakes/api';
 import { renderApp } from '@test/render-app';
 
@@ -20,7 +20,7 @@ test('a professional signs up with a profession and a licence number', async () 
   fireEvent.press(screen.getByRole('radio', { name: /Professional/ }));
   await fillFields({ ...CREDENTIALS, 'Full name': 'Sara', 'Licence number': 'PH-٢٠٨' });
   fireEvent.press(screen.getByRole('radio', { name: 'Pharmacist' }));
-  await pressButton('Create account');
+  await pressControl('Create account');
 
   expect(api.listRequests('POST', '/auth/signup')).toMatchObject([
     { body: { role: 'pharmacist', licenceNo: 'PH-208', locale: 'en' } },
@@ -33,12 +33,22 @@ test("a professional's field errors do not block signing up as a patient", async
   await renderApp(api, null, { initialUrl: '/sign-up' });
   fireEvent.press(screen.getByRole('radio', { name: /Professional/ }));
   await fillFields({ ...CREDENTIALS, 'Full name': 'Sara' });
-  await pressButton('Create account');
+  await pressControl('Create account');
 
   fireEvent.press(screen.getByRole('radio', { name: /Patient/ }));
-  await pressButton('Create account');
+  await pressControl('Create account');
 
   expect(api.listRequests('POST', '/auth/signup')).toMatchObject([{ body: { role: 'patient' } }]);
+});
+
+test('sign-up omits the time zone, which the server can reject', async () => {
+  const api = new FakeApi();
+  await renderApp(api, null, { initialUrl: '/sign-up' });
+  await fillFields({ ...CREDENTIALS, 'Full name': 'Sara' });
+
+  await pressControl('Create account');
+
+  expect(api.listRequests('POST', '/auth/signup')[0]?.body).not.toHaveProperty('timeZone');
 });
 
 test('a taken email is reported at its field until it changes', async () => {
@@ -47,7 +57,7 @@ test('a taken email is reported at its field until it changes', async () => {
   await renderApp(api, null, { initialUrl: '/sign-up' });
   await fillFields({ ...CREDENTIALS, 'Full name': 'Sara' });
 
-  await pressButton('Create account');
+  await pressControl('Create account');
   expect(screen.getByHintText('This email already has an account.')).toHaveDisplayValue(
     CREDENTIALS.Email,
   );
@@ -62,11 +72,11 @@ test('a sign-in that cannot connect says so, and can be repeated without retypin
   await renderApp(api, null, { initialUrl: '/sign-in' });
   await fillFields(CREDENTIALS);
 
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   expect(screen.getByText(/Can’t connect/)).toBeVisible();
 
   api.setRoute('POST /auth/login', () => buildLogin());
-  await pressButton('Sign in');
+  await pressControl('Sign in');
   expect(screen).toHavePathname('/today');
 });
 
@@ -76,9 +86,9 @@ test('requesting a new code clears the refused code and keeps the new password',
   api.setRoute('POST /auth/password-reset/request', () => null);
   await renderApp(api, null, { initialUrl: '/reset-password/confirm?email=sara@example.com' });
   await fillFields({ '6-digit code': '111111', 'New password': 'long enough' });
-  await pressButton('Save and sign in');
+  await pressControl('Save and sign in');
 
-  await pressButton('Send a new code');
+  await pressControl('Send a new code');
 
   expect(screen.queryByText('This code is incorrect or has expired.')).toBeNull();
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');

@@ -12,9 +12,9 @@ import {
   buildUser,
 } from '@test/builders/records';
 import { buildFinding, buildGap } from '@test/builders/screening';
+import { pressControl } from '@test/controls';
 import { createPage, failWith, FakeApi } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
-import { pressControl } from '@test/press-control';
 import type { RenderOptions } from '@test/render';
 import { renderApp } from '@test/render-app';
 

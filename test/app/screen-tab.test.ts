@@ -4,6 +4,7 @@ import type { Color, ScreeningResult } from '@/api/generated';
 import { buildProduct, buildUser } from '@test/builders/records';
 import { buildScreenedMedicine } from '@test/builders/screened-medicines';
 import { buildScreeningResult } from '@test/builders/screening';
+import { pressControl } from '@test/controls';
 import { createPage, failWith, FakeApi, type FakeRequest } from '@test/fakes/api';
 import { flushTimers, renderApp } from '@test/render-app';
 
@@ -25,18 +26,13 @@ async function renderScreenTab(): Promise<FakeApi> {
   return api;
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushTimers();
-}
-
 async function addMedicines(...tradeNames: string[]): Promise<void> {
   for (const tradeName of tradeNames) {
-    await pressButton('Add medicine');
+    await pressControl('Add medicine');
     fireEvent.changeText(screen.getByRole('searchbox'), tradeName);
     await flushTimers();
     await flushTimers();
-    await pressButton(new RegExp(tradeName));
+    await pressControl(new RegExp(tradeName));
   }
 }
 
@@ -52,7 +48,7 @@ test('a 500 after a green result is grey with a retry that recovers', async () =
   await addMedicines('Aspirin');
   expectStatus(/Not assessed.*The check didn’t finish/);
   api.setRoute('POST /screen', (request) => buildResult(request, 'red'));
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expectStatus(/Possible raised risk/);
 });
@@ -90,10 +86,10 @@ test('the previous green is not shown while the new list is checked', async () =
 test('undo restores a cleared list', async () => {
   await renderScreenTab();
   await addMedicines('Coumadin', 'Zyrtec');
-  await pressButton('Clear');
+  await pressControl('Clear');
   expect(screen.getByText('Check medicines together')).toBeOnTheScreen();
 
-  await pressButton('Undo');
+  await pressControl('Undo');
 
   expect(screen.getByText('2 medicines')).toBeOnTheScreen();
 });

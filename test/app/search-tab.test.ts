@@ -8,6 +8,7 @@ import range from 'lodash/range';
 import { MAXIMUM_RECENT_PRODUCT_COUNT } from '@/hooks/use-recent-products';
 import { buildProductDetail } from '@test/builders/product-detail';
 import { buildProduct, buildUser } from '@test/builders/records';
+import { buildScreeningResult } from '@test/builders/screening';
 import { failWith, FakeApi } from '@test/fakes/api';
 import { flushTimers, renderApp } from '@test/render-app';
 
@@ -34,7 +35,7 @@ test('a recently viewed product opens without a connection', async () => {
   await flushTimers();
 
   expect(screen.getByText('Treats bacterial infections.')).toBeOnTheScreen();
-  expect(screen.getByText(/Showing the copy saved on this device/)).toBeOnTheScreen();
+  expect(screen.getByText(/Showing the copy saved on this phone/)).toBeOnTheScreen();
 });
 
 test('viewing a product over the limit deletes the oldest stored copy', async () => {
@@ -74,4 +75,17 @@ test('a 403 for the patient shows "Access ended" and no color', async () => {
 
   expect(screen.getByText('Access ended')).toBeOnTheScreen();
   expect(screen.queryByTestId('screening-status')).toBeNull();
+});
+
+test('returning to Product Detail screens the patient again', async () => {
+  const api = await renderSearchTab();
+  api.setRoute('POST /screen', () => buildScreeningResult({ color: 'green', hasPatient: true }));
+  act(() => router.push(`/product/${randomUUID()}?patientId=${randomUUID()}`));
+  await flushTimers();
+  await flushTimers();
+  api.setRoute('POST /screen', () => buildScreeningResult({ color: 'red', hasPatient: true }));
+
+  await viewProduct(randomUUID());
+
+  expect(screen.getByTestId('screening-status')).toHaveTextContent(/Possible raised risk/);
 });

@@ -3,9 +3,9 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { GrantResponse } from '@/api/generated';
 import { buildGrant, buildProfessional } from '@test/builders/profile';
 import { buildUser } from '@test/builders/records';
+import { pressControl } from '@test/controls';
 import { createPage, failWith, FakeApi, type RouteHandler } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
-import { pressControl } from '@test/press-control';
 import { flushTimers, renderApp } from '@test/render-app';
 
 const professional = buildProfessional();

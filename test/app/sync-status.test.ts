@@ -3,7 +3,7 @@ import { screen } from 'expo-router/testing-library';
 import { RecordStore } from '@/storage/record-store';
 import { UserStorage } from '@/storage/user-storage';
 import { buildMedication, buildProfileEntry, buildUser } from '@test/builders/records';
-import { pressButton } from '@test/controls';
+import { pressControl } from '@test/controls';
 import { failWith, FakeApi, type RouteHandler } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
 import { renderApp } from '@test/render-app';
@@ -46,7 +46,7 @@ describe('a refused edit', () => {
     const { server, restoreServer } = await renderWithFailingEdit('/sync-status', refusal);
     restoreServer();
 
-    await pressButton('Try again: Fennel syrup');
+    await pressControl('Try again: Fennel syrup');
 
     expect(server.medications.has(medication.id)).toBe(true);
     expect(screen.getByText('Everything is saved')).toBeVisible();
@@ -55,7 +55,7 @@ describe('a refused edit', () => {
   test('says so when a retry is refused too', async () => {
     await renderWithFailingEdit('/sync-status', refusal);
 
-    await pressButton('Try again: Fennel syrup');
+    await pressControl('Try again: Fennel syrup');
 
     expect(screen.getByText('It still couldn’t be saved')).toBeVisible();
   });
@@ -63,8 +63,8 @@ describe('a refused edit', () => {
   test('is discarded after a confirmation', async () => {
     await renderWithFailingEdit('/sync-status', refusal);
 
-    await pressButton('Discard: Fennel syrup');
-    await pressButton('Discard');
+    await pressControl('Discard: Fennel syrup');
+    await pressControl('Discard');
 
     expect(screen.queryByText('Fennel syrup')).toBeNull();
   });
@@ -75,9 +75,9 @@ test('a refused profile entry opens in the Profile tab', async () => {
   const entry = buildProfileEntry();
   await new RecordStore(new UserStorage(user.id), new Map()).saveRecord('profileEntries', entry);
   await renderApp(new FakeApi(), user, { initialUrl: '/more' });
-  await pressButton(/Sync status/);
+  await pressControl(/Sync status/);
 
-  await pressButton(/^Penicillins/);
+  await pressControl(/^Penicillins/);
 
   expect(screen).toHavePathname('/profile');
   expect(screen).toHaveSearchParams({ entryId: entry.id });
@@ -88,8 +88,8 @@ describe('sign-out', () => {
     const { server, restoreServer } = await renderWithFailingEdit('/more', failWith());
     restoreServer();
 
-    await pressButton('Sign out');
-    await pressButton('Sign out');
+    await pressControl('Sign out');
+    await pressControl('Sign out');
 
     expect(server.medications.has(medication.id)).toBe(true);
     expect(screen).toHavePathname('/welcome');
@@ -98,8 +98,8 @@ describe('sign-out', () => {
   test('keeps an unsent edit when the user stays', async () => {
     await renderWithFailingEdit('/more', failWith());
 
-    await pressButton('Sign out');
-    await pressButton('Stay signed in');
+    await pressControl('Sign out');
+    await pressControl('Stay signed in');
 
     expect(screen.getByText('1 change waiting')).toBeVisible();
   });
@@ -107,8 +107,8 @@ describe('sign-out', () => {
   test('erases an unsent edit when the user agrees', async () => {
     const { storage } = await renderWithFailingEdit('/more', failWith());
 
-    await pressButton('Sign out');
-    await pressButton('Discard and sign out');
+    await pressControl('Sign out');
+    await pressControl('Discard and sign out');
 
     expect((await storage.readItems()).size).toBe(0);
   });

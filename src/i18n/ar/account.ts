@@ -11,7 +11,7 @@ export const account = {
     title: 'تغيير كلمة المرور',
     description: 'ستبقى مسجّل الدخول هنا، وسيُسجَّل خروجك من أجهزتك الأخرى.',
     submit: 'حفظ كلمة المرور',
-    changed: 'تم تغيير كلمة المرور',
+    changed: 'غُيّرت كلمة المرور',
   },
   signOut: {
     action: 'تسجيل الخروج',
@@ -41,7 +41,7 @@ export const account = {
       sharing: 'مشاركاتك والوصفات المكتوبة لك',
       licence: 'رقم ترخيصك',
       patients: 'صلاحية اطلاعك على ملفات المرضى',
-      prescriptions: 'وصفاتك ومسوّداتك',
+      prescriptions: 'وصفاتك ومسوداتك',
     },
     retainedTitle: 'ما الذي يبقى',
     retained: {

@@ -28,6 +28,7 @@ export const common = {
   unreadCount_other: '{{count}} عنصر غير مقروء',
   errorTitle: 'حدث خطأ',
   errorMessage: 'تعذّر التحميل. حاول مرة أخرى.',
+  outdated: 'قد لا تكون هذه أحدث البيانات',
   offlineTitle: 'لا يوجد اتصال بالإنترنت',
   offlineMessage: 'تحقّق من اتصالك ثم حاول مرة أخرى.',
   discardTitle: 'هل تريد تجاهل التغييرات؟',

@@ -12,7 +12,6 @@ export const patients = {
   noMatchTitle: 'لا مريض بهذا الاسم',
   noMatchMessage: 'جرّب جزءًا من الاسم، باللغة التي سجّل بها المريض.',
   offlineMessage: 'بيانات المرضى لا تُحفظ على هذا الهاتف. اتصل بالإنترنت لعرضها.',
-  outdated: 'قد لا تكون هذه أحدث البيانات',
   allShared: 'كل الأقسام متاحة',
   someShared: 'المتاح {{sharedCount}} من {{totalCount}} أقسام',
   onlyShared: '{{names}} فقط',

@@ -36,7 +36,7 @@ export const products = {
     warning: 'التحذيرات',
     precaution: 'الاحتياطات',
     interaction: 'التداخلات',
-    adverseReaction: 'الآثار الجانبية',
+    adverseReaction: 'الأعراض الجانبية',
     labEffect: 'التأثير في التحاليل المخبرية',
     administration: 'طريقة الاستخدام',
     food: 'الطعام',
@@ -70,6 +70,6 @@ export const products = {
   about: 'عن هذا الدواء',
   notFound: 'لم نجد هذا الدواء',
   notFoundMessage: 'ليس ضمن قائمة الأدوية. ارجع وابحث عنه بالاسم.',
-  storedCopy: 'هذه النسخة المحفوظة على جهازك، وقد لا تكون الأحدث.',
+  storedCopy: 'هذه النسخة المحفوظة على هذا الهاتف، وقد لا تكون الأحدث.',
   offlineMessage: 'اتصل بالإنترنت لفتح هذا الدواء. الأدوية التي عرضتها مؤخرًا تُفتح دون اتصال.',
 } as const;

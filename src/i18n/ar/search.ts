@@ -1,5 +1,5 @@
 export const search = {
-  subtitle: 'التراكيز والأشكال ومعلومات السلامة',
+  subtitle: 'الأدوية ومعلومات سلامتها',
   filterLabel: 'البحث حسب',
   filter: { all: 'الكل', substance: 'المادة الفعّالة', tradeName: 'الاسم التجاري' },
   promptTitle: 'ابحث عن دواء',

@@ -14,9 +14,8 @@ export const sharing = {
   expired: 'انتهت في {{date}}',
   revoked: 'أُوقفت المشاركة',
   needsNetwork: 'اتصل بالإنترنت لعرض المشاركات أو تغييرها.',
-  outdated: 'تعذّر تحديث القائمة، وقد تكون تغيّرت.',
-  sharedToast: 'تمت المشاركة مع {{name}}',
-  changedToast: 'تم تحديث المشاركة مع {{name}}',
+  sharedToast: 'شاركت ملفك مع {{name}}',
+  changedToast: 'حُدّثت المشاركة مع {{name}}',
   revokedToast: 'أُوقفت المشاركة مع {{name}}',
   lookup: {
     title: 'ابحث عن طبيبك أو الصيدلي',
@@ -37,7 +36,7 @@ export const sharing = {
     selectAll: 'تحديد الكل',
     clearAll: 'إلغاء التحديد',
     recordCount: 'المسجّل: {{recordCount}}',
-    noRecords: 'لا شيء مسجّل',
+    noRecords: 'لم يُسجَّل شيء',
     withheldTitle: 'ما لن يشمله الفحص',
     withheldMessage:
       'لن تظهر له تنبيهات عن {{checks}}. وسيظهر «لم يُقيَّم» على كل دواء ليس له تنبيه آخر.',

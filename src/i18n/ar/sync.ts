@@ -37,7 +37,7 @@ export const sync = {
     medicationSaved: 'دواء · إضافة أو تعديل',
     medicationDeleted: 'دواء · حذف',
     unknownMedication: 'دواء لم يعد في قائمتك',
-    report: 'بلاغ عن عرض جانبي',
+    report: 'بلاغ عن عَرَض جانبي',
     dose: {
       taken: 'أخذ جرعة · {{time}}',
       skipped: 'تخطّي جرعة · {{time}}',

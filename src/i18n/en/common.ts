@@ -24,6 +24,7 @@ export const common = {
   unreadCount_other: '{{count}} unread',
   errorTitle: 'Something went wrong',
   errorMessage: 'We couldn’t load this. Please try again.',
+  outdated: 'This may be out of date',
   offlineTitle: 'You’re offline',
   offlineMessage: 'Check your connection and try again.',
   discardTitle: 'Discard your changes?',

@@ -9,7 +9,6 @@ export const patients = {
   noMatchTitle: 'No patient with this name',
   noMatchMessage: 'Try part of the name, in the language they signed up with.',
   offlineMessage: 'Patient information isn’t stored on this phone. Connect to see it.',
-  outdated: 'This may be out of date',
   allShared: 'All sections shared',
   someShared: '{{sharedCount}} of {{totalCount}} sections shared',
   onlyShared: '{{names}} only',

@@ -69,7 +69,7 @@ export const products = {
   considerations: 'For this patient',
   about: 'About this medicine',
   notFound: 'Medicine not found',
-  notFoundMessage: 'It isn’t in the catalog. Go back and search by name.',
-  storedCopy: 'Showing the copy saved on this device. It may be out of date.',
+  notFoundMessage: 'It isn’t in our medicine list. Go back and search by name.',
+  storedCopy: 'Showing the copy saved on this phone. It may be out of date.',
   offlineMessage: 'Connect to open this medicine. Recently viewed ones also open offline.',
 } as const;

@@ -15,7 +15,6 @@ export const sharing = {
   expired: 'Ended {{date}}',
   revoked: 'Stopped by you',
   needsNetwork: 'Connect to the internet to see or change who has access.',
-  outdated: 'We couldn’t refresh this list, so it may be out of date.',
   sharedToast: 'Shared with {{name}}',
   changedToast: 'Access updated for {{name}}',
   revokedToast: 'Stopped sharing with {{name}}',

@@ -16,9 +16,10 @@ import {
   SectionHeading,
   SkeletonList,
 } from '@/ui/components';
+import { RefreshFailureBanner } from '@/ui/loading/refresh-failure-banner';
 
-import { LoadState, RefreshFailureBanner } from './load-state';
 import { PatientCard } from './patient-card';
+import { PatientLoadState } from './patient-load-state';
 
 export function PatientListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export function PatientListScreen(): ReactElement {
   const hasItems = !!list.items?.length;
 
   function renderEmptyContent(): ReactElement {
-    if (!list.items || list.error) return <LoadState {...list} />;
+    if (!list.items || list.error) return <PatientLoadState {...list} />;
     if (list.isSearching) return <SkeletonList />;
     if (hasSearchText) {
       return (

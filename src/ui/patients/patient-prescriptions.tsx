@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { usePrescriptionList } from '@/hooks/use-prescriptions';
 import { Button, Card, RowGroup, SectionHeading, SkeletonList, Text } from '@/ui/components';
+import { RefreshFailureBanner } from '@/ui/loading/refresh-failure-banner';
 import { PrescriptionRow } from '@/ui/prescriptions/prescription-row';
 import { colors } from '@/ui/tokens';
-
-import { RefreshFailureBanner } from './load-state';
 
 const PREVIEW_COUNT = 3;
 

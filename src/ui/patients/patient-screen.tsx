@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useManualRefresh } from '@/hooks/use-manual-refresh';
 import { useSharedPatient } from '@/hooks/use-shared-patient';
 import { Avatar, Button, Screen } from '@/ui/components';
+import { RefreshFailureBanner } from '@/ui/loading/refresh-failure-banner';
 
 import { AccessEndedScreen } from './access-ended-screen';
-import { LoadState, RefreshFailureBanner } from './load-state';
+import { PatientLoadState } from './patient-load-state';
 import { PatientPrescriptions } from './patient-prescriptions';
 import { SharedMedications } from './shared-medications';
 import { SharedProfile } from './shared-profile';
@@ -24,7 +25,7 @@ export function PatientScreen({ patientId }: { patientId: string }): ReactElemen
   if (!patient) {
     return (
       <Screen hasBackButton>
-        <LoadState {...loadProps} />
+        <PatientLoadState {...loadProps} />
       </Screen>
     );
   }

@@ -15,7 +15,7 @@ export function DeleteDraftButton({
   onDeleted,
 }: DeleteDraftButtonProps): ReactElement {
   const { t } = useTranslation();
-  const describeFailure = useFailureMessage();
+  const getFailureMessage = useFailureMessage();
   const [isConfirming, setIsConfirming] = useState(false);
   const { mutate, reset, isPending, error } = useMutation({ mutationFn: deleteDraft, gcTime: 0 });
 
@@ -46,7 +46,7 @@ export function DeleteDraftButton({
         onConfirm={() => mutate(undefined, { onSuccess: handleSuccess })}
         onCancel={() => setIsConfirming(false)}
       >
-        {error && <Banner tone="error" message={describeFailure(error)} />}
+        {error && <Banner tone="error" message={getFailureMessage(error)} />}
       </ConfirmationSheet>
     </>
   );

@@ -3,9 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { queryKeys } from '@/hooks/query-keys';
 import type { PrescriptionDraft } from '@/hooks/use-prescription-draft';
-import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useScreening } from '@/hooks/use-screening';
 import { MAXIMUM_SCREENED_PRODUCT_COUNT } from '@/hooks/use-screening-list';
 import { isItemComplete } from '@/models/prescription';
@@ -46,7 +44,6 @@ export function DraftEditor({
     hasAccessEnded ? [] : items.map(({ productId }) => productId),
     patientId,
   );
-  useRefetchOnFocus(queryKeys.screenings);
   const { discardSheetProps, allowLeaving } = useDiscardGuard(draft.hasUnsavedChanges);
   const [isValidated, setIsValidated] = useState(false);
   const isComplete = items.every(isItemComplete);

@@ -23,7 +23,7 @@ export function DraftFooter({
 }: DraftFooterProps): ReactElement {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const describeFailure = useFailureMessage();
+  const getFailureMessage = useFailureMessage();
   const isDoctor = useUser().role === 'doctor';
 
   const { mutate, isPending, error } = useMutation({
@@ -42,7 +42,7 @@ export function DraftFooter({
       {error && (
         <Banner
           tone="error"
-          message={t('prescriptions.notSaved', { cause: describeFailure(error) })}
+          message={t('prescriptions.notSaved', { cause: getFailureMessage(error) })}
         />
       )}
       {!!validationMessage && <Banner tone="error" message={validationMessage} />}

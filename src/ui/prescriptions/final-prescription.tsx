@@ -5,7 +5,8 @@ import type { PrescriptionResponse } from '@/api/generated';
 import { useFormatters } from '@/i18n';
 import { getSubjectState } from '@/models/screening';
 import { Banner, Screen, SectionHeading } from '@/ui/components';
-import { LoadState, type LoadProps } from '@/ui/patients/load-state';
+import type { LoadProps } from '@/ui/loading/load-state';
+import { PatientLoadState } from '@/ui/patients/patient-load-state';
 import { ScreeningResultView } from '@/ui/screening/screening-result-view';
 
 import { AccessEndedBanner } from './access-ended-banner';
@@ -53,7 +54,7 @@ export function FinalPrescription({
       {!hasAccessEnded && (
         <>
           <SectionHeading title={t('prescriptions.frozenResult')} />
-          {result ? <ScreeningResultView result={result} /> : <LoadState {...loadProps} />}
+          {result ? <ScreeningResultView result={result} /> : <PatientLoadState {...loadProps} />}
         </>
       )}
     </Screen>

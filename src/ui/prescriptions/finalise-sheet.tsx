@@ -67,7 +67,7 @@ export function FinaliseSheet({ draft, screening, onClose }: FinaliseSheetProps)
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { showToast } = useToast();
-  const describeFailure = useFailureMessage();
+  const getFailureMessage = useFailureMessage();
   const [acknowledgedIds, setAcknowledgedIds] = useState<string[]>([]);
   const [isValidated, setIsValidated] = useState(false);
   const { result } = screening;
@@ -95,7 +95,7 @@ export function FinaliseSheet({ draft, screening, onClose }: FinaliseSheetProps)
   function getErrorMessage(): string | undefined {
     if (isValidated && !isAcknowledged) return t('prescriptions.finalise.unacknowledged');
     if (!error) return undefined;
-    if (getFailureCode(error) !== 'acknowledgementRequired') return describeFailure(error);
+    if (getFailureCode(error) !== 'acknowledgementRequired') return getFailureMessage(error);
     return isAcknowledged && result ? undefined : t('prescriptions.finalise.newFindings');
   }
 

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { usePrescriptionList } from '@/hooks/use-prescriptions';
 import { useSharedPatient } from '@/hooks/use-shared-patient';
 import { EmptyState, ListScreen, RowGroup, SkeletonList } from '@/ui/components';
+import { RefreshFailureBanner } from '@/ui/loading/refresh-failure-banner';
 import { AccessEndedScreen } from '@/ui/patients/access-ended-screen';
-import { LoadState, RefreshFailureBanner } from '@/ui/patients/load-state';
+import { PatientLoadState } from '@/ui/patients/patient-load-state';
 
 import { PrescriptionRow } from './prescription-row';
 
@@ -48,7 +49,7 @@ export function PrescriptionListScreen({ patientId }: { patientId?: string }): R
             }}
           />
         ) : (
-          <LoadState {...list} />
+          <PatientLoadState {...list} />
         )
       }
     />

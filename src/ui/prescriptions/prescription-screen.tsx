@@ -8,7 +8,7 @@ import { usePrescription } from '@/hooks/use-prescriptions';
 import { useSharedPatient } from '@/hooks/use-shared-patient';
 import { isolateText } from '@/i18n';
 import { EmptyState, Screen } from '@/ui/components';
-import { LoadState } from '@/ui/patients/load-state';
+import { PatientLoadState } from '@/ui/patients/patient-load-state';
 import { useAccessText } from '@/ui/patients/use-access-text';
 
 import { DraftEditor } from './draft-editor';
@@ -48,7 +48,7 @@ export function PrescriptionScreen({ id, newPrescription }: PrescriptionScreenPr
         {isMissing ? (
           <EmptyState illustration="reports" title={t('prescriptions.notFound')} />
         ) : (
-          <LoadState {...loadProps} />
+          <PatientLoadState {...loadProps} />
         )}
       </Screen>
     );

@@ -1,23 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getFailureCode, isPermanentFailure } from '@/api/errors';
-import { useFailureMessage } from '@/hooks/use-failure-message';
+import { isPermanentFailure } from '@/api/errors';
 import type { ProductDetailQuery } from '@/hooks/use-product-detail';
-import { ErrorState, OfflineState, SkeletonList } from '@/ui/components';
+import { ErrorState } from '@/ui/components';
+import { LoadState } from '@/ui/loading/load-state';
 
-/** Stands in for a product that has neither a stored copy nor a response. */
+/** Renders a product query that has neither a stored copy nor a response. */
 export function ProductPlaceholder({ query }: { query: ProductDetailQuery }): ReactElement {
   const { t } = useTranslation();
-  const getFailureMessage = useFailureMessage();
-  const { error, refetch } = query;
+  const { error, isFetching, refetch } = query;
 
-  if (!error) return <SkeletonList rowCount={4} />;
-  if (getFailureCode(error) === 'network') {
-    return <OfflineState message={t('products.offlineMessage')} onRetry={refetch} />;
-  }
   if (isPermanentFailure(error)) {
     return <ErrorState title={t('products.notFound')} message={t('products.notFoundMessage')} />;
   }
-  return <ErrorState message={getFailureMessage(error)} onRetry={refetch} />;
+  return (
+    <LoadState
+      error={error}
+      isRefreshing={isFetching}
+      refresh={refetch}
+      offlineMessage={t('products.offlineMessage')}
+    />
+  );
 }

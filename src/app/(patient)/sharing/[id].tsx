@@ -3,16 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGrants } from '@/hooks/use-grants';
+import { useManualRefresh } from '@/hooks/use-manual-refresh';
 import { EmptyState, Screen } from '@/ui/components';
+import { LoadState } from '@/ui/loading/load-state';
 import { GrantCard } from '@/ui/sharing/grant-card';
 import { GrantForm } from '@/ui/sharing/grant-form';
-import { GrantsPlaceholder } from '@/ui/sharing/grants-placeholder';
 
 export default function GrantScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useGrants();
+  const loadProps = { error: query.error, ...useManualRefresh(query.refetch) };
   const grant = query.data?.find((item) => item.id === id);
 
   if (grant?.status === 'active') {
@@ -25,7 +27,7 @@ export default function GrantScreen(): ReactElement {
         {query.data ? (
           <EmptyState illustration="accessEnded" title={t('errors.notFound')} />
         ) : (
-          <GrantsPlaceholder query={query} />
+          <LoadState {...loadProps} offlineMessage={t('sharing.needsNetwork')} />
         )}
       </Screen>
     );

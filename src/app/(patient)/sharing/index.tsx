@@ -1,30 +1,26 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { GrantResponse } from '@/api/generated';
 import { useGrants } from '@/hooks/use-grants';
+import { useManualRefresh } from '@/hooks/use-manual-refresh';
 import { listEndedGrants } from '@/models/grants';
 import { Banner, Button, EmptyState, ListScreen, SectionHeading } from '@/ui/components';
+import { LoadState } from '@/ui/loading/load-state';
+import { RefreshFailureBanner } from '@/ui/loading/refresh-failure-banner';
 import { GrantCard } from '@/ui/sharing/grant-card';
-import { GrantsPlaceholder } from '@/ui/sharing/grants-placeholder';
 import { spacing } from '@/ui/tokens';
 
 export default function SharingScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
   const query = useGrants();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const loadProps = { error: query.error, ...useManualRefresh(query.refetch) };
   const grants = query.data ?? [];
   const activeGrants = grants.filter(({ status }) => status === 'active');
   const endedGrants = listEndedGrants(grants);
-
-  async function refreshGrants(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   function renderGrant({ item }: { item: GrantResponse }): ReactElement {
     return (
@@ -43,18 +39,11 @@ export default function SharingScreen(): ReactElement {
       data={[...activeGrants, ...endedGrants]}
       keyExtractor={({ id }) => id}
       renderItem={renderGrant}
-      isRefreshing={isRefreshing}
-      onRefresh={() => void refreshGrants()}
+      isRefreshing={loadProps.isRefreshing}
+      onRefresh={loadProps.refresh}
       listHeader={
         <>
-          {query.isRefetchError && (
-            <Banner
-              tone="neutral"
-              icon="cloud-offline-outline"
-              message={t('sharing.outdated')}
-              action={{ label: t('common.retry'), onPress: () => void refreshGrants() }}
-            />
-          )}
+          {query.data && <RefreshFailureBanner {...loadProps} />}
           {activeGrants.length > 0 && <SectionHeading title={t('sharing.active')} />}
           {activeGrants.length === 0 && endedGrants.length > 0 && (
             <Banner icon="lock-closed-outline" message={t('sharing.emptyTitle')} />
@@ -69,7 +58,7 @@ export default function SharingScreen(): ReactElement {
             message={t('sharing.emptyMessage')}
           />
         ) : (
-          <GrantsPlaceholder query={query} />
+          <LoadState {...loadProps} offlineMessage={t('sharing.needsNetwork')} />
         )
       }
       footer={
