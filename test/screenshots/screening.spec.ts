@@ -80,6 +80,13 @@ test('Screen tab', async ({ page, context, t, captureScreen }) => {
   await context.setOffline(false);
   await expect(status).toContainText(t('screening.checking'));
   await captureScreen('screen-checking');
+
+  await page.route(`${API_URL}/screen`, (route) => route.fulfill({ status: 500 }));
+  await page
+    .getByRole('button', { name: t('screening.removeMedicine', { name: 'Norvasc' }) })
+    .click();
+  await expect(status).toContainText(t('errors.unexpected'));
+  await captureScreen('screen-failed');
 });
 
 test('Screen tab with 20 medicines', async ({ page, t, captureScreen }) => {
@@ -170,4 +177,28 @@ test('Product Detail without content', async ({ page, t, captureScreen }) => {
   await page.goto(`/product/${randomUUID()}`);
   await expect(page.getByText(t('products.notFound'))).toBeVisible();
   await captureScreen('product-not-found');
+});
+
+test('Search and Product Detail that do not load', async ({ page, t, captureScreen }) => {
+  const url = `${API_URL}/products**`;
+  await openApp(page, await logInDevAccount('doctor@example.com'), '/search');
+  await page.route(url, () => undefined);
+  await page.getByRole('searchbox').fill('aug');
+  await expect(page.getByText(t('search.prompt'))).toBeHidden();
+  await captureScreen('search-loading');
+
+  await page.route(url, (route) => route.fulfill({ status: 500 }));
+  await page.getByRole('searchbox').fill('augm');
+  await expect(page.getByText(t('common.errorTitle'))).toBeVisible();
+  await captureScreen('search-error');
+
+  await page.route(`${API_URL}/products/*`, () => undefined);
+  await page.goto(`/product/${randomUUID()}`);
+  await expect(page.getByRole('button', { name: t('common.back') })).toBeVisible();
+  await captureScreen('product-loading');
+
+  await page.route(`${API_URL}/products/*`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(t('products.offlineMessage'))).toBeVisible();
+  await captureScreen('product-offline');
 });

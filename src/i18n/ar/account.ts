@@ -27,7 +27,7 @@ export const account = {
     unsavedTitle_other: '{{count}} تعديل لم يصل إلى حسابك',
     unsavedMessage: 'تسجيل الخروج يمحو ما لم يُحفظ إلا على هذا الهاتف. ابقَ في حسابك لتحتفظ به.',
     saving: 'جارٍ حفظ تعديلاتك…',
-    discard: 'تجاهل وتسجيل الخروج',
+    discard: 'تجاهل التعديلات والخروج',
     stay: 'البقاء في الحساب',
   },
   deletion: {
@@ -51,7 +51,7 @@ export const account = {
       content: 'يبقى المحتوى الذي نشرته متاحًا.',
     },
     continue: 'متابعة الحذف',
-    confirmTitle: 'هل تريد حذف هذا الحساب؟',
+    confirmTitle: 'هل تريد حذف حسابك؟',
     passwordHint: 'أدخل كلمة المرور لتأكيد هويتك.',
     submit: 'حذف حسابي',
   },

@@ -4,7 +4,7 @@ export const prescriptions = {
   all: 'كل الوصفات',
   yours: 'وصفاتك لهذا المريض',
   new: 'وصفة جديدة',
-  emptyTitle: 'لا وصفات بعد',
+  emptyTitle: 'لا توجد وصفات بعد',
   emptyMessage: 'افتح ملف مريض لتكتب له وصفة. نفحص كل دواء عند إضافته.',
   choosePatient: 'اختر مريضًا',
   noneForPatient: 'لم تكتب وصفة لهذا المريض بعد.',

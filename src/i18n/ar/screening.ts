@@ -56,7 +56,7 @@ export const screening = {
     lab: 'تأثير في التحاليل',
   },
   field: {
-    detail: 'التفاصيل',
+    detail: 'الشرح الموجّه للمريض',
     consequence: 'الأثر المحتمل',
     precaution: 'الاحتياطات',
     monitoring: 'المتابعة',
@@ -87,7 +87,7 @@ export const screening = {
     medication:
       'كتب المريض هذا الاسم بنفسه، أو لا تتوفر لدينا معلومات سلامته. تحقّق منه في مرجع آخر.',
     unresolvedEntry: '{{section}}: كتبه المريض ولم نتعرّف عليه. تأكّد منه مع المريض.',
-    sectionNotShared: 'لم يشاركه المريض معك. اسأله مباشرة، أو اطلب منه مشاركته.',
+    sectionNotShared: '{{names}}. اسأل المريض عنها، أو اطلب منه مشاركتها.',
   },
   whatWeChecked: 'ما الذي فحصناه',
   listedMedicines: 'أدوية هذا الفحص',

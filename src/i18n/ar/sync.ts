@@ -12,7 +12,7 @@ export const sync = {
   refusedCount_few: '{{count}} تعديلات لم تُحفظ',
   refusedCount_many: '{{count}} تعديلًا لم يُحفظ',
   refusedCount_other: '{{count}} تعديل لم يُحفظ',
-  waitingCount_zero: 'لا تعديلات في الانتظار',
+  waitingCount_zero: 'لا توجد تعديلات في الانتظار',
   waitingCount_one: 'تعديل واحد في الانتظار',
   waitingCount_two: 'تعديلان في الانتظار',
   waitingCount_few: '{{count}} تعديلات في الانتظار',
@@ -28,7 +28,7 @@ export const sync = {
   lastSynced: 'آخر مزامنة {{time}}',
   neverSynced: 'لم تُجرَ مزامنة على هذا الهاتف بعد',
   syncNow: 'المزامنة الآن',
-  emptyTitle: 'لا تعديلات في الانتظار',
+  emptyTitle: 'لا توجد تعديلات في الانتظار',
   refusedTitle: 'لم يُحفظ',
   waitingTitle: 'في انتظار المزامنة',
   edit: {

@@ -46,7 +46,7 @@ export const auth = {
     enterExistingCode: 'I already have a code',
     confirmTitle: 'Check your email',
     confirmDescription:
-      'If {{email}} has an account, we’ve sent it a code. The code works for 15 minutes.',
+      'If {{email}} has an account, we’ve sent it a code. It’s valid for 15 minutes.',
     resendCode: 'Send a new code',
     codeSent: 'A new code is on its way',
     submit: 'Save and sign in',

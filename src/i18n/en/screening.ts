@@ -45,7 +45,7 @@ export const screening = {
     lab: 'Lab effect',
   },
   field: {
-    detail: 'Details',
+    detail: 'Explanation for the patient',
     consequence: 'Consequence',
     precaution: 'Precaution',
     monitoring: 'Monitoring',
@@ -76,7 +76,7 @@ export const screening = {
     medication:
       'The patient typed this name, or we have no safety information for it. Check it in another reference.',
     unresolvedEntry: '{{section}}: typed by the patient and not recognized. Confirm it with them.',
-    sectionNotShared: 'Not shared with you. Ask the patient directly, or ask them to share it.',
+    sectionNotShared: '{{names}}. Ask the patient about these, or ask them to share more.',
   },
   whatWeChecked: 'What we checked',
   listedMedicines: 'Medicines in this check',

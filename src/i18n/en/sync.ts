@@ -16,7 +16,7 @@ export const sync = {
     offline: 'You can keep using Tiryaq. Changes stay on this phone and sync when you reconnect.',
     failed: 'Your changes are kept on this phone, and we’ll keep trying.',
     syncing: 'We’re bringing this phone and your account up to date.',
-    synced: 'Changes are saved on this phone first, then sync to your account by themselves.',
+    synced: 'Changes are saved on this phone first, then sync to your account automatically.',
   },
   lastSynced: 'Last synced {{time}}',
   neverSynced: 'Not synced on this phone yet',

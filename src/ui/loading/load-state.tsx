@@ -6,7 +6,7 @@ import type { ManualRefresh } from '@/hooks/use-manual-refresh';
 import { ErrorState, OfflineState, SkeletonList } from '@/ui/components';
 
 export interface LoadProps extends ManualRefresh {
-  error: Error | null;
+  error: unknown;
 }
 
 /** Renders a query that has no data: a skeleton, or the failure with a retry. */

@@ -28,6 +28,7 @@ export function PatientListScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const list = useSharedPatientList(searchText);
   const hasSearchText = searchText.trim() !== '';
+  const hasLoadFailed = !list.items && !!list.error;
   const hasItems = !!list.items?.length;
 
   function renderEmptyContent(): ReactElement {
@@ -73,7 +74,7 @@ export function PatientListScreen(): ReactElement {
             maxLength={MAXIMUM_QUERY_LENGTH}
             isLoading={list.isSearching}
           />
-          {!hasSearchText && (
+          {!hasSearchText && !hasLoadFailed && (
             <RowGroup>
               <ListRow
                 icon="document-text-outline"

@@ -63,7 +63,7 @@ export function SharedMedicationSheet({
         {!!endDate && <ValueRow label={t('patients.endDate')} value={formatDate(endDate)} />}
       </RowGroup>
       {state && <GapList result={result} />}
-      {state && <CheckedInputs result={result} />}
+      {state && product && <CheckedInputs result={result} />}
     </Sheet>
   );
 }

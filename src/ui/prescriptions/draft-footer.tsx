@@ -7,7 +7,7 @@ import { getFailureCode } from '@/api/errors';
 import { useFailureMessage } from '@/hooks/use-failure-message';
 import type { PrescriptionDraft } from '@/hooks/use-prescription-draft';
 import { useUser } from '@/hooks/use-session';
-import { Banner, Button, Text, useToast } from '@/ui/components';
+import { Button, FieldError, Text, useToast } from '@/ui/components';
 import { colors, spacing } from '@/ui/tokens';
 
 interface DraftFooterProps {
@@ -40,12 +40,9 @@ export function DraftFooter({
   return (
     <View style={styles.footer}>
       {error && (
-        <Banner
-          tone="error"
-          message={t('prescriptions.notSaved', { cause: getFailureMessage(error) })}
-        />
+        <FieldError message={t('prescriptions.notSaved', { cause: getFailureMessage(error) })} />
       )}
-      {!!validationMessage && <Banner tone="error" message={validationMessage} />}
+      {!!validationMessage && <FieldError message={validationMessage} />}
       {!isDoctor && (
         <Text variant="caption" color={colors.textSecondary} align="center">
           {t('prescriptions.doctorsOnly')}

@@ -13,9 +13,9 @@ import { useFormatters } from '@/i18n';
 import { formatProductName, listRedFindings } from '@/models/prescription';
 import { useServices } from '@/providers/services-provider';
 import {
-  Banner,
   Button,
   CheckboxRow,
+  FieldError,
   ListRow,
   RowGroup,
   SectionHeading,
@@ -110,7 +110,7 @@ export function FinaliseSheet({ draft, screening, onClose }: FinaliseSheetProps)
       onClose={isPending ? noop : onClose}
       footer={
         <>
-          {!!errorMessage && <Banner tone="error" message={errorMessage} />}
+          {!!errorMessage && <FieldError message={errorMessage} />}
           <Button
             size="medium"
             label={t('prescriptions.finalise.confirm')}

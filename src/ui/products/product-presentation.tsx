@@ -45,7 +45,7 @@ export function ProductPresentation({ product }: { product: ProductDetail }): Re
         <RowGroup>
           {variants.map((variant) => (
             <ProductRow key={variant.id} product={variant} onPress={() => openVariant(variant.id)}>
-              <Tag label={t(`products.route.${variant.route}`)} />
+              {variant.route !== route && <Tag label={t(`products.route.${variant.route}`)} />}
             </ProductRow>
           ))}
         </RowGroup>

@@ -66,15 +66,15 @@ export function TopicCarousel({
   const [pageHeights, setPageHeights] = useState<Record<number, number>>({});
   const [pageWidth, setPageWidth] = useState(useWindowDimensions().width - 2 * spacing.screen);
 
-  function selectPage(index: number): void {
-    setSelectedIndex(index);
-    carouselRef.current?.scrollTo({ index, animated: false });
-  }
-
-  function selectSwipedPage(index: number): void {
+  function selectChip(index: number): void {
     if (index === selectedIndex) return;
     setSelectedIndex(index);
     chipsRef.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }
+
+  function selectPage(index: number): void {
+    selectChip(index);
+    carouselRef.current?.scrollTo({ index, animated: false });
   }
 
   function renderPage({ item: topic, index }: { item: SectionType; index: number }): ReactElement {
@@ -118,9 +118,12 @@ export function TopicCarousel({
             defaultIndex={initialIndex}
             itemSize={pageWidth}
             progress={progress}
-            onSnapToItem={selectSwipedPage}
+            onSnapToItem={selectChip}
             onConfigurePanGesture={configurePanGesture}
-            style={{ width: pageWidth, height: pageHeights[selectedIndex] || UNMEASURED_PAGE_HEIGHT }}
+            style={{
+              width: pageWidth,
+              height: pageHeights[selectedIndex] || UNMEASURED_PAGE_HEIGHT,
+            }}
           />
         </View>
         {topics.length > 1 && (

@@ -14,7 +14,7 @@ interface TopicChipsProps {
   onSelect: (index: number) => void;
 }
 
-/** One line of chips. It is a list, so that a swipe can scroll the selected chip into view. */
+/** One line of chips. It is a list, so that the selected chip can be scrolled into view. */
 export function TopicChips({
   ref,
   topics,

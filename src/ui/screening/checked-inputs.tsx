@@ -8,13 +8,46 @@ import { hasComparison } from '@/models/screening';
 import { Card, Icon, SectionHeading, Text } from '@/ui/components';
 import { colors, spacing } from '@/ui/tokens';
 
-function CheckedRow({ label, value }: { label: string; value: string }): ReactElement {
+interface Coverage {
+  assessedCount: number;
+  totalCount: number;
+}
+
+function getMedicineCoverage(medicines: ScreenedMedicine[]): Coverage {
+  const assessedCount = medicines.filter(({ isAssessed }) => isAssessed).length;
+  return { assessedCount, totalCount: medicines.length };
+}
+
+function getSectionCoverage(
+  result: ScreeningResult,
+  { section, recordCount }: CheckedSection,
+): Coverage {
+  if (section === 'medications') {
+    return getMedicineCoverage(result.medicines.filter(({ isSubject }) => !isSubject));
+  }
+  const unresolvedCount = result.profileGaps.filter((gap) => gap.section === section).length;
+  return { assessedCount: recordCount - unresolvedCount, totalCount: recordCount };
+}
+
+function CheckedRow({
+  label,
+  assessedCount,
+  totalCount,
+}: Coverage & { label: string }): ReactElement {
+  const { t } = useTranslation();
+
   return (
     <View accessible style={styles.row}>
-      <Icon name="checkmark" size={18} color={colors.brand} />
+      {assessedCount === totalCount ? (
+        <Icon name="checkmark" size={18} color={colors.brand} />
+      ) : (
+        <Icon name="help-circle-outline" size={18} color={colors.textSecondary} />
+      )}
       <Text style={styles.label}>{label}</Text>
       <Text variant="caption" color={colors.textSecondary} style={styles.value}>
-        {value}
+        {totalCount === 0
+          ? t('screening.noneRecorded')
+          : t('screening.coverage', { assessedCount, totalCount })}
       </Text>
     </View>
   );
@@ -25,36 +58,19 @@ export function CheckedInputs({ result }: { result: ScreeningResult }): ReactEle
   const { formatDateTime } = useFormatters();
   if (!hasComparison(result)) return null;
 
-  function describeCoverage(medicines: ScreenedMedicine[]): string {
-    const assessedCount = medicines.filter(({ isAssessed }) => isAssessed).length;
-    return t('screening.coverage', { assessedCount, totalCount: medicines.length });
-  }
-
-  function describeSection({ section, recordCount }: CheckedSection): string {
-    if (recordCount === 0) return t('screening.noneRecorded');
-    if (section === 'medications') {
-      return describeCoverage(result.medicines.filter(({ isSubject }) => !isSubject));
-    }
-    const unresolvedCount = result.profileGaps.filter((gap) => gap.section === section).length;
-    return t('screening.coverage', {
-      assessedCount: recordCount - unresolvedCount,
-      totalCount: recordCount,
-    });
-  }
-
   return (
     <>
       <SectionHeading title={t('screening.whatWeChecked')} />
       <Card>
         <CheckedRow
           label={t('screening.listedMedicines')}
-          value={describeCoverage(result.medicines.filter(({ isSubject }) => isSubject))}
+          {...getMedicineCoverage(result.medicines.filter(({ isSubject }) => isSubject))}
         />
         {result.checkedSections.map((checkedSection) => (
           <CheckedRow
             key={checkedSection.section}
             label={t(`profile.section.${checkedSection.section}`)}
-            value={describeSection(checkedSection)}
+            {...getSectionCoverage(result, checkedSection)}
           />
         ))}
         <View style={styles.limits}>

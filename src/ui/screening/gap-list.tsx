@@ -49,8 +49,10 @@ export function GapList({ result }: { result: ScreeningResult }): ReactElement |
         {withheldSections.length > 0 && (
           <ListRow
             leading={icon}
-            title={formatList(withheldSections.map((section) => t(`profile.section.${section}`)))}
-            subtitle={t('screening.gap.sectionNotShared')}
+            title={t('patients.notShared')}
+            subtitle={t('screening.gap.sectionNotShared', {
+              names: formatList(withheldSections.map((section) => t(`profile.section.${section}`))),
+            })}
           />
         )}
       </RowGroup>

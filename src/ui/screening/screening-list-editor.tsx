@@ -12,8 +12,9 @@ import { Banner, Button, ChipGroup, IconButton, Text, Touchable, useToast } from
 import { SafetyIcon } from '@/ui/safety';
 import { colors, radii, shadows, spacing } from '@/ui/tokens';
 
-/** A longer list shows its latest additions, so that the result stays in view. */
-const COLLAPSED_PRODUCT_COUNT = 6;
+/** A longer list shows only its latest additions, so that the result stays in view. */
+const MAXIMUM_UNCOLLAPSED_PRODUCT_COUNT = 6;
+const COLLAPSED_PRODUCT_COUNT = 4;
 
 interface ProductChipProps {
   product: ProductSummary;
@@ -63,7 +64,8 @@ export function ScreeningListEditor({ result, onAdd }: ScreeningListEditorProps)
   const { products, isFull, addProducts, removeProducts } = useScreeningList();
   const [isExpanded, setIsExpanded] = useState(false);
   const hiddenCount = products.length - COLLAPSED_PRODUCT_COUNT;
-  const visibleProducts = isExpanded ? products : products.slice(-COLLAPSED_PRODUCT_COUNT);
+  const isCollapsible = products.length > MAXIMUM_UNCOLLAPSED_PRODUCT_COUNT;
+  const visibleProducts = isCollapsible && !isExpanded ? products.slice(hiddenCount) : products;
 
   function removeWithUndo(removedProducts: ProductSummary[], message: string): void {
     removeProducts(removedProducts.map(({ id }) => id));
@@ -109,7 +111,7 @@ export function ScreeningListEditor({ result, onAdd }: ScreeningListEditorProps)
           />
         ))}
       </ChipGroup>
-      {hiddenCount > 0 && (
+      {isCollapsible && (
         <Button
           variant="muted"
           size="small"

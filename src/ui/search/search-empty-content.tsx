@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFailureMessage } from '@/hooks/use-failure-message';
 import type { ProductSearch } from '@/hooks/use-product-search';
 import { isolateText } from '@/i18n';
-import { EmptyState, ErrorState, OfflineState, SkeletonList } from '@/ui/components';
+import { EmptyState, OfflineState, SkeletonList } from '@/ui/components';
+import { LoadState } from '@/ui/loading/load-state';
 
 interface SearchEmptyContentProps {
   search: ProductSearch;
@@ -19,7 +19,6 @@ export function SearchEmptyContent({
   onClearFilter,
 }: SearchEmptyContentProps): ReactElement {
   const { t } = useTranslation();
-  const getFailureMessage = useFailureMessage();
   const { status, suggestion, error, retrySearch } = search;
 
   switch (status) {
@@ -28,7 +27,7 @@ export function SearchEmptyContent({
     case 'offline':
       return <OfflineState message={t('safety.connectToCheck')} onRetry={retrySearch} />;
     case 'error':
-      return <ErrorState message={getFailureMessage(error)} onRetry={retrySearch} />;
+      return <LoadState error={error} isRefreshing={false} refresh={retrySearch} />;
     case 'tooShort':
       return (
         <EmptyState

@@ -58,7 +58,7 @@ export function useEditDescription(entry: QueueEntry): EditDescription {
         icon: 'document-text-outline',
         name: entry.record.medicineName,
         detail: t('sync.edit.report'),
-        path: '/reports',
+        path: `/reports/${record.id}`,
       };
   }
 }

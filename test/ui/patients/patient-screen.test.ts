@@ -72,6 +72,18 @@ test('a green medication turns grey when the refetch after an event fails', asyn
   expect(screen.getByText('Not assessed')).toBeVisible();
 });
 
+test('a free-text medication does not claim that anything was checked', async () => {
+  const medication = buildMedication({ freeName: 'Herbal syrup' });
+  server.patient.medications = [{ ...medication, patientId: server.patient.id }];
+  server.patient.assessments.hasPatient = true;
+  await openPatient();
+
+  await pressText('Herbal syrup');
+
+  expect(screen.getByText('Start date')).toBeOnTheScreen();
+  expect(screen.queryByText('What we checked')).toBeNull();
+});
+
 test('a revocation event clears every mounted screen and the cache', async () => {
   server.storePrescription();
   await openPatient();

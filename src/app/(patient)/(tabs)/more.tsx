@@ -25,7 +25,7 @@ export default function MoreScreen(): ReactElement {
           onPress={() => router.push('/sharing')}
         />
         <ListRow
-          icon="megaphone-outline"
+          icon="flag-outline"
           title={t('more.reportReaction')}
           onPress={() => router.push('/reports/new')}
         />
