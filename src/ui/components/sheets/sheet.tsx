@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SafetyNoticeScope } from '@/ui/safety/safety-notice-scope';
@@ -9,6 +9,7 @@ import { colors, radii, spacing } from '@/ui/tokens';
 import { IconButton } from '../buttons/icon-button';
 import { Text } from '../content/text';
 import { FormScrollView } from '../layout/form-scroll-view';
+import { SheetWindow } from './sheet-window';
 import { useSheetMotion } from './use-sheet-motion';
 
 export interface SheetProps {
@@ -46,7 +47,12 @@ function SheetPanel({
   const { translateY, dragHandlers } = useSheetMotion(onClose);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    // The keyboard covers the bottom inset, which the panel has as padding already.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.scrim}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -102,17 +108,9 @@ export function Sheet(props: SheetProps): ReactElement | null {
   if (!props.isVisible) return null;
 
   return (
-    // iOS cannot present a modal while another animates out, so the panel animates itself.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      aria-label={props.title}
-      onRequestClose={props.onClose}
-    >
+    <SheetWindow label={props.title} onRequestClose={props.onClose}>
       <SheetPanel {...props} />
-    </Modal>
+    </SheetWindow>
   );
 }
 
