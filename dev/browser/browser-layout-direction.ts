@@ -22,6 +22,9 @@ export function createBrowserLayoutDirection(): LayoutDirection {
   return {
     getDirection: () => direction,
     applyDirection: (nextDirection) => localStorage.setItem(STORAGE_KEY, nextDirection),
-    restartApp: async () => location.reload(),
+    async restartApp() {
+      localStorage.removeItem('dev.hasTimeZoneChanged');
+      location.reload();
+    },
   };
 }

@@ -41,5 +41,6 @@ export function createBrowserServices(
     networkState,
     reminders: createReminders(notificationCenter),
     secureStorage,
+    timeZone: { hasChanged: () => localStorage.getItem('dev.hasTimeZoneChanged') === 'true' },
   };
 }

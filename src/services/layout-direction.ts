@@ -17,5 +17,5 @@ export const deviceLayoutDirection: LayoutDirection = {
     I18nManager.allowRTL(direction === 'rtl');
     I18nManager.forceRTL(direction === 'rtl');
   },
-  restartApp: () => reloadAppAsync('Layout direction changed'),
+  restartApp: () => reloadAppAsync(),
 };

@@ -6,6 +6,7 @@ import { deviceNetworkState, type NetworkState } from './network-state';
 import { createDeviceNotificationCenter } from './reminders/device-notification-center';
 import { createReminders, type Reminders } from './reminders/reminders';
 import { deviceSecureStorage, type SecureStorage } from './secure-storage';
+import { createDeviceTimeZone, type TimeZone } from './time-zone';
 
 /** Everything that the app needs from its environment. The entry point provides it. */
 export interface Services {
@@ -17,6 +18,7 @@ export interface Services {
   networkState: NetworkState;
   reminders: Reminders;
   secureStorage: SecureStorage;
+  timeZone: TimeZone;
 }
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -29,5 +31,6 @@ export function createDeviceServices(apiUrl: string): Services {
     networkState: deviceNetworkState,
     reminders: createReminders(createDeviceNotificationCenter()),
     secureStorage: deviceSecureStorage,
+    timeZone: createDeviceTimeZone(),
   };
 }

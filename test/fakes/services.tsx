@@ -66,6 +66,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     networkState: createFakeNetworkState(),
     reminders: createFakeReminders(),
     secureStorage: createFakeSecureStorage(),
+    timeZone: { hasChanged: () => false },
     ...overrides,
   };
 }

@@ -41,6 +41,12 @@ test('permission banner', async ({ page, t, captureScreen }) => {
   await captureScreen('reminder-banner-denied');
 });
 
+test('time zone banner', async ({ page, t, captureScreen }) => {
+  await openWithPhoneSettings(page, '/today', { 'dev.hasTimeZoneChanged': 'true' });
+  await expect(page.getByText(t('reminders.timeZone.title'))).toBeVisible();
+  await captureScreen('reminder-banner-time-zone');
+});
+
 test('exact-alarm banner, and a notification', async ({ page, t, captureScreen }) => {
   await page.clock.install({ time: `${new Date().toISOString().slice(0, 10)}T07:50:00+03:00` });
   await openWithPhoneSettings(page, '/today', { 'dev.hasExactAlarmSetting': 'true' });

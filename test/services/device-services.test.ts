@@ -1,3 +1,4 @@
+import { getCalendars } from 'expo-localization';
 import * as Network from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import { openBrowserAsync } from 'expo-web-browser';
@@ -10,6 +11,9 @@ import { createDeviceServices } from '@/services/services';
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => undefined),
+}));
+jest.mock('expo-localization', () => ({
+  getCalendars: jest.fn(() => [{ timeZone: 'Asia/Riyadh' }]),
 }));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(),
@@ -76,4 +80,13 @@ test('a subscriber is told when the connection is lost', () => {
   jest.mocked(Network.addNetworkStateListener).mock.lastCall?.[0]({ isConnected: false });
 
   expect(listener).toHaveBeenCalledWith(false);
+});
+
+test.each([
+  ['Asia/Riyadh', false],
+  ['Europe/London', true],
+])('after a start in Asia/Riyadh, %s reports a time zone change: %s', (timeZone, expected) => {
+  jest.mocked(getCalendars).mockReturnValueOnce([{ ...getCalendars()[0], timeZone }]);
+
+  expect(services.timeZone.hasChanged()).toBe(expected);
 });

@@ -74,12 +74,8 @@ export function useReminderScheduling({ onError, ...text }: SchedulingOptions): 
       if (!focusManager.isFocused()) debouncedReschedule.flush();
     }
 
-    // React Native has no event for a change of time zone.
-    let timeZoneOffset = new Date().getTimezoneOffset();
     const timer = setInterval(() => {
-      const currentOffset = new Date().getTimezoneOffset();
-      if (currentOffset !== timeZoneOffset || hasFailed.current) requestReschedule();
-      timeZoneOffset = currentOffset;
+      if (hasFailed.current) requestReschedule();
     }, MINUTE_MS);
 
     const cleanups = [

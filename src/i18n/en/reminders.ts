@@ -63,6 +63,10 @@ export const reminders = {
     bannerTitle: 'Get reminders on time',
     message: 'Allow “Alarms & reminders” for Tiryaq, or Android may deliver them late.',
   },
+  timeZone: {
+    title: 'Your time zone has changed',
+    message: 'Restart Tiryaq so that your doses and reminders follow the local time.',
+  },
   renewalNote:
     'Each time you open Tiryaq, it sets your reminders for up to a week. After you travel, open it so they follow the local time.',
 } as const;

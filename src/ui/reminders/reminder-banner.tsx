@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasTimeZoneChanged } from '@/hooks/reminders/use-has-time-zone-changed';
 import { useNeedsReminders } from '@/hooks/reminders/use-needs-reminders';
 import { useReminderPermission } from '@/hooks/reminders/use-reminder-permission';
 import { hasOpenedExactAlarmSettingsKey } from '@/hooks/reminders/value-keys';
@@ -10,16 +11,32 @@ import { Banner } from '@/ui/components';
 
 import { useSystemSettings } from './use-system-settings';
 
-/** Names the phone setting that blocks or delays reminders, and renders nothing if none does. */
+/** Names what blocks, delays or shifts reminders, and renders nothing if nothing does. */
 export function ReminderBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const { reminders } = useServices();
+  const { layoutDirection, reminders } = useServices();
   const { status } = useReminderPermission();
   const { enableNotifications, openExactAlarmSettings } = useSystemSettings();
   const needsReminders = useNeedsReminders();
+  const hasTimeZoneChanged = useHasTimeZoneChanged();
   const hasOpenedExactAlarmSettings = useStoredValue(hasOpenedExactAlarmSettingsKey);
 
   if (!needsReminders || !status) return null;
+
+  // An automatic restart could lose a form's text, or the dose action that opened the app.
+  if (hasTimeZoneChanged) {
+    return (
+      <Banner
+        icon="globe-outline"
+        title={t('reminders.timeZone.title')}
+        message={t('reminders.timeZone.message')}
+        action={{
+          label: t('language.restartNow'),
+          onPress: () => void layoutDirection.restartApp(),
+        }}
+      />
+    );
+  }
 
   if (status !== 'granted') {
     return (

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMedication } from '@test/builders/records';
+import { createFakeLayoutDirection } from '@test/fakes/services';
 import { PatientPhone } from '@test/providers/patient-phone';
 
 const SETTINGS = { initialUrl: '/reminder-settings' };
@@ -66,6 +67,19 @@ test('Today offers the exact-alarm setting until it has been opened', async () =
 
   expect(phone.center.openExactAlarmSettings).toHaveBeenCalled();
   expect(screen.queryByText('Get reminders on time')).toBeNull();
+});
+
+test('Today offers a restart on return from another time zone', async () => {
+  const phone = new PatientPhone([medication]);
+  const timeZone = { hasChanged: jest.fn(() => false) };
+  const layoutDirection = createFakeLayoutDirection();
+  await phone.launchApp({ services: { layoutDirection, timeZone } });
+
+  timeZone.hasChanged.mockReturnValue(true);
+  await phone.reopenApp();
+  await pressButton(phone, 'Restart now');
+
+  expect(layoutDirection.restartApp).toHaveBeenCalled();
 });
 
 test('the settings screen reports an exact-alarm setting that does not open', async () => {
