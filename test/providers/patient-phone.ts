@@ -42,7 +42,8 @@ export class PatientPhone {
     options: RenderOptions = {},
     user: UserResponse | null = this.user,
   ): Promise<void> {
-    await renderApp(this.api, user, { ...options, services: { reminders: this.reminders } });
+    const services = { ...options.services, reminders: this.reminders };
+    await renderApp(this.api, user, { ...options, services });
     await flushTimers();
   }
 
