@@ -20,7 +20,7 @@ export { PickerPrompt } from './inputs/picker-prompt';
 export { SearchField } from './inputs/search-field';
 export { SelectField } from './inputs/select-field';
 export { TextField, type TextFieldProps } from './inputs/text-field';
-export { TimeField, type TimeFieldProps } from './inputs/time-field';
+export { TimeField } from './inputs/time-field';
 export { ListScreen, Screen } from './layout/screen';
 export { createTabOptions, TabBar } from './layout/tab-bar';
 export { ListRow } from './rows/list-row';

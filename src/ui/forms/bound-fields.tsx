@@ -4,11 +4,9 @@ import {
   DateField,
   FieldFrame,
   TextField,
-  TimeField,
   type DateFieldProps,
   type FieldFrameProps,
   type TextFieldProps,
-  type TimeFieldProps,
 } from '@/ui/components';
 
 import { useFieldContext } from './form-contexts';
@@ -37,15 +35,6 @@ export function BoundDateField(props: Unbound<DateFieldProps>): ReactElement {
 
   return (
     <DateField {...props} value={field.state.value} error={error} onChange={field.handleChange} />
-  );
-}
-
-export function BoundTimeField(props: Unbound<TimeFieldProps>): ReactElement {
-  const field = useFieldContext<string | null>();
-  const error = useFieldError();
-
-  return (
-    <TimeField {...props} value={field.state.value} error={error} onChange={field.handleChange} />
   );
 }
 

@@ -1,6 +1,6 @@
 import { createFormHook } from '@tanstack/react-form';
 
-import { BoundDateField, BoundFieldFrame, BoundTextField, BoundTimeField } from './bound-fields';
+import { BoundDateField, BoundFieldFrame, BoundTextField } from './bound-fields';
 import { fieldContext, formContext } from './form-contexts';
 import { SubmitButton } from './submit-button';
 
@@ -10,7 +10,6 @@ export const { useAppForm, withForm } = createFormHook({
   fieldComponents: {
     TextField: BoundTextField,
     DateField: BoundDateField,
-    TimeField: BoundTimeField,
     Frame: BoundFieldFrame,
   },
   formComponents: { SubmitButton },

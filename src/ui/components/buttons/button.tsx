@@ -18,7 +18,6 @@ export interface ButtonProps {
   isLoading?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
   'aria-label'?: string;
 }
 

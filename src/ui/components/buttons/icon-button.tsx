@@ -12,8 +12,6 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: 'surface' | 'muted' | 'plain';
   color?: string;
-  disabled?: boolean;
-  testID?: string;
 }
 
 export function IconButton({

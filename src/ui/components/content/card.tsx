@@ -11,8 +11,6 @@ interface CardProps {
   /** Makes the whole card a button, which then must not contain other controls. */
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
-  'aria-label'?: string;
 }
 
 export function Card({ tone = 'surface', onPress, style, ...props }: CardProps): ReactElement {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -9,12 +9,8 @@ import { IconButton } from '../buttons/icon-button';
 import { Icon } from '../content/icon';
 import { inputStyles } from './input-styles';
 
-interface SearchFieldProps extends Pick<
-  TextInputProps,
-  'autoFocus' | 'maxLength' | 'onSubmitEditing' | 'placeholder' | 'testID'
-> {
-  ref?: Ref<TextInput>;
-  /** The accessible name, and the default placeholder. */
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus' | 'maxLength'> {
+  /** The accessible name, and the placeholder. */
   label: string;
   value: string;
   onChangeText: (text: string) => void;

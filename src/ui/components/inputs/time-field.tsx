@@ -9,7 +9,7 @@ import { PickerPrompt } from './picker-prompt';
 import { SelectField } from './select-field';
 
 /** The value is a time of day as "HH:mm". */
-export interface TimeFieldProps extends FieldFrameProps {
+interface TimeFieldProps extends FieldFrameProps {
   value: string | null;
   onChange: (value: string) => void;
   onClear?: () => void;

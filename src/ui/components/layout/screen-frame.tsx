@@ -13,12 +13,10 @@ import { BackHeader, type TitleBlockProps } from './screen-header';
 export interface ScreenFrameProps extends TitleBlockProps {
   /** Pins a back button, and the header action, above the body. */
   hasBackButton?: boolean;
-  onBack?: () => void;
   /** Pins the standing notice, without which safety colors refuse to render. */
   hasSafetyNotice?: boolean;
   /** Stays visible below the body and above the keyboard. */
   footer?: ReactNode;
-  testID?: string;
 }
 
 /** Returns the title props of a screen, whose action is in the back header if it has one. */
@@ -42,11 +40,9 @@ export function getTitleBlockProps({
 /** The parts of a screen that do not scroll. */
 export function ScreenFrame({
   hasBackButton = false,
-  onBack,
   headerAction,
   hasSafetyNotice = false,
   footer,
-  testID,
   children,
 }: ScreenFrameProps & { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
@@ -55,7 +51,6 @@ export function ScreenFrame({
 
   return (
     <View
-      testID={testID}
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom },
@@ -64,7 +59,7 @@ export function ScreenFrame({
       {/* An edge-to-edge Android window does not resize for the keyboard, so both systems pad. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <SafetyNoticeScope hasNotice={hasSafetyNotice}>
-          {hasBackButton && <BackHeader onBack={onBack} action={headerAction} />}
+          {hasBackButton && <BackHeader action={headerAction} />}
           <View style={styles.fill}>
             {children}
             {isFocused && <ToastHost />}

@@ -54,12 +54,7 @@ export function TitleBlock({
   );
 }
 
-interface BackHeaderProps {
-  onBack?: () => void;
-  action?: ReactNode;
-}
-
-export function BackHeader({ onBack, action }: BackHeaderProps): ReactElement {
+export function BackHeader({ action }: { action?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
 
@@ -71,7 +66,7 @@ export function BackHeader({ onBack, action }: BackHeaderProps): ReactElement {
 
   return (
     <View style={styles.backHeader}>
-      <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? navigateBack} />
+      <IconButton icon="chevron-back" label={t('common.back')} onPress={navigateBack} />
       {action}
     </View>
   );

@@ -19,12 +19,9 @@ interface ListRowProps {
   /** Replaces the chevron. It must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
   isDestructive?: boolean;
-  disabled?: boolean;
   onPress?: () => void;
   /** Shown below the subtitle, such as a badge. */
   children?: ReactNode;
-  testID?: string;
-  'aria-label'?: string;
 }
 
 export function ListRow({
@@ -35,10 +32,8 @@ export function ListRow({
   value,
   trailing,
   isDestructive = false,
-  disabled,
   onPress,
   children,
-  ...props
 }: ListRowProps): ReactElement {
   const hasChevron = onPress !== undefined && trailing === undefined && !isDestructive;
   const content = (
@@ -61,15 +56,10 @@ export function ListRow({
     </>
   );
 
-  if (!onPress)
-    return (
-      <View {...props} style={rowStyles.row}>
-        {content}
-      </View>
-    );
+  if (!onPress) return <View style={rowStyles.row}>{content}</View>;
 
   return (
-    <Touchable {...props} disabled={disabled} onPress={onPress} style={rowStyles.row}>
+    <Touchable onPress={onPress} style={rowStyles.row}>
       {content}
     </Touchable>
   );

@@ -13,7 +13,6 @@ interface CheckboxRowProps {
   title: string;
   subtitle?: string;
   isChecked: boolean;
-  disabled?: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
@@ -21,7 +20,6 @@ export function CheckboxRow({
   title,
   subtitle,
   isChecked,
-  disabled,
   onChange,
 }: CheckboxRowProps): ReactElement {
   const { haptics } = useServices();
@@ -35,7 +33,6 @@ export function CheckboxRow({
     <BouncyCheckbox
       role="checkbox"
       aria-checked={isChecked}
-      disabled={disabled}
       TouchableComponent={Touchable}
       useBuiltInState={false}
       isChecked={isChecked}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '@/ui/tokens';
 
@@ -14,7 +14,6 @@ interface ChipProps {
   /** Use `radio` for one choice of several, and `checkbox` for any number. */
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
-  disabled?: boolean;
   'aria-label'?: string;
 }
 
@@ -42,26 +41,8 @@ export function Chip({
   );
 }
 
-interface ChipGroupProps {
-  children: ReactNode;
-  /** Scrolls in one line across the screen's full width, instead of wrapping. */
-  isScrollable?: boolean;
-}
-
-export function ChipGroup({ children, isScrollable = false }: ChipGroupProps): ReactElement {
-  if (!isScrollable) return <View style={styles.wrappingGroup}>{children}</View>;
-
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollingGroup}
-      contentContainerStyle={styles.scrollingContent}
-    >
-      {children}
-    </ScrollView>
-  );
+export function ChipGroup({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.group}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -78,7 +59,5 @@ const styles = StyleSheet.create({
   },
   selectedChip: { backgroundColor: colors.brand },
   label: { flexShrink: 1 },
-  wrappingGroup: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  scrollingGroup: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
-  scrollingContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -14,7 +14,6 @@ interface OptionRowProps {
   icon?: IconName;
   leading?: ReactNode;
   isSelected: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 
