@@ -19,6 +19,7 @@ interface ListRowProps {
   /** Replaces the chevron. It must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  disabled?: boolean;
   onPress?: () => void;
   /** Shown below the subtitle, such as a badge. */
   children?: ReactNode;
@@ -32,6 +33,7 @@ export function ListRow({
   value,
   trailing,
   isDestructive = false,
+  disabled,
   onPress,
   children,
 }: ListRowProps): ReactElement {
@@ -59,7 +61,7 @@ export function ListRow({
   if (!onPress) return <View style={rowStyles.row}>{content}</View>;
 
   return (
-    <Touchable onPress={onPress} style={rowStyles.row}>
+    <Touchable disabled={disabled} onPress={onPress} style={rowStyles.row}>
       {content}
     </Touchable>
   );
