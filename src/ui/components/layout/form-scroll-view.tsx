@@ -15,7 +15,10 @@ function revealFocusedInput(scrollView: ScrollView | null, scrollOffset: number)
   });
 }
 
-export interface FormScrollViewProps extends Omit<ScrollViewProps, 'onLayout' | 'onScroll'> {
+export interface FormScrollViewProps extends Omit<
+  ScrollViewProps,
+  'onBlur' | 'onFocus' | 'onLayout' | 'onScroll'
+> {
   ref?: RefObject<ScrollView | null>;
 }
 
@@ -24,11 +27,13 @@ export function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactEle
   const defaultRef = useRef<ScrollView>(null);
   const scrollViewRef = ref ?? defaultRef;
   const scrollOffset = useRef(0);
+  // Keyboard events also reach the screens under this one, and the screen under a sheet.
+  const hasFocusedInput = useRef(false);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      revealFocusedInput(scrollViewRef.current, scrollOffset.current),
-    );
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (hasFocusedInput.current) revealFocusedInput(scrollViewRef.current, scrollOffset.current);
+    });
     return () => subscription.remove();
   }, [scrollViewRef]);
 
@@ -40,7 +45,16 @@ export function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactEle
       {...props}
       // iOS resizes the view before `keyboardDidShow`, and Android after it.
       onLayout={() => {
-        if (Keyboard.isVisible()) revealFocusedInput(scrollViewRef.current, scrollOffset.current);
+        if (hasFocusedInput.current && Keyboard.isVisible()) {
+          revealFocusedInput(scrollViewRef.current, scrollOffset.current);
+        }
+      }}
+      onFocus={(event) => {
+        event.stopPropagation();
+        hasFocusedInput.current = true;
+      }}
+      onBlur={() => {
+        hasFocusedInput.current = false;
       }}
       onScroll={(event) => {
         scrollOffset.current = event.nativeEvent.contentOffset.y;
