@@ -1,5 +1,6 @@
 """The production entry point: `uvicorn app.main:application`."""
 
+import gc
 from functools import partial
 
 from limits.storage import RedisStorage
@@ -27,3 +28,6 @@ application = create_application(
         start_mail_delivery=partial(enqueue_mail_task, create_task_producer(settings.redis_url)),
     )
 )
+
+# Without this, each full collection rescans the imported modules and stalls a request.
+gc.freeze()

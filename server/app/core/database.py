@@ -55,7 +55,9 @@ def define_enum_field(enum_type: type[StrEnum], **options: Any) -> Any:
 
 
 def define_array_field(item_type: type[sa.types.TypeEngine[Any]] = sa.Text) -> Any:
-    return Field(default_factory=list, sa_column=sa.Column(ARRAY(item_type), nullable=False))
+    return Field(
+        default_factory=list, sa_column=sa.Column(ARRAY(item_type, dimensions=1), nullable=False)
+    )
 
 
 def define_timestamp_field(**options: Any) -> datetime:
@@ -66,7 +68,7 @@ def define_timestamp_field(**options: Any) -> datetime:
 def match_any(column: Any, values: Iterable[Any]) -> sa.ColumnElement[bool]:
     """Build `column = ANY(:values)`, whose SQL text, unlike IN, is independent of the count."""
     condition: sa.ColumnElement[bool] = column == sa.any_(
-        sa.literal(list(values), ARRAY(column.type))
+        sa.literal(list(values), ARRAY(column.type, dimensions=1))
     )
     return condition
 

@@ -30,11 +30,17 @@ class ConditionMatcher:
         stated_codes = entry.codes | entry.implied_codes
         self.certain_codes = {code for item in stated_codes for code in list_code_lineage(item)}
         self.possible_codes = _collect_possible_codes(entry, index)
+        self.matching_codes = self.certain_codes | self.possible_codes
 
     def match_medicine(self, medicine: ResolvedMedicine) -> list[Match]:
         """Return the red matches, or else the orange ones."""
+        sections = {
+            section.id: section
+            for code in self.matching_codes.intersection(medicine.sections_by_trigger)
+            for section in medicine.sections_by_trigger[code]
+        }
         matches = [
-            match for section in medicine.route_sections if (match := self._match_section(section))
+            match for section in sections.values() if (match := self._match_section(section))
         ]
         return [match for match in matches if match.color == Color.RED] or matches
 

@@ -22,10 +22,14 @@ class ResolvedMedicine:
         return bool(self.substances) and not self.unassessed_substances
 
     @cached_property
-    def route_sections(self) -> list[Section]:
+    def sections_by_trigger(self) -> dict[str, list[Section]]:
         """The product's own sections, and those of its substances that cover its route."""
-        route = self.product.route if self.product else None
-        return [item for item in self.sections if item.product_id or route in item.routes]
+        sections_by_trigger: dict[str, list[Section]] = {}
+        for section in self.sections:
+            if section.product_id or (self.product and self.product.route in section.routes):
+                for code in [*section.condition_codes, *section.risk_factor_tags]:
+                    sections_by_trigger.setdefault(code, []).append(section)
+        return sections_by_trigger
 
     @cached_property
     def washout_days(self) -> int:

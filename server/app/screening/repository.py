@@ -8,6 +8,7 @@ import sqlalchemy as sa
 from sqlmodel import Session, col, func, or_
 
 from app.catalog import models
+from app.catalog.enums import TermCategory
 from app.catalog.names import select_similar_names
 from app.core.database import TableModel, match_any
 from app.profiles.kinds import ProfileSection
@@ -54,17 +55,16 @@ def load_catalog(session: Session, product_ids: set[UUID], entries: list[Entry])
         if product.id in product_ids
         for substance_id in product.substance_ids
     }
-    sections = _load_sections(session, product_ids, ingredient_ids) if entries else []
     entry_codes = {
         code for entry in entries if entry.code for code in list_code_lineage(entry.code)
     }
+    terms = _load_terms(session, owner_ids, entry_codes) if entries else []
+    sections = _load_sections(session, product_ids, ingredient_ids, terms) if entries else []
     substances = _load_substances(
         session,
         owner_ids.union(*(product.substance_ids for product in products)),
         entry_codes.union(*(section.allergen_codes for section in sections)),
     )
-    term_codes = entry_codes.union(*(substance.class_codes for substance in substances))
-    terms = _load_terms(session, owner_ids, term_codes) if entries else []
     rules = _load_rules(session, [item for item in substances if item.id in ingredient_ids])
     return Catalog(terms, substances, products, sections, rules, names)
 
@@ -85,10 +85,17 @@ def _load_names(session: Session, entries: list[Entry]) -> list[IndexedName]:
 
 
 def _load_sections(
-    session: Session, product_ids: set[UUID], substance_ids: set[UUID]
+    session: Session, product_ids: set[UUID], substance_ids: set[UUID], terms: list[Term]
 ) -> list[Section]:
+    """Load the sections that name an allergen, or a tag or ICD-10 category of `terms`."""
     section = models.SafetySection
-    triggers = [section.condition_codes, section.risk_factor_tags, section.allergen_codes]
+    categories = {
+        code.partition(".")[0] for term in terms for code in [term.code, *term.implied_codes]
+    }
+    trigger = func.unnest(
+        func.array_cat(section.condition_codes, section.risk_factor_tags)
+    ).column_valued()
+    trigger_category = func.split_part(trigger, ".", 1, type_=sa.Text)
     return _load_rows(
         session,
         Section,
@@ -97,7 +104,10 @@ def _load_sections(
             match_any(section.product_id, product_ids),
             match_any(section.substance_id, substance_ids),
         ),
-        or_(*(func.cardinality(codes) > 0 for codes in triggers)),
+        or_(
+            func.cardinality(section.allergen_codes) > 0,
+            sa.select(trigger).where(match_any(trigger_category, categories)).exists(),
+        ),
         col(section.retired_at).is_(None),
     )
 
@@ -109,16 +119,15 @@ def _load_substances(session: Session, ids: set[UUID], codes: set[str]) -> list[
 
 
 def _load_terms(session: Session, ids: set[UUID], codes: set[str]) -> list[Term]:
-    """Load the selectable terms in `ids` or `codes`, and the terms that imply one of them."""
+    """Load the selectable terms in `ids` or `codes`, those that imply one, and allergen classes."""
     term = models.VocabularyTerm
     is_named = or_(match_any(term.id, ids), match_any(term.code, codes))
     named_codes = func.array(
         sa.select(col(term.code)).where(is_named).correlate(None).scalar_subquery()
     )
     is_narrower = col(term.implied_codes).bool_op("&&")(sa.cast(named_codes, sa.ARRAY(sa.Text)))
-    return _load_rows(
-        session, Term, term, or_(is_named, is_narrower), func.cardinality(term.kinds) > 0
-    )
+    is_needed = or_(is_named, is_narrower, term.category == TermCategory.SUBSTANCE_CLASS)
+    return _load_rows(session, Term, term, is_needed, func.cardinality(term.kinds) > 0)
 
 
 def _load_rules(session: Session, substances: list[Substance]) -> list[Rule]:
