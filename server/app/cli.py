@@ -50,7 +50,9 @@ def validate_catalog() -> None:
 def load_catalog() -> None:
     """Load the starter catalog into DATABASE_URL. Rows that an editor changed are kept."""
     with open_transaction() as session:
-        load_starter_catalog(session)
+        warnings = load_starter_catalog(session)
+    for warning in warnings:
+        print(f"Warning: {warning}", file=sys.stderr)
     print("The starter catalog is loaded")
 
 

@@ -4,7 +4,6 @@ from collections.abc import Iterator
 
 from sqlmodel import Session, col, or_, select
 
-from app.catalog.concepts import find_stored_conflicts, find_uncovered_routes, load_known_codes
 from app.catalog.definitions import (
     RuleDefinition,
     SectionDefinition,
@@ -28,6 +27,11 @@ from app.catalog.references import (
     find_section_problems,
     find_substance_problems,
     find_term_problems,
+)
+from app.catalog.stored_references import (
+    find_stored_conflicts,
+    find_uncovered_routes,
+    load_known_codes,
 )
 from app.core.database import match_any, match_overlap
 

@@ -11,7 +11,6 @@ from app.admin.checks import find_dependents, find_record_problems
 from app.admin.parameters import RecordFilter
 from app.admin.removed_alerts import list_removed_alerts
 from app.admin.schemas import RecordMetadata
-from app.catalog.concepts import load_known_codes
 from app.catalog.definitions import Definition
 from app.catalog.enums import RecordOrigin
 from app.catalog.locking import lock_catalog
@@ -21,11 +20,11 @@ from app.catalog.models import (
     Product,
     SafetySection,
     Substance,
-    VocabularyTerm,
 )
 from app.catalog.names import NamedRecord, index_names, match_name_prefix
 from app.catalog.placeholders import reconcile_placeholders
 from app.catalog.references import KnownCodes
+from app.catalog.stored_references import load_known_codes
 from app.core.clock import get_current_time
 from app.core.errors import ApiError, ErrorCode
 from app.core.events import EventType, publish_event
@@ -145,7 +144,6 @@ def _save_record(session: Session, record: CatalogRecord, previous_codes: KnownC
 
     if isinstance(record, NamedRecord):
         index_names(session, [record])
-    if isinstance(record, Substance | VocabularyTerm):
         reconcile_placeholders(session)
     if isinstance(record, SafetySection):
         # New text must not appear under a pharmacist's review of the old text.
@@ -168,6 +166,6 @@ def _require_confirmation(removed_alerts: list[str], can_remove_alerts: bool) ->
     if removed_alerts and not can_remove_alerts:
         raise ApiError(
             ErrorCode.ACKNOWLEDGEMENT_REQUIRED,
-            f"The change can turn a red or orange result green: {'; '.join(removed_alerts)}. "
+            f"The change can remove alerts: {'; '.join(removed_alerts)}. "
             "Repeat the request with removeAlerts=true to confirm it",
         )

@@ -1,4 +1,4 @@
-"""Describes the changes that can turn a red or an orange result green.
+"""Describes the changes that can remove or lower an alert.
 
 Retiring a substance, a product or a term is not among them: screening still uses retired ones.
 """
@@ -24,6 +24,7 @@ from app.catalog.models import (
     Substance,
     VocabularyTerm,
 )
+from app.catalog.names import NamedRecord, list_names, normalize_names
 
 TRIGGER_FIELDS = ["condition_codes", "risk_factor_tags", "allergen_codes"]
 
@@ -39,8 +40,8 @@ def list_removed_alerts(record: CatalogRecord, definition: Definition | None) ->
             return list(_compare_substance(substance, new_substance))
         case Product() as product, ProductDefinition() as new_product:
             return list(_compare_product(product, new_product))
-        case VocabularyTerm(), TermDefinition() as new_term:
-            return list(_find_lost_values(record, new_term, "implied_codes", "kinds"))
+        case VocabularyTerm() as term, TermDefinition() as new_term:
+            return list(_compare_term(term, new_term))
     return []
 
 
@@ -73,13 +74,35 @@ def _compare_section(section: SafetySection, definition: SectionDefinition | Non
 def _compare_substance(substance: Substance, definition: SubstanceDefinition) -> Iterator[str]:
     if definition.washout_days < substance.washout_days:
         yield f"washoutDays falls from {substance.washout_days} to {definition.washout_days}"
+    if substance.is_usually_weekly and not definition.is_usually_weekly:
+        yield "isUsuallyWeekly becomes false"
     yield from _find_lost_values(substance, definition, "class_codes")
+    yield from _find_lost_names(
+        substance, [definition.name_en, definition.name_ar, *definition.aliases]
+    )
+
+
+def _compare_term(term: VocabularyTerm, definition: TermDefinition) -> Iterator[str]:
+    yield from _find_lost_values(term, definition, "implied_codes", "kinds")
+    yield from _find_lost_names(
+        term, [definition.name_en, definition.name_ar, *definition.synonyms]
+    )
 
 
 def _compare_product(product: Product, definition: ProductDefinition) -> Iterator[str]:
     if definition.route != product.route:
         yield f"route changes from {product.route} to {definition.route}"
     yield from _find_lost_values(product, definition, "substance_ids")
+
+
+def _find_lost_names(record: NamedRecord, new_names: list[str]) -> Iterator[str]:
+    """An uncoded profile entry resolves by name, so it stops matching when the name is removed."""
+    remaining_names = normalize_names(new_names)
+    lost_names = [
+        name for name in list_names(record) if not normalize_names([name]) <= remaining_names
+    ]
+    if lost_names:
+        yield f"entries typed as {', '.join(lost_names)} no longer match"
 
 
 def _find_lost_values(record: CatalogRecord, definition: Definition, *names: str) -> Iterator[str]:

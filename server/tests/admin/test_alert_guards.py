@@ -1,4 +1,4 @@
-"""No edit turns a red or an orange result green unless the editor confirms it."""
+"""No edit removes an alert unless the editor confirms it."""
 
 import pytest
 
@@ -69,7 +69,7 @@ def test_retiring_a_section_names_its_triggers(editor, section):
     assert "J45" in editor.delete(f"/admin/sections/{section['id']}").json()["message"]
 
 
-@pytest.mark.parametrize("changes", [{"classCodes": []}, {"washoutDays": 0}])
+@pytest.mark.parametrize("changes", [{"classCodes": []}, {"washoutDays": 0}, {"aliases": []}])
 def test_weakening_a_substance_requires_confirmation(editor, changes):
     fluoxetine = find_record(editor, "substances", q="fluoxetine")
 
@@ -90,6 +90,28 @@ def test_removing_an_implied_code_requires_confirmation(editor):
     response = put_record(editor, "vocabulary", find_term(editor, "I11.0"), impliedCodes=[])
 
     assert response.json()["code"] == "acknowledgementRequired"
+
+
+def test_removing_the_weekly_flag_requires_confirmation(editor):
+    methotrexate = find_record(editor, "substances", q="methotrexate")
+
+    response = put_record(editor, "substances", methotrexate, isUsuallyWeekly=False)
+
+    assert response.json()["code"] == "acknowledgementRequired"
+
+
+@pytest.mark.parametrize("changes", [{"synonyms": []}, {"nameEn": "Reactive airway disease"}])
+def test_removing_a_name_of_a_term_requires_confirmation(editor, changes):
+    response = put_record(editor, "vocabulary", find_term(editor, "J45"), **changes)
+
+    assert response.json()["code"] == "acknowledgementRequired"
+
+
+def test_renaming_a_term_to_its_synonym_requires_no_confirmation(editor):
+    term = find_term(editor, "J45")
+    changes = {"nameEn": term["synonyms"][0], "synonyms": [term["nameEn"], *term["synonyms"][1:]]}
+
+    assert put_record(editor, "vocabulary", term, **changes).status_code == 200
 
 
 def test_route_without_sections_cannot_be_assessed(editor, substance):

@@ -13,7 +13,8 @@ from tests.support.catalog import (
     screen_color,
     upload_register,
 )
-from tests.support.records import save_entry
+from tests.support.communications import publish_communication
+from tests.support.records import save_entry, save_medication
 
 ROW = build_register_row()
 REGISTER = build_register(ROW)
@@ -159,6 +160,45 @@ def test_changed_row_updates_its_product(editor, import_product):
     assert find_product(editor) == product | {"strength": "250 mg"}
 
 
+@pytest.mark.parametrize(
+    "overrides",
+    [
+        {"ScientificName": "CEFALEXIN"},
+        {"ScientificName": "AMOXICILIN TRIHYDRATE"},
+        {"AdministrationRoute": "Vaginal"},
+    ],
+)
+def test_row_that_removes_alerts_leaves_its_product_unchanged(editor, import_product, overrides):
+    product = import_product()
+
+    report = import_rows(editor, build_register_row(**overrides))
+
+    assert "removeAlerts=true" in report["rejectedRows"][0]["cause"]
+    assert find_product(editor) == product
+
+
+def test_confirmed_row_replaces_a_substance(editor, import_product):
+    import_product()
+
+    import_rows(editor, build_register_row(ScientificName="CEFALEXIN"), removeAlerts=True)
+
+    assert list_substance_names(find_product(editor)) == ["Cefalexin"]
+
+
+def test_corrected_spelling_requires_no_confirmation(import_product):
+    import_product(ScientificName="AMOXICILIN TRIHYDRATE", AdministrationRoute="Orl")
+
+    assert import_product()["isAssessed"]
+
+
+def test_row_without_an_arabic_name_keeps_the_stored_name(editor, import_product):
+    import_product()
+
+    import_product(TradeNameArabic="")
+
+    assert find_product(editor, "تستاموكس") is not None
+
+
 def test_register_number_without_its_leading_zero_is_the_same_product(editor):
     import_rows(editor, build_register_row(RegisterNumber="0900121"))
 
@@ -226,11 +266,25 @@ def test_import_leaves_a_typed_allergy_resolved(
     assert screen_color(patient, get_product_id("Amoxil")) == "green"
 
 
+def test_editing_an_imported_product_leaves_a_typed_allergy_resolved(
+    editor, patient, get_product_id
+):
+    save_entry(patient, label="Aspirin")
+    row = build_register_row(TradeName="ASPIRIN 400 WITH C", ScientificName="ASPIRIN, NOVELINE")
+    import_rows(editor, row)
+
+    put_record(editor, "products", find_record(editor, "products", origin="register"))
+
+    assert screen_color(patient, get_product_id("Amoxil")) == "green"
+
+
 def test_new_alias_replaces_the_placeholder(editor, import_product):
     import_product(ScientificName="AMOXICILLIN NOVELATE")
     substance = find_record(editor, "substances", q="amoxicillin", origin="starter")
 
-    put_record(editor, "substances", substance, aliases=["amoxicillin novelate"])
+    put_record(
+        editor, "substances", substance, aliases=[*substance["aliases"], "amoxicillin novelate"]
+    )
 
     assert list_substance_names(find_product(editor)) == ["Amoxicillin"]
     assert editor.get("/admin/substances", params={"origin": "register"}).json()["items"] == []
@@ -242,6 +296,17 @@ def test_new_substance_replaces_the_placeholder(editor, import_product):
     substance = create_record(editor, "substances", build_substance())
 
     assert find_product(editor)["substances"][0]["id"] == substance["id"]
+
+
+def test_communication_follows_the_replacement_of_its_placeholder(editor, patient, import_product):
+    product = import_product(ScientificName="TESTAMINE")
+    save_medication(patient, productId=product["id"])
+    publish_communication(editor, substanceIds=[product["substances"][0]["id"]])
+
+    substance = create_record(editor, "substances", build_substance())
+
+    communication = patient.get("/communications").json()["items"][0]
+    assert communication["substances"][0]["id"] == substance["id"]
 
 
 def test_placeholder_cannot_be_edited(editor, import_product):

@@ -16,6 +16,8 @@ from app.catalog.starter.reader import CONTENT_DIRECTORY, read_starter_catalog
 from app.catalog.starter.validation import find_catalog_problems
 from tests.support.catalog import (
     build_register_row,
+    build_rule,
+    build_section,
     build_substance,
     create_record,
     find_product,
@@ -24,6 +26,7 @@ from tests.support.catalog import (
     put_record,
 )
 
+CONFIRMATION = {"removeAlerts": True}
 MODELS = [CatalogName, SafetySection, InteractionRule, Product, Substance, VocabularyTerm]
 
 
@@ -34,6 +37,14 @@ def content_directory(tmp_path):
 
 def replace_text(path, old_text, new_text):
     path.write_text(path.read_text().replace(old_text, new_text, 1))
+
+
+def append_class(content_directory):
+    with (content_directory / "classes.yaml").open("a") as file:
+        file.write(
+            "- {code: test-class, nameEn: Test class, nameAr: فئة اختبار, isAllergen: true,\n"
+            "   members: [warfarin]}\n"
+        )
 
 
 def read_tables(session):
@@ -103,7 +114,8 @@ def test_load_keeps_every_change_by_an_editor(session, editor):
     }
     for collection, changes in changes_by_collection.items():
         record = find_record(editor, collection)
-        assert put_record(editor, collection, record, **changes).status_code == 200
+        response = put_record(editor, collection, record, CONFIRMATION, **changes)
+        assert response.status_code == 200
     editor.delete(f"/admin/products/{find_record(editor, 'products', q='zyrtec')['id']}")
     expected_tables = read_tables(session)
 
@@ -133,6 +145,49 @@ def test_load_fails_when_it_leaves_an_edited_substance_without_sections(
 
     with pytest.raises(InvalidCatalogError, match="no section for its assessed route topical"):
         load_starter_catalog(session, content_directory)
+
+
+def test_load_adds_an_edited_substance_to_a_new_class(session, editor, content_directory):
+    put_record(editor, "substances", find_record(editor, "substances", q="warfarin"))
+    append_class(content_directory)
+
+    load_starter_catalog(session, content_directory)
+
+    assert "test-class" in find_record(editor, "substances", q="warfarin")["classCodes"]
+
+
+def test_load_reports_a_class_that_an_editor_removed(session, editor):
+    warfarin = find_record(editor, "substances", q="warfarin")
+    class_codes = [code for code in warfarin["classCodes"] if code != "anticoagulants"]
+    put_record(editor, "substances", warfarin, CONFIRMATION, classCodes=class_codes)
+
+    warnings = load_starter_catalog(session)
+
+    assert warnings == ["warfarin was edited and lacks the classes anticoagulants"]
+
+
+def test_load_fails_when_it_removes_the_class_of_an_editors_rule(
+    session, editor, content_directory
+):
+    append_class(content_directory)
+    load_starter_catalog(session, content_directory)
+    create_record(editor, "rules", build_rule(codeA="test-class"))
+
+    with pytest.raises(InvalidCatalogError, match="codeA has unknown code test-class"):
+        load_starter_catalog(session)
+
+
+def test_load_fails_when_it_removes_the_trigger_of_an_editors_section(
+    session, editor, content_directory
+):
+    append_class(content_directory)
+    load_starter_catalog(session, content_directory)
+    substance_id = find_record(editor, "substances", q="cetirizine")["id"]
+    section = build_section(substanceId=substance_id, allergenCodes=["test-class"])
+    create_record(editor, "sections", section)
+
+    with pytest.raises(InvalidCatalogError, match="allergenCodes has unknown code test-class"):
+        load_starter_catalog(session)
 
 
 def test_load_before_or_after_an_import_gives_the_same_catalog(session, editor):

@@ -103,6 +103,9 @@ class _ImportPlan:
         ingredients = resolve_ingredients(row, self.substance_ids_by_name)
         register_number = stored["register_number"] if stored else row.register_number
         definition = self.define_product(row, register_number, ingredients.substance_ids)
+        if stored:
+            self.check_removed_alerts(stored, definition)
+            definition.name_ar = definition.name_ar or stored["name_ar"]
         for placeholder in ingredients.placeholders:
             self.placeholders.setdefault(placeholder.id, placeholder)
         self.placeholder_counts.update({item.id for item in ingredients.placeholders})
@@ -145,6 +148,19 @@ class _ImportPlan:
             problem = error.errors()[0]
             field_name = to_camel(str(problem["loc"][0]))
             raise InvalidRowError(f"{field_name}: {problem['msg']}") from error
+
+    def check_removed_alerts(self, stored: sa.RowMapping, definition: ProductDefinition) -> None:
+        """Patients' lists refer to the stored product, so a mistyped row can clear their alerts."""
+        if self.options.remove_alerts:
+            return
+        lost_ids = set(stored["substance_ids"]).difference(definition.substance_ids)
+        if lost_ids and not lost_ids.isdisjoint(self.substance_ids_by_name.values()):
+            change = "Scientific Name omits a substance of the stored product"
+        elif stored["route"] not in (definition.route, AdministrationRoute.OTHER):
+            change = f"The route changes from {stored['route']} to {definition.route}"
+        else:
+            return
+        raise InvalidRowError(f"{change}: correct the row, or import it with removeAlerts=true")
 
     def create_report(self) -> ImportReport:
         self.report.unresolved_substances = [

@@ -9,6 +9,8 @@ class ImportOptions(ApiSchema):
     model_config = ConfigDict(extra="forbid", validate_by_name=False)
 
     dry_run: bool = False
+    remove_alerts: bool = False
+    """Accepts rows that remove a substance from a stored product or change its route."""
     source_ref: Name = "Saudi FDA register"
     source_version: Name = "undated"
 

@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select, update
 
-from app.catalog.concepts import find_stored_conflicts, find_uncovered_routes
 from app.catalog.definitions import Definition
 from app.catalog.enums import RecordOrigin
 from app.catalog.locking import lock_catalog
@@ -20,6 +19,11 @@ from app.catalog.models import (
 )
 from app.catalog.names import index_names
 from app.catalog.placeholders import reconcile_placeholders
+from app.catalog.starter.editor_records import (
+    add_new_classes,
+    find_editor_record_problems,
+    list_missing_classes,
+)
 from app.catalog.starter.reader import CONTENT_DIRECTORY, read_starter_catalog
 from app.catalog.starter.validation import find_catalog_problems
 from app.core.clock import get_current_time
@@ -33,13 +37,17 @@ class InvalidCatalogError(Exception):
     pass
 
 
-def load_starter_catalog(session: Session, directory: Path = CONTENT_DIRECTORY) -> None:
-    """Make the starter rows equal the files in `directory`, except rows that an editor wrote."""
+def load_starter_catalog(session: Session, directory: Path = CONTENT_DIRECTORY) -> list[str]:
+    """Make the starter rows equal the files in `directory`, except rows that an editor wrote.
+
+    Return a warning for each edited substance that lacks a class which the files give it.
+    """
     catalog = read_starter_catalog(directory)
     if problems := find_catalog_problems(catalog):
         raise InvalidCatalogError("\n".join(problems))
 
     lock_catalog(session)
+    add_new_classes(session, catalog)
     index_names(session, _replace_starter_rows(session, VocabularyTerm, catalog.terms))
     index_names(session, _replace_starter_rows(session, Substance, catalog.substances))
     index_names(session, _replace_starter_rows(session, Product, catalog.products))
@@ -59,20 +67,10 @@ def load_starter_catalog(session: Session, directory: Path = CONTENT_DIRECTORY) 
         if section.substance_id not in reviewed_ids
     }
     _replace_starter_rows(session, SafetySection, unreviewed_sections, tuple(reviewed_section_ids))
-    _check_editor_rows(session)
+    if problems := find_editor_record_problems(session):
+        raise InvalidCatalogError("\n".join(problems))
     publish_event(session, EventType.CATALOG, None)
-
-
-def _check_editor_rows(session: Session) -> None:
-    """The files are valid alone, but can contradict a row that an editor wrote."""
-    problems = find_stored_conflicts(session)
-    substances = select(Substance).where(
-        Substance.origin == RecordOrigin.EDITOR, col(Substance.retired_at).is_(None)
-    )
-    for substance in session.exec(substances).all():
-        problems.update(find_uncovered_routes(session, substance))
-    if problems:
-        raise InvalidCatalogError("\n".join(sorted(problems)))
+    return list_missing_classes(session, catalog)
 
 
 def _replace_starter_rows(
