@@ -5,10 +5,12 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
-from app.accounts.lifecycle_router import router as account_lifecycle_router
+from app.accounts.password_router import router as password_router
 from app.accounts.router import router as accounts_router
+from app.accounts.verification_router import router as verification_router
 from app.admin.router import router as admin_router
 from app.catalog.router import router as catalog_router
+from app.communications.editor_router import router as communications_editor_router
 from app.communications.router import router as communications_router
 from app.core.body_limit import BodyLimitMiddleware
 from app.core.errors import ErrorResponse, register_error_handlers
@@ -19,13 +21,15 @@ from app.live.router import router as live_router
 from app.medications.router import router as medications_router
 from app.prescriptions.router import router as prescriptions_router
 from app.profiles.router import router as profiles_router
+from app.reports.editor_router import router as reports_editor_router
 from app.reports.router import router as reports_router
 from app.screening.router import router as screening_router
 
 ROUTERS = [
     health_router,
     accounts_router,
-    account_lifecycle_router,
+    verification_router,
+    password_router,
     catalog_router,
     profiles_router,
     medications_router,
@@ -34,6 +38,8 @@ ROUTERS = [
     prescriptions_router,
     live_router,
     reports_router,
+    reports_editor_router,
+    communications_editor_router,
     communications_router,
     admin_router,
 ]

@@ -17,7 +17,8 @@ BearerToken = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(
 async def get_login_session_id(bearer_token: BearerToken, services: AppServices) -> UUID:
     if bearer_token is None:
         raise ApiError(ErrorCode.INVALID_TOKEN, "The Authorization header has no bearer token")
-    return decode_token(bearer_token.credentials, "access", services.settings.signing_key)
+    claims = decode_token(bearer_token.credentials, "access", services.settings.signing_key)
+    return claims.login_session_id
 
 
 LoginSessionId = Annotated[UUID, Depends(get_login_session_id)]

@@ -3,6 +3,7 @@ from http import HTTPStatus
 from fastapi import APIRouter
 from sqlmodel import col, delete
 
+from app.accounts.deletion import delete_user
 from app.accounts.dependencies import AuthenticatedUser
 from app.accounts.models import LoginSession
 from app.accounts.rate_limits import (
@@ -11,6 +12,7 @@ from app.accounts.rate_limits import (
     record_login_attempt,
 )
 from app.accounts.schemas import (
+    AccountDeletionRequest,
     AccountUpdateRequest,
     LoginRequest,
     LoginResponse,
@@ -19,7 +21,7 @@ from app.accounts.schemas import (
     TokenPair,
     UserResponse,
 )
-from app.accounts.service import authenticate_user, register_user
+from app.accounts.service import authenticate_user, register_user, require_password
 from app.accounts.tokens import create_login_response, decode_token, rotate_tokens
 from app.core.dependencies import AppServices, ClientAddress, DatabaseSession
 from app.grants.notifications import notify_grantees
@@ -55,8 +57,8 @@ def refresh_tokens(
 
 @router.post("/auth/logout", status_code=HTTPStatus.NO_CONTENT)
 def log_out(request: RefreshRequest, session: DatabaseSession, services: AppServices) -> None:
-    login_session_id = decode_token(request.refresh_token, "refresh", services.settings.signing_key)
-    session.exec(delete(LoginSession).where(col(LoginSession.id) == login_session_id))
+    claims = decode_token(request.refresh_token, "refresh", services.settings.signing_key)
+    session.exec(delete(LoginSession).where(col(LoginSession.id) == claims.login_session_id))
 
 
 @router.get("/me")
@@ -72,3 +74,15 @@ def update_account(
         notify_grantees(session, user.id)
     user.sqlmodel_update(request.model_dump(exclude_none=True, by_alias=False))
     return UserResponse.model_validate(user)
+
+
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
+def delete_account(
+    request: AccountDeletionRequest,
+    user: AuthenticatedUser,
+    session: DatabaseSession,
+    services: AppServices,
+) -> None:
+    """Deletes the account and its data. Reaction reports stay, without personal details."""
+    require_password(session, services.rate_limiter, user, request.password)
+    delete_user(session, user.id)

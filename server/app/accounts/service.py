@@ -3,8 +3,10 @@ from sqlmodel import Session, select
 
 from app.accounts.models import AccountStatus, Role, User
 from app.accounts.passwords import hash_password, verify_password
+from app.accounts.rate_limits import PASSWORD_CHECK_LIMIT
 from app.accounts.schemas import LoginRequest, SignupRequest, normalize_licence_no
 from app.core.errors import ApiError, ErrorCode
+from app.core.rate_limits import RateLimiter
 
 
 def register_user(session: Session, request: SignupRequest) -> User:
@@ -45,13 +47,21 @@ def lock_user(session: Session, user: User) -> None:
 
 
 def check_password(session: Session, user: User | None, password: str) -> bool:
-    """Return whether `password` is the user's, and keep it so until the transaction ends."""
+    """Return whether `password` is the user's, and lock the user's row if it is."""
     is_match = verify_password(password, user.password_hash if user else None)
     if user is None or not is_match:
         return False
     # Hashing is slow enough for a reset to commit meanwhile, and this login must not outlive it.
     statement = select(User.id).where(User.id == user.id, User.password_hash == user.password_hash)
     return session.exec(statement.with_for_update(key_share=True)).first() is not None
+
+
+def require_password(
+    session: Session, rate_limiter: RateLimiter, user: User, password: str
+) -> None:
+    rate_limiter.record_attempt(PASSWORD_CHECK_LIMIT, "password check", str(user.id))
+    if not check_password(session, user, password):
+        raise ApiError(ErrorCode.INCORRECT_PASSWORD, "The password is incorrect")
 
 
 def authenticate_user(session: Session, request: LoginRequest) -> User:

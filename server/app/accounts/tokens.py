@@ -1,6 +1,6 @@
 import hashlib
 from datetime import timedelta
-from typing import Any, Literal
+from typing import Literal, NamedTuple
 from uuid import UUID, uuid4
 
 import jwt
@@ -21,6 +21,12 @@ TOKEN_LIFETIMES: dict[TokenType, timedelta] = {
 }
 
 
+class TokenClaims(NamedTuple):
+    user_id: UUID
+    login_session_id: UUID
+    expiry_timestamp: float
+
+
 def create_login_session(session: Session, user: User, signing_key: SecretStr) -> TokenPair:
     login_session = LoginSession(user_id=user.id)
     session.add(login_session)
@@ -38,10 +44,9 @@ def rotate_tokens(session: Session, refresh_token: str, signing_key: SecretStr) 
 
     `refresh_token` stays valid until a successor is used, so a retry after a lost response works.
     """
-    claims = _decode_claims(refresh_token, "refresh", signing_key)
-    login_session_id = UUID(claims["sid"])
+    user_id, login_session_id, _ = decode_token(refresh_token, "refresh", signing_key)
     login_session = session.get(LoginSession, login_session_id, with_for_update=True)
-    if login_session is None and session.get(User, UUID(claims["sub"])) is None:
+    if login_session is None and session.get(User, user_id) is None:
         # On this code the app erases the user's data; on invalidToken it keeps their queue.
         raise ApiError(ErrorCode.ACCOUNT_DELETED, "The account was deleted")
     stored_token = session.get(RefreshToken, _hash_token(refresh_token))
@@ -57,22 +62,10 @@ def rotate_tokens(session: Session, refresh_token: str, signing_key: SecretStr) 
     return _issue_tokens(session, login_session, stored_token.generation + 1, signing_key)
 
 
-def decode_token(token: str, token_type: TokenType, signing_key: SecretStr) -> UUID:
-    """Verify `token` and return its login session ID."""
-    return UUID(_decode_claims(token, token_type, signing_key)["sid"])
-
-
-def get_login_session_user(session: Session, login_session_id: UUID) -> User:
-    statement = select(User).join(LoginSession).where(LoginSession.id == login_session_id)
-    user = session.exec(statement).first()
-    if user is None:
-        raise ApiError(ErrorCode.INVALID_TOKEN, "The login session has ended")
-    return user
-
-
-def _decode_claims(token: str, token_type: TokenType, signing_key: SecretStr) -> dict[str, Any]:
+def decode_token(token: str, token_type: TokenType, signing_key: SecretStr) -> TokenClaims:
+    """Raises `invalidToken` unless the signature, type and expiry of `token` are valid."""
     try:
-        return jwt.decode(
+        claims = jwt.decode(
             token,
             _load_key(signing_key),
             algorithms=[ALGORITHM],
@@ -82,6 +75,15 @@ def _decode_claims(token: str, token_type: TokenType, signing_key: SecretStr) ->
     except jwt.InvalidTokenError as error:
         message = f"The {token_type} token is invalid or expired"
         raise ApiError(ErrorCode.INVALID_TOKEN, message) from error
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), claims["exp"])
+
+
+def get_login_session_user(session: Session, login_session_id: UUID) -> User:
+    statement = select(User).join(LoginSession).where(LoginSession.id == login_session_id)
+    user = session.exec(statement).first()
+    if user is None:
+        raise ApiError(ErrorCode.INVALID_TOKEN, "The login session has ended")
+    return user
 
 
 def _issue_tokens(

@@ -39,7 +39,7 @@ MAXIMUM_LISTED_DEPENDENTS = 10
 
 
 def find_record_problems(session: Session, record: CatalogRecord) -> list[str]:
-    """Return what is wrong with `record` itself."""
+    """Return the validation errors of `record` itself."""
     known_codes = load_known_codes(session)
     problems: list[str] = []
     if isinstance(record, VocabularyTerm):

@@ -146,7 +146,7 @@ def _save_record(session: Session, record: CatalogRecord, previous_codes: KnownC
         index_names(session, [record])
         reconcile_placeholders(session)
     if isinstance(record, SafetySection):
-        # New text must not appear under a pharmacist's review of the old text.
+        # `reviewed_at` applied to the previous sections.
         owner = update(Substance).where(col(Substance.id) == record.substance_id)
         session.exec(owner.values(reviewed_at=None))
     publish_event(session, EventType.CATALOG, None)

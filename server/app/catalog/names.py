@@ -88,7 +88,7 @@ def _create_name_rows(record: NamedRecord) -> list[dict[str, Any]]:
         for index, character in enumerate(name)
         if character == " " and name[index + 1].isalpha()
     }
-    # Nobody types a whole register description, and its variants would dominate the index.
+    # Deletion variants of full register descriptions would dominate the index size.
     typo_tolerant_names = short_names if isinstance(record, Product) else full_names
     return [
         {

@@ -6,7 +6,6 @@ from fastapi.responses import FileResponse
 
 from app.accounts.dependencies import PatientOrProfessional
 from app.communications.documents import get_document_path
-from app.communications.editor_router import router as editor_router
 from app.communications.inbox import load_inbox, select_published_communications, store_read_receipt
 from app.communications.models import Communication
 from app.communications.schemas import CommunicationPage
@@ -14,14 +13,13 @@ from app.core.dependencies import AppServices, DatabaseSession
 from app.core.errors import ApiError, ErrorCode
 from app.core.pagination import Pagination
 
-router = APIRouter()
-router.include_router(editor_router)
+router = APIRouter(tags=["communications"])
 
 # With no-cache a browser revalidates, so it stops showing a withdrawn document.
 DOCUMENT_HEADERS = {"Cache-Control": "no-cache", "X-Content-Type-Options": "nosniff"}
 
 
-@router.get("/communications", tags=["communications"])
+@router.get("/communications")
 def list_communications(
     user: PatientOrProfessional, request: Request, session: DatabaseSession, page_range: Pagination
 ) -> CommunicationPage:
@@ -29,7 +27,7 @@ def list_communications(
     return load_inbox(session, request, user, page_range)
 
 
-@router.put("/communications/{id}/read", status_code=HTTPStatus.NO_CONTENT, tags=["communications"])
+@router.put("/communications/{id}/read", status_code=HTTPStatus.NO_CONTENT)
 def mark_communication_read(
     id: UUID, user: PatientOrProfessional, session: DatabaseSession
 ) -> None:
@@ -41,7 +39,6 @@ def mark_communication_read(
     "/documents/{id}.pdf",
     response_class=FileResponse,
     responses={200: {"content": {"application/pdf": {}}}},
-    tags=["communications"],
 )
 def get_document(id: UUID, session: DatabaseSession, services: AppServices) -> FileResponse:
     """Serves the PDF of a published communication. It is public, so a browser needs no token."""

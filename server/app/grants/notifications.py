@@ -12,7 +12,7 @@ from app.profiles.kinds import ALL_SECTIONS, ProfileSection
 def notify_grantees(
     session: Session, patient_id: UUID, sections: Iterable[ProfileSection] = ALL_SECTIONS
 ) -> None:
-    """Notify the professionals who can read one of `sections`. To others, an event is a leak."""
+    """Notify the professionals who can read one of `sections`. An event reveals an edit."""
     statement = select(AccessGrant.professional_id).where(
         AccessGrant.patient_id == patient_id,
         match_active_grants(),

@@ -33,7 +33,7 @@ def store_grant(
 ) -> AccessGrant:
     """Create, change or revoke a grant. An ended grant is permanent: sharing again needs a new ID.
 
-    A revocation of an unknown `grant_id` is stored too, in case it overtook the creation.
+    A revocation of an unknown `grant_id` is stored too, since it can arrive before the creation.
     """
     lock_user(session, patient)
     expire_grants(session, col(AccessGrant.patient_id) == patient.id)
@@ -43,7 +43,7 @@ def store_grant(
     if grant is None:
         grant = _create_grant(session, patient, grant_id, request)
     if request.status == GrantStatus.ACTIVE:
-        _apply_terms(grant, request, patient.time_zone)
+        _update_grant(grant, request, patient.time_zone)
     elif had_access:
         grant.status = GrantStatus.REVOKED
     session.add(grant)
@@ -92,7 +92,7 @@ def _check_new_grantee(session: Session, patient_id: UUID, professional_id: UUID
         raise ApiError(ErrorCode.LIMIT_EXCEEDED, message)
 
 
-def _apply_terms(grant: AccessGrant, request: GrantRequest, time_zone: str) -> None:
+def _update_grant(grant: AccessGrant, request: GrantRequest, time_zone: str) -> None:
     if grant.status != GrantStatus.ACTIVE:
         raise ApiError(ErrorCode.CONFLICT, f"The grant is {grant.status}; use a new ID")
     if grant.professional_id != request.professional_id:

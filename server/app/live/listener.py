@@ -27,7 +27,7 @@ async def listen_for_events(database_url: str, hub: EventHub) -> None:
 
 
 async def _forward_notifications(connection_url: str, hub: EventHub) -> None:
-    # The connection sends nothing, so only TCP keepalives can detect a server that has vanished.
+    # The connection sends nothing, so only TCP keepalives can detect an unreachable server.
     async with await psycopg.AsyncConnection.connect(
         connection_url,
         autocommit=True,

@@ -24,6 +24,15 @@ def store_medication(
     return save_record(session, medication, record_limit=MEDICATION_LIMIT)
 
 
+def require_medication(session: Session, patient_id: UUID, medication_id: UUID) -> Medication:
+    """A tombstone counts, because a queued log or report can arrive after the deletion."""
+    medication = session.get(Medication, {"patient_id": patient_id, "id": medication_id})
+    if medication is None:
+        message = f"medicationId {medication_id} does not exist"
+        raise ApiError(ErrorCode.UNKNOWN_MEDICATION, message)
+    return medication
+
+
 def create_medication_responses(
     session: Session, medications: list[Medication]
 ) -> list[MedicationResponse]:
@@ -41,10 +50,7 @@ def create_medication_responses(
 def store_dose_log(
     session: Session, patient_id: UUID, dose_log_id: UUID, request: DoseLogRequest
 ) -> DoseLog:
-    medication = session.get(Medication, {"patient_id": patient_id, "id": request.medication_id})
-    if medication is None:
-        message = f"medicationId {request.medication_id} does not exist"
-        raise ApiError(ErrorCode.UNKNOWN_MEDICATION, message)
+    medication = require_medication(session, patient_id, request.medication_id)
     default_amount, default_unit = _load_default_dose(session, medication, dose_log_id)
     dose_log = DoseLog(id=dose_log_id, patient_id=patient_id, **dict(request))
     dose_log.dose_amount = request.dose_amount or default_amount

@@ -34,7 +34,7 @@ def save_record(
 ) -> RecordT:
     """Store `record` unless the stored version supersedes it, and return the stored version.
 
-    The later `updated_at` wins, and a deletion wins over every edit.
+    The later `updated_at` takes precedence, and a deletion takes precedence over every edit.
     """
     model = type(record)
     lock_user(session, session.get_one(User, record.patient_id))
@@ -43,8 +43,8 @@ def save_record(
 
     if stored_record is not None:
         is_later = record.updated_at > stored_record.updated_at
-        is_winner = record.deleted_at or (is_later and can_replace(record, stored_record))
-        if stored_record.deleted_at or not is_winner:
+        is_accepted = record.deleted_at or (is_later and can_replace(record, stored_record))
+        if stored_record.deleted_at or not is_accepted:
             return stored_record
         next_version_time = stored_record.updated_at + timedelta(milliseconds=1)
         latest_allowed_time = max(latest_allowed_time, next_version_time)

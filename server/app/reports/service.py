@@ -5,8 +5,7 @@ from sqlmodel import Session, col, func, select, update
 from app.accounts.models import User
 from app.accounts.service import lock_user
 from app.core.errors import ApiError, ErrorCode
-from app.medications.models import Medication
-from app.medications.service import create_medication_responses
+from app.medications.service import create_medication_responses, require_medication
 from app.reports.models import ReactionReport
 from app.reports.schemas import ReactionReportRequest
 
@@ -49,11 +48,7 @@ def _check_report_limit(session: Session, patient_id: UUID) -> None:
 def _create_report(
     session: Session, patient_id: UUID, report_id: UUID, request: ReactionReportRequest
 ) -> ReactionReport:
-    # A tombstone counts: the patient may have deleted the medication because of the reaction.
-    medication = session.get(Medication, {"patient_id": patient_id, "id": request.medication_id})
-    if medication is None:
-        message = f"medicationId {request.medication_id} does not exist"
-        raise ApiError(ErrorCode.UNKNOWN_MEDICATION, message)
+    medication = require_medication(session, patient_id, request.medication_id)
     product = create_medication_responses(session, [medication])[0].product
     return ReactionReport(
         **dict(request),

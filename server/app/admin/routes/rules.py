@@ -37,8 +37,7 @@ def list_rules(
 
 @router.post("", status_code=HTTPStatus.CREATED)
 def create_rule(definition: RuleDefinition, session: DatabaseSession) -> RuleRecord:
-    record_id = uuid4()
-    return RuleRecord.model_validate(create_record(session, InteractionRule, record_id, definition))
+    return RuleRecord.model_validate(create_record(session, InteractionRule, uuid4(), definition))
 
 
 @router.get("/{id}")

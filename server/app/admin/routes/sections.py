@@ -39,10 +39,7 @@ def list_sections(
 
 @router.post("", status_code=HTTPStatus.CREATED)
 def create_section(definition: SectionDefinition, session: DatabaseSession) -> SectionRecord:
-    record_id = uuid4()
-    return SectionRecord.model_validate(
-        create_record(session, SafetySection, record_id, definition)
-    )
+    return SectionRecord.model_validate(create_record(session, SafetySection, uuid4(), definition))
 
 
 @router.get("/{id}")

@@ -1,4 +1,4 @@
-"""Maps a register's routes and forms. Doubt gives the route `other`, which is never assessed."""
+"""Maps a register's routes and forms. An ambiguous row gets the unassessed route `other`."""
 
 import re
 

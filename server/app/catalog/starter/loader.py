@@ -54,7 +54,7 @@ def load_starter_catalog(session: Session, directory: Path = CONTENT_DIRECTORY) 
     _replace_starter_rows(session, InteractionRule, catalog.rules)
     reconcile_placeholders(session)
 
-    # New text must not appear under a pharmacist's review of the old text.
+    # `reviewed_at` applies to the stored sections, so a reviewed substance keeps them.
     reviewed_ids = set(
         session.exec(select(Substance.id).where(col(Substance.reviewed_at).is_not(None)))
     )

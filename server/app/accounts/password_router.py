@@ -1,38 +1,29 @@
 from http import HTTPStatus
 
 from fastapi import APIRouter
-from sqlmodel import Session
 
-from app.accounts.deletion import delete_user
 from app.accounts.dependencies import AuthenticatedUser, LoginSessionId
-from app.accounts.models import User
 from app.accounts.password_reset import issue_reset_code, replace_password, verify_reset_code
 from app.accounts.rate_limits import (
-    PASSWORD_CHECK_LIMIT,
     RESET_ADDRESS_LIMIT,
     RESET_CODE_ACCOUNT_LIMITS,
     clear_login_attempts,
 )
 from app.accounts.schemas import (
-    AccountDeletionRequest,
     LoginResponse,
     PasswordChangeRequest,
     PasswordResetCodeRequest,
     PasswordResetRequest,
 )
-from app.accounts.service import check_password
+from app.accounts.service import require_password
 from app.accounts.tokens import create_login_response
-from app.accounts.verification_router import router as verification_router
 from app.core.dependencies import AppServices, ClientAddress, DatabaseSession
-from app.core.errors import ApiError, ErrorCode
-from app.core.rate_limits import RateLimiter
 from app.mail.outbox import MailOutbox
 
-router = APIRouter()
-router.include_router(verification_router)
+router = APIRouter(tags=["accounts"])
 
 
-@router.post("/auth/password-reset/request", status_code=HTTPStatus.NO_CONTENT, tags=["accounts"])
+@router.post("/auth/password-reset/request", status_code=HTTPStatus.NO_CONTENT)
 def request_password_reset(
     request: PasswordResetCodeRequest,
     session: DatabaseSession,
@@ -47,7 +38,7 @@ def request_password_reset(
     issue_reset_code(session, outbox, request.email, services.settings.signing_key)
 
 
-@router.post("/auth/password-reset/confirm", tags=["accounts"])
+@router.post("/auth/password-reset/confirm")
 def confirm_password_reset(
     request: PasswordResetRequest,
     session: DatabaseSession,
@@ -63,7 +54,7 @@ def confirm_password_reset(
     return create_login_response(session, user, signing_key)
 
 
-@router.put("/me/password", status_code=HTTPStatus.NO_CONTENT, tags=["accounts"])
+@router.put("/me/password", status_code=HTTPStatus.NO_CONTENT)
 def change_password(
     request: PasswordChangeRequest,
     user: AuthenticatedUser,
@@ -72,25 +63,5 @@ def change_password(
     services: AppServices,
 ) -> None:
     """Sets the password and ends every login except the caller's."""
-    _require_password(session, services.rate_limiter, user, request.current_password)
+    require_password(session, services.rate_limiter, user, request.current_password)
     replace_password(session, user, request.new_password, login_session_id)
-
-
-@router.delete("/me", status_code=HTTPStatus.NO_CONTENT, tags=["accounts"])
-def delete_account(
-    request: AccountDeletionRequest,
-    user: AuthenticatedUser,
-    session: DatabaseSession,
-    services: AppServices,
-) -> None:
-    """Deletes the account and its data. Reaction reports stay, without personal details."""
-    _require_password(session, services.rate_limiter, user, request.password)
-    delete_user(session, user.id)
-
-
-def _require_password(
-    session: Session, rate_limiter: RateLimiter, user: User, password: str
-) -> None:
-    rate_limiter.record_attempt(PASSWORD_CHECK_LIMIT, "password check", str(user.id))
-    if not check_password(session, user, password):
-        raise ApiError(ErrorCode.INCORRECT_PASSWORD, "The password is incorrect")
