@@ -8,7 +8,7 @@ from dev.seed.patients import SAMPLE_MEDICATIONS, seed_patients
 @pytest.fixture(autouse=True)
 def samples(session, upload_directory, monkeypatch):
     monkeypatch.setattr(communications, "DEV_UPLOAD_DIRECTORY", upload_directory)
-    seed_communications(session, {})
+    seed_communications(session)
     session.flush()
 
 
@@ -29,7 +29,7 @@ def test_every_sample_has_a_document(client, doctor):
 def test_seeding_again_changes_nothing(session, doctor):
     expected_page = doctor.get("/communications").json()
 
-    seed_communications(session, {})
+    seed_communications(session)
     session.flush()
 
     assert doctor.get("/communications").json() == expected_page
