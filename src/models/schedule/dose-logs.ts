@@ -1,4 +1,5 @@
 import type { DoseLog, Medication } from '../records';
+import { isScheduledDoseId } from './dose-id';
 import { isRecorded, type Dose } from './doses';
 import { DAY_MS, fromWallTime, getWallDay, HOUR_MS, MINUTE_MS, parseTimeOfDay } from './wall-clock';
 
@@ -7,7 +8,7 @@ export const SNOOZE_MINUTES = 15;
 /** "cleared" undoes a log. Deleting it instead would make the dose's ID unusable. */
 export type DoseAction = 'taken' | 'skipped' | 'snoozed' | 'cleared';
 export type DoseLogFields = Omit<DoseLog, 'updatedAt' | 'deletedAt'>;
-export type LoggableDose = Pick<Dose, 'id' | 'time' | 'doseAmount' | 'doseUnit'> & {
+type LoggableDose = Pick<Dose, 'id' | 'time' | 'doseAmount' | 'doseUnit'> & {
   medication: Pick<Medication, 'id'>;
 };
 
@@ -19,10 +20,12 @@ export function createDoseLog(
 ): DoseLogFields {
   const isRecording = action === 'taken' || action === 'skipped';
   const snoozeEnd = Math.max(actionTime, dose.time) + SNOOZE_MINUTES * MINUTE_MS;
+  // An as-needed dose has no scheduled time, so correcting the time taken moves it.
+  const isMoved = action === 'taken' && !isScheduledDoseId(dose.id, dose.medication.id);
   return {
     id: dose.id,
     medicationId: dose.medication.id,
-    scheduledAt: new Date(dose.time).toISOString(),
+    scheduledAt: new Date(isMoved ? actionTime : dose.time).toISOString(),
     status: isRecording ? action : 'pending',
     actedAt: isRecording ? new Date(actionTime).toISOString() : null,
     snoozedUntil: action === 'snoozed' ? new Date(snoozeEnd).toISOString() : null,

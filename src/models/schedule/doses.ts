@@ -4,7 +4,7 @@ import { getMedicationName, type DoseLog, type Medication } from '../records';
 import { getLoggedWallTime, isScheduledDoseId } from './dose-id';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { listPeriods } from './periods';
-import { DAY_MS, fromWallTime, HOUR_MS, type TimeRange } from './wall-clock';
+import { DAY_MS, fromWallTime, HOUR_MS, MINUTE_MS, type TimeRange } from './wall-clock';
 
 export const MISSED_AFTER_MS = 2 * HOUR_MS;
 
@@ -21,6 +21,11 @@ export interface UpcomingDose extends Dose {
 
 export type DoseState =
   'upcoming' | 'due' | 'snoozed' | 'missed' | 'taken' | 'takenLate' | 'skipped';
+
+/** Returns the earliest scheduled time of a dose that is not yet missed at `now`. */
+export function getDueWindowStart(now: number): number {
+  return now - MISSED_AFTER_MS + MINUTE_MS;
+}
 
 export function isRecorded(log: DoseLog | undefined): boolean {
   return log?.status === 'taken' || log?.status === 'skipped';

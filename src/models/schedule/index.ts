@@ -6,7 +6,6 @@ export {
   SNOOZE_MINUTES,
   type DoseAction,
   type DoseLogFields,
-  type LoggableDose,
 } from './dose-logs';
 export {
   getDoseState,
@@ -21,7 +20,7 @@ export {
   type DoseState,
   type UpcomingDose,
 } from './doses';
-export { getScheduleStart, isInUse, type ScheduleFields } from './periods';
+export { getScheduleStart, isInUse } from './periods';
 export { applyScheduleEdit, type ScheduleEdit } from './schedule-edit';
 export {
   createDayRange,

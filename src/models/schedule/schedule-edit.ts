@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 
 import type { DoseLog, Medication } from '../records';
-import { MISSED_AFTER_MS } from './doses';
+import { getDueWindowStart } from './doses';
 import {
   createPause,
   getDosing,
@@ -15,19 +15,20 @@ import {
 import { hasSameTimes, selectTransition, type Transition } from './transition';
 import {
   createBoundary,
+  createWallBoundary,
   DAY_MS,
   fromWallTime,
   getWallDay,
-  MINUTE_MS,
   parseTimeOfDay,
   parseWallDay,
+  type Boundary,
 } from './wall-clock';
 
 /** What the patient chooses. For everyXHours, `times[0]` is the time of the first dose. */
 export type ScheduleEdit = Omit<Dosing, 'intervalAnchorAt'> &
   Pick<Medication, 'startDate' | 'endDate' | 'active'>;
 
-export interface ScheduleEditContext {
+interface ScheduleEditContext {
   /** The stored medication; undefined for a new one. */
   previous: Medication | undefined;
   /** At least the logs of the last 9 days. Those of other medications are ignored. */
@@ -75,7 +76,7 @@ function createDosing(edit: ScheduleEdit, context: ScheduleEditContext): Dosing 
 
 /** Applies the amount of `dosing` to every dose that is not yet missed at `now`. */
 function applyAmount(periods: Period[], { doseAmount, doseUnit }: Dosing, now: number): Period[] {
-  const start = createBoundary(now - MISSED_AFTER_MS + MINUTE_MS);
+  const start = createBoundary(getDueWindowStart(now));
   const pastPeriods = periods.filter((period) => period.start.time < start.time);
   const current = pastPeriods.at(-1)?.dosing;
   const isChanged = current && (current.doseAmount !== doseAmount || current.doseUnit !== doseUnit);
@@ -84,6 +85,15 @@ function applyAmount(periods: Period[], { doseAmount, doseUnit }: Dosing, now: n
     ...periods.slice(pastPeriods.length),
   ].map((period) => ({ ...period, dosing: { ...period.dosing, doseAmount, doseUnit } }));
   return [...pastPeriods, ...laterPeriods];
+}
+
+/** Returns where the previous schedule ends for a medication that is not in use after `edit`. */
+function selectPreviousEnd({ active, endDate }: ScheduleEdit, now: number): Boundary {
+  // A stop also cancels a due dose, so that Today never offers a stopped medication.
+  const editBoundary = createBoundary(active ? now : getDueWindowStart(now));
+  if (!endDate) return editBoundary;
+  const endBoundary = createWallBoundary(parseWallDay(endDate) + DAY_MS);
+  return endBoundary.time < editBoundary.time ? endBoundary : editBoundary;
 }
 
 function closePeriods(periods: Period[], { previousEnd, start }: Transition): Period[] {
@@ -100,8 +110,9 @@ function closePeriods(periods: Period[], { previousEnd, start }: Transition): Pe
 /**
  * Returns the schedule fields to store for a new, edited, stopped or resumed medication.
  *
- * Doses before `now` stay as they were, and none is added. A change of timing that would repeat
- * or drop a dose is deferred: the returned `effectiveFrom` is then later than `now`.
+ * No dose is added before `now`. Earlier doses stay as they were, except unrecorded ones after
+ * `endDate`. A change of timing that would repeat or drop a dose is deferred: the returned
+ * `effectiveFrom` is then later than `now`.
  */
 export function applyScheduleEdit(
   edit: ScheduleEdit,
@@ -110,11 +121,10 @@ export function applyScheduleEdit(
   const { previous, logs, now } = context;
   const { startDate, endDate, active } = edit;
   const dosing = createDosing(edit, context);
-  const currentMinute = createBoundary(now);
   const transition =
     previous && isInUse(edit, now)
       ? selectTransition({ previous, logs, dosing, now })
-      : { previousEnd: currentMinute, start: currentMinute };
+      : { previousEnd: selectPreviousEnd(edit, now), start: createBoundary(now) };
   const periods = previous ? applyAmount(listPeriods(previous), dosing, now) : [];
   return {
     ...toSchedule({ start: transition.start, dosing }),

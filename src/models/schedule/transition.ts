@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
 
 import type { DoseLog, Medication } from '../records';
-import { getDoseState, isRecorded, listDoses, MISSED_AFTER_MS } from './doses';
+import { getDoseState, getDueWindowStart, isRecorded, listDoses } from './doses';
 import { listOccurrences, type Occurrence } from './occurrences';
 import { listPeriods, type Dosing } from './periods';
 import {
@@ -72,7 +72,7 @@ function findTransitionToday(context: EditContext): Transition | undefined {
   const remainingCount = editedDoses.filter(({ time }) => time >= start.time).length;
   const dailyCounts = [previousDoses.length, editedDoses.length];
   // The second candidate moves a dose that is due but not yet missed to its new time.
-  const dueStart = createBoundary(Math.max(today.start, now - MISSED_AFTER_MS + MINUTE_MS));
+  const dueStart = createBoundary(Math.max(today.start, getDueWindowStart(now)));
   const previousEnd = [start, dueStart].find((end) => {
     const doseCount = previousDoses.filter(({ time }) => time < end.time).length + remainingCount;
     return doseCount >= Math.min(...dailyCounts) && doseCount <= Math.max(...dailyCounts);

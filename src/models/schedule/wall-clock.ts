@@ -16,7 +16,7 @@ export interface TimeRange {
   end: number;
 }
 
-export function toWallTime(time: number): number {
+function toWallTime(time: number): number {
   return time - new Date(time).getTimezoneOffset() * MINUTE_MS;
 }
 

@@ -15,6 +15,7 @@ import {
   listDoses,
   MINUTE_MS,
   MISSED_AFTER_MS,
+  parseWallDay,
   type Dose,
   type ScheduleEdit,
   type TimeRange,
@@ -119,6 +120,10 @@ function listAllDoses(
   return listDoses(medication ? [medication] : [], logs, range);
 }
 
+function getEndTime({ endDate }: Medication): number {
+  return endDate ? createDayRange(parseWallDay(endDate)).end : Infinity;
+}
+
 function listIds(doses: { id: string }[]): string[] {
   return doses.map(({ id }) => id).sort();
 }
@@ -132,10 +137,11 @@ it('gives every dose a distinct, valid UUID', () => {
   });
 });
 
-it('never changes a missed or an earlier dose', () => {
+it('never changes a missed or an earlier dose up to the end date', () => {
   assertEachEdit(({ previous, medication, logs, now }) => {
+    const end = Math.min(now - MISSED_AFTER_MS, getEndTime(medication));
     // The margin is a clock change's hour, by which wall time and elapsed time can disagree.
-    const past = { start: now - 20 * DAY_MS, end: now - MISSED_AFTER_MS - HOUR_MS };
+    const past = { start: now - 20 * DAY_MS, end: end - HOUR_MS };
     const describeDose = ({ id, time, doseAmount }: Dose) => [id, time, doseAmount].join();
 
     const doses = listAllDoses(medication, logs, past);
@@ -143,6 +149,14 @@ it('never changes a missed or an earlier dose', () => {
     expect(doses.map(describeDose).sort()).toEqual(
       listAllDoses(previous, logs, past).map(describeDose).sort(),
     );
+  });
+});
+
+it('leaves no unrecorded dose after the end date', () => {
+  assertEachEdit(({ medication, logs, now }) => {
+    const doses = listAllDoses(medication, logs, createRange(now));
+
+    expect(doses.filter(({ time, log }) => !log && time >= getEndTime(medication))).toEqual([]);
   });
 });
 

@@ -148,7 +148,6 @@ describe('changing the dates', () => {
   it.each([
     ['an earlier start', { startDate: '2026-12-20' }],
     ['a later start', { startDate: '2027-01-20' }],
-    ['an end in the past', { endDate: '2027-01-05' }],
     ['a stop', { active: false, endDate: TODAY }],
   ])('keeps the past after %s', (_, changes) => {
     const medication = editMedication(
@@ -170,6 +169,39 @@ describe('changing the dates', () => {
     );
 
     expect(listDayTimes(medication, TODAY)).toEqual(['08:00']);
+  });
+
+  it.each([
+    ['a stop', { active: false, endDate: '2027-01-05' }],
+    ['an end date', { endDate: '2027-01-05' }],
+  ])('gives no missed doses after %s in the past', (_, changes) => {
+    const previous = buildMedication({ startDate: '2027-01-01' });
+
+    const medication = editMedication(previous, changes, `${TODAY} 15:00`);
+
+    const doses = listDayDoses(medication, '2027-01-04', [], 10);
+    expect(doses.map(({ time }) => formatLocalTime(time))).toEqual([
+      '2027-01-04 08:00',
+      '2027-01-05 08:00',
+    ]);
+  });
+
+  it('keeps a dose recorded after a stop in the past', () => {
+    const previous = buildMedication({ startDate: '2027-01-01' });
+    const logs = [buildScheduledLog(previous, '2027-01-08 08:00')];
+    const changes = { active: false, endDate: '2027-01-05' };
+
+    const medication = editMedication(previous, changes, `${TODAY} 15:00`, logs);
+
+    expect(listDayTimes(medication, '2027-01-08', logs)).toEqual(['08:00']);
+  });
+
+  it('cancels a due dose on a stop', () => {
+    const changes = { active: false, endDate: TODAY };
+
+    const medication = editMedication(buildMedication(), changes, `${TODAY} 08:30`);
+
+    expect(listDayTimes(medication, TODAY)).toEqual([]);
   });
 
   it('gives no missed doses for the time between an end and a resume', () => {
