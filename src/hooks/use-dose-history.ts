@@ -51,7 +51,7 @@ export function useOlderDoses(medication: Medication, now: number): OlderDoses {
   const localStart = getLocalRange(now).start;
   const before = new Date(getLogRange({ start: localStart, end: localStart }).end).toISOString();
   const query = useInfiniteQuery({
-    queryKey: [...queryKeys.doseHistory(medication.id), before],
+    queryKey: queryKeys.doseHistory(medication.id, before),
     queryFn: async ({ pageParam: offset, signal }) => {
       const filter = { medicationId: medication.id, before, limit: PAGE_SIZE, offset };
       return (await api.listDoseLogs({ query: filter, signal })).data;

@@ -14,7 +14,7 @@ export function useVocabulary(): VocabularyItem[] | undefined {
   const { role } = useUser();
   const storedItems = useStoredValue(vocabularyKey);
   const { data: fetchedItems } = useQuery({
-    queryKey: [...queryKeys.catalog, 'vocabulary'],
+    queryKey: queryKeys.vocabulary,
     queryFn: ({ signal }) => fetchAllPages((query) => api.listVocabulary({ query, signal })),
     enabled: role !== 'patient',
     staleTime: Infinity,

@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import type { PermissionStatus } from '@/models/reminders/reminder';
 import { useServices } from '@/providers/services-provider';
 
-const permissionQueryKey = ['reminderPermission'];
+import { queryKeys } from '../query-keys';
 
 interface ReminderPermission {
   /** Undefined until the system has answered. It is read again on each return to the foreground. */
@@ -18,12 +18,12 @@ export function useReminderPermission(): ReminderPermission {
   const { reminders } = useServices();
   const queryClient = useQueryClient();
   const { data: status } = useQuery({
-    queryKey: permissionQueryKey,
+    queryKey: queryKeys.reminderPermission,
     queryFn: () => reminders.getPermissionStatus(),
   });
 
   const requestPermission = useCallback(async () => {
-    queryClient.setQueryData(permissionQueryKey, await reminders.requestPermission());
+    queryClient.setQueryData(queryKeys.reminderPermission, await reminders.requestPermission());
   }, [queryClient, reminders]);
 
   return {
