@@ -77,9 +77,7 @@ export const medicationFormSchema = fieldsSchema
 
 export type MedicationDraft = z.output<typeof medicationFormSchema>;
 
-/** Returns the values of a medication that starts `today`, with the dosing of `template` if any. */
-export function createNewFormValues(today: string, template?: Medication): MedicationFormValues {
-  if (template) return { ...createEditFormValues(template), startDate: today, endDate: null };
+export function createNewFormValues(today: string): MedicationFormValues {
   return {
     medicine: { product: null, freeName: null },
     doseAmount: '',
@@ -106,6 +104,19 @@ export function createEditFormValues(medication: Medication): MedicationFormValu
     weekdays,
     startDate,
     endDate,
+  };
+}
+
+/** Returns the values that resume a stopped `medication`, from `today` if it ended earlier. */
+export function createResumeFormValues(
+  medication: Medication,
+  today: string,
+): MedicationFormValues {
+  const { startDate, endDate } = medication;
+  return {
+    ...createEditFormValues(medication),
+    startDate: endDate && endDate < today ? today : startDate,
+    endDate: null,
   };
 }
 

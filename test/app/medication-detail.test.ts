@@ -1,12 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Assessment } from '@/api/generated';
 import { toDateString } from '@/models/date-strings';
 import { buildMedication, buildProduct, buildUser } from '@test/builders/records';
 import { buildFinding, buildGap } from '@test/builders/screening';
+import { pressControl } from '@test/controls';
 import { failWith, FakeApi } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
-import { flushTimers, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 
 const medication = buildMedication({ product: buildProduct(), startDate: '2020-01-01' });
 const interaction = {
@@ -30,11 +31,6 @@ beforeEach(() => {
 async function openDetail(assessment: Partial<Assessment> = {}): Promise<void> {
   server.assessments.set(medication.id, assessment);
   await renderApp(api, buildUser(), { initialUrl: `/medication/${medication.id}` });
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushTimers();
 }
 
 test('a green result says that no allergies are recorded and what is never checked', async () => {
@@ -73,8 +69,8 @@ test('a cached red stays, with its date, while an edit is unchecked', async () =
   await openDetail({ color: 'red' });
   api.setRoute('GET /assessments', failWith());
 
-  await pressButton('I stopped taking it');
-  await pressButton('Record as stopped');
+  await pressControl('I stopped taking it');
+  await pressControl('Record as stopped');
 
   expect(screen.getByRole('heading', { name: 'Possible raised risk' })).toBeVisible();
   expect(screen.getByText(/^Result from/)).toBeVisible();
@@ -84,19 +80,45 @@ test('a cached red stays, with its date, while an edit is unchecked', async () =
 test('recording a stop sets the end date to today', async () => {
   await openDetail();
 
-  await pressButton('I stopped taking it');
-  await pressButton('Record as stopped');
+  await pressControl('I stopped taking it');
+  await pressControl('Record as stopped');
 
   const endDate = toDateString(new Date());
   expect(server.medications.get(medication.id)).toMatchObject({ endDate, active: false });
 });
 
+test('taking it again resumes the same medication from today', async () => {
+  server.medications.set(medication.id, { ...medication, endDate: '2020-02-01', active: false });
+  await openDetail();
+
+  await pressControl('I’m taking it again');
+  await pressControl('Save and check');
+
+  const startDate = toDateString(new Date());
+  expect([...server.medications.values()]).toMatchObject([
+    { id: medication.id, startDate, endDate: null, active: true },
+  ]);
+});
+
+test('taking it again on the day of the stop keeps the start date', async () => {
+  await openDetail();
+  await pressControl('I stopped taking it');
+  await pressControl('Record as stopped');
+
+  await pressControl('I’m taking it again');
+  await pressControl('Save and check');
+
+  expect([...server.medications.values()]).toMatchObject([
+    { startDate: medication.startDate, endDate: null, active: true },
+  ]);
+});
+
 test('a medication is deleted only after confirmation', async () => {
   await openDetail();
 
-  await pressButton('Delete medication');
+  await pressControl('Delete medication');
   expect(server.medications.get(medication.id)?.deletedAt).toBeNull();
-  await pressButton('Delete');
+  await pressControl('Delete');
 
   expect(server.medications.get(medication.id)?.deletedAt).not.toBeNull();
   expect(screen).toHavePathname('/medications');

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { ProductSummary } from '@/api/generated';
 import { buildDoseLog, buildMedication, buildProduct, buildUser } from '@test/builders/records';
+import { pressControl } from '@test/controls';
 import { createPage, failWith, FakeApi } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
 import { flushTimers, renderApp } from '@test/render-app';
@@ -15,14 +16,9 @@ beforeEach(() => {
   server = new FakePatientServer(api);
 });
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushTimers();
-}
-
 async function openSearch(): Promise<void> {
   await renderApp(api, buildUser(), { initialUrl: '/medication/new' });
-  await pressButton(/^Medicine:/);
+  await pressControl(/^Medicine:/);
 }
 
 async function typeQuery(text: string, milliseconds = 300): Promise<void> {
@@ -38,7 +34,7 @@ async function fillForm(
   await openSearch();
   await typeQuery('amox');
   await flushTimers();
-  await pressButton(/Amoxil/);
+  await pressControl(/Amoxil/);
   fireEvent.changeText(screen.getByLabelText('Dose'), doseAmount);
 }
 
@@ -55,7 +51,7 @@ test('typing quickly sends one search', async () => {
 test('a dose in Arabic digits is saved as a decimal, in the unit of the dose form', async () => {
   await fillForm('٢٫٥');
 
-  await pressButton('Save and check');
+  await pressControl('Save and check');
 
   expect([...server.medications.values()]).toMatchObject([
     { doseAmount: 2.5, doseUnit: 'capsule' },
@@ -65,7 +61,7 @@ test('a dose in Arabic digits is saved as a decimal, in the unit of the dose for
 test('an ambiguous dose gets a field error and is not saved', async () => {
   await fillForm('1,000');
 
-  await pressButton('Save and check');
+  await pressControl('Save and check');
 
   expect(screen.getByText(/Thousands or a decimal/)).toBeVisible();
   expect(server.medications.size).toBe(0);
@@ -74,10 +70,10 @@ test('an ambiguous dose gets a field error and is not saved', async () => {
 test('an error of a hidden field does not block saving', async () => {
   await fillForm('1');
   fireEvent.press(screen.getByRole('radio', { name: 'Weekly' }));
-  await pressButton('Save and check');
+  await pressControl('Save and check');
 
   fireEvent.press(screen.getByRole('radio', { name: 'As needed' }));
-  await pressButton('Save and check');
+  await pressControl('Save and check');
 
   expect([...server.medications.values()]).toMatchObject([{ frequency: 'asNeeded', times: [] }]);
 });
@@ -85,9 +81,9 @@ test('an error of a hidden field does not block saving', async () => {
 test('a weekly product scheduled daily is saved only after confirmation', async () => {
   await fillForm('1', buildProduct({ isUsuallyWeekly: true }));
 
-  await pressButton('Save and check');
+  await pressControl('Save and check');
   expect(server.medications.size).toBe(0);
-  await pressButton('Save as entered');
+  await pressControl('Save as entered');
 
   expect(server.medications.size).toBe(1);
 });
@@ -96,7 +92,7 @@ test('saving shows the checking state without waiting for the server', async () 
   await fillForm('1');
   api.setRoute('PUT /medications/:id', () => new Promise(() => undefined));
 
-  await pressButton('Save and check');
+  await pressControl('Save and check');
 
   expect(screen.getByRole('heading', { name: 'Checking safety…' })).toBeVisible();
   expect(screen.queryByText('No concern found')).toBeNull();
@@ -106,7 +102,7 @@ test('a screening failure is grey until a retry succeeds', async () => {
   await fillForm('1');
   api.setRoute('GET /assessments', failWith(500));
 
-  await pressButton('Save and check');
+  await pressControl('Save and check');
   expect(screen.getByRole('heading', { name: 'Not assessed' })).toBeVisible();
   api.setRoute('GET /assessments', () => server.assessMedications());
   fireEvent.press(screen.getAllByRole('button', { name: 'Try again' })[0]!);
@@ -118,10 +114,10 @@ test('a screening failure is grey until a retry succeeds', async () => {
 test('a refused medication is grey and links to the sync status', async () => {
   await fillForm('1');
   api.setRoute('PUT /medications/:id', failWith(422, 'unknownProduct'));
-  await pressButton('Save and check');
+  await pressControl('Save and check');
   expect(screen.getByRole('heading', { name: 'Not assessed' })).toBeVisible();
 
-  await pressButton('Review the change');
+  await pressControl('Review the change');
 
   expect(screen).toHavePathname('/sync-status');
 });
@@ -130,7 +126,7 @@ test('a failed write to disk is reported and keeps the input', async () => {
   await fillForm('2');
   jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('The disk is full.'));
 
-  await pressButton('Save and check');
+  await pressControl('Save and check');
 
   expect(screen.getByText(/couldn’t be saved on your phone/)).toBeVisible();
   expect(screen.getByLabelText('Dose')).toHaveDisplayValue('2');
@@ -139,7 +135,7 @@ test('a failed write to disk is reported and keeps the input', async () => {
 test('leaving with unsaved input asks first', async () => {
   await fillForm('1');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });
@@ -155,7 +151,7 @@ test('a time change after a dose was taken today says that it starts tomorrow', 
   server.doseLogs.set(log.id, log);
   await renderApp(api, buildUser(), { initialUrl: `/medication/${medication.id}/edit` });
 
-  await pressButton(/^Time:/);
+  await pressControl(/^Time:/);
   fireEvent.changeText(screen.getByTestId('picker-input'), '18:00');
   await flushTimers();
 

@@ -90,8 +90,8 @@ export const medications = {
     title: 'أدويتي',
     checkedToday: 'آخر فحص اليوم {{time}}',
     checkedOn: 'آخر فحص في {{date}}',
-    stopped: 'أدوية متوقفة',
-    emptyTitle: 'لا أدوية بعد',
+    stopped: 'أدوية سابقة',
+    emptyTitle: 'لا توجد أدوية بعد',
     emptyMessage: 'أضف ما تتناوله، وسنراجعه مع ملفك الصحي وبقية أدويتك.',
     count: {
       red: 'خطر محتمل',
@@ -101,16 +101,21 @@ export const medications = {
       green: 'لا ملاحظات',
     },
   },
-  stoppedOn: 'توقّف في {{date}}',
+  stoppedOn: 'أُوقف في {{date}}',
   saveFailed: 'تعذّر الحفظ على هاتفك. وفّر بعض المساحة ثم حاول مرة أخرى.',
   missing: { title: 'لم يعد هذا الدواء في قائمتك', action: 'عرض أدويتي' },
   detail: {
     schedule: 'الجدول',
     manage: 'إدارة الدواء',
     report: 'الإبلاغ عن عَرَض جانبي',
-    restart: 'عدت إلى تناوله',
+    resume: 'عدت إلى تناوله',
     washout: 'قد يبقى الدواء في الجسم بعد آخر جرعة، لذلك ما زلنا نفحصه.',
     washedOut: 'لم يعد مشمولًا بفحوص السلامة.',
+    noGuidance: {
+      title: 'إذا فاتتك جرعة',
+      message:
+        'لا تتوفر لدينا إرشادات لهذا الدواء. اقرأ نشرته أو اسأل الصيدلي، ولا تضاعف الجرعة التالية من تلقاء نفسك.',
+    },
     informationUnavailable: 'لم تصل معلومات هذا الدواء إلى هاتفك بعد.',
   },
   pendingChange: {

@@ -69,10 +69,15 @@ export const medications = {
     schedule: 'Schedule',
     manage: 'Manage',
     report: 'Report a reaction',
-    restart: 'I’m taking it again',
+    resume: 'I’m taking it again',
     washout:
       'A medicine can stay in your body after the last dose, so we’re still checking this one.',
     washedOut: 'It’s no longer included in your safety checks.',
+    noGuidance: {
+      title: 'About a missed dose',
+      message:
+        'We have no advice for this medicine. Read its leaflet or ask your pharmacist, and don’t double the next dose on your own.',
+    },
     informationUnavailable: 'The information about this medicine isn’t on your phone yet.',
   },
   pendingChange: {

@@ -33,8 +33,8 @@ export function MedicationActions({ medication, isStopped }: MedicationActionsPr
         {isStopped && (
           <ListRow
             icon="refresh"
-            title={t('medications.detail.restart')}
-            onPress={() => router.push(`/medication/new?copyOf=${medication.id}`)}
+            title={t('medications.detail.resume')}
+            onPress={() => router.push(`/medication/${medication.id}/edit?mode=resume`)}
           />
         )}
         {!isStopped && hasStarted && (
