@@ -10,12 +10,12 @@ import { useDebouncedValue } from './use-debounced-value';
 import { useSession } from './use-session';
 import { useIsOnline } from './use-stored-data';
 
-export const MINIMUM_QUERY_LENGTH = 2;
+const MINIMUM_QUERY_LENGTH = 2;
 export const MAXIMUM_QUERY_LENGTH = 120;
 const DEBOUNCE_DELAY_MS = 250;
 const PAGE_SIZE = 30;
 
-export type ProductSearchStatus = 'tooShort' | 'loading' | 'offline' | 'error' | 'success';
+type ProductSearchStatus = 'tooShort' | 'loading' | 'offline' | 'error' | 'success';
 
 export interface ProductSearch {
   status: ProductSearchStatus;

@@ -8,7 +8,7 @@ const SECTION_GROUPS = {
   background: ['history', 'familyHistory', 'lifestyle'],
 } satisfies Record<string, ProfileSection[]>;
 
-export type InputGroup = keyof typeof SECTION_GROUPS | 'medications';
+type InputGroup = keyof typeof SECTION_GROUPS | 'medications';
 
 export interface CheckedInputCount {
   group: InputGroup;

@@ -1,9 +1,9 @@
 import { normalizeDigits } from './digits';
 
-export const MAXIMUM_DOSE_AMOUNT = 10_000;
+const MAXIMUM_DOSE_AMOUNT = 10_000;
 
-export type DoseAmountError = 'required' | 'ambiguous' | 'notNumber' | 'outOfRange';
-export type DoseAmountResult =
+type DoseAmountError = 'required' | 'ambiguous' | 'notNumber' | 'outOfRange';
+type DoseAmountResult =
   { amount: number; error?: undefined } | { amount?: undefined; error: DoseAmountError };
 
 const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;

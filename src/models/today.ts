@@ -11,16 +11,17 @@ import {
   getWallDay,
   isInUse,
   listDoses,
+  listUpcomingDoses,
   MINUTE_MS,
   MISSED_AFTER_MS,
   type Dose,
   type TimeRange,
 } from './schedule';
 
-export const WEEK_DAY_COUNT = 7;
+const WEEK_DAY_COUNT = 7;
 
 export type DayStatus = 'empty' | 'inProgress' | 'allTaken' | 'someTaken' | 'noneTaken';
-export type DayPeriod = 'morning' | 'afternoon' | 'evening';
+type DayPeriod = 'morning' | 'afternoon' | 'evening';
 
 export interface WeekDay extends DoseDay {
   counts: DoseCounts;
@@ -96,6 +97,12 @@ export function createDayAgenda(week: WeekDay[], wallDay: number, now: number): 
     counts: countDoses(doses, now),
     nextTime: sortBy(laterTimes)[0],
   };
+}
+
+/** Returns the time of the first dose in the 7 days after the day of `now`. */
+export function findNextDoseTime(medications: Medication[], now: number): number | undefined {
+  const range = createDayRange(getWallDay(now) + DAY_MS, WEEK_DAY_COUNT);
+  return listUpcomingDoses(medications, [], range)[0]?.time;
 }
 
 export function isOpenDose(dose: Dose, now: number): boolean {

@@ -23,7 +23,7 @@ import type { TimeRange } from '@/models/schedule';
 import { DoseLogIndex } from './dose-log-index';
 import type { UserStorage } from './user-storage';
 
-export type EditableCollectionName = Exclude<CollectionName, 'reactionReports'>;
+type EditableCollectionName = Exclude<CollectionName, 'reactionReports'>;
 export type RecordFields<Name extends CollectionName> = Omit<
   RecordTypes[Name],
   'updatedAt' | 'deletedAt'

@@ -18,7 +18,7 @@ import { catalogSyncedAtKey, lastSyncedAtKey } from './value-keys';
 
 /** Each scope includes the ones before it. */
 const SYNC_SCOPES = ['edits', 'records', 'catalog'] as const;
-export type SyncScope = (typeof SYNC_SCOPES)[number];
+type SyncScope = (typeof SYNC_SCOPES)[number];
 
 export interface SyncStatus {
   isSyncing: boolean;

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { buildGap } from '../builders/screening';
 import { addMedication, addProfileEntry, openApp, signUpAccount } from '../e2e/support/accounts';
 import { API_URL } from '../e2e/support/base-config';
+import { addDoseLog, getBrowserTime } from '../e2e/support/doses';
 import {
   expectHeading,
   searchMedicine,
@@ -161,4 +163,72 @@ test('form', async ({ page, context, t, captureScreen }) => {
   await selectFrequency(t('medicationForm.shortHours', { hours: 8 }));
   await page.getByRole('button', { name: t('medicationForm.endDate') }).scrollIntoViewIfNeeded();
   await captureScreen('medication-form-interval');
+});
+
+test('edit notices and a refused edit', async ({ page, t, captureScreen }) => {
+  const patient = await signUpAccount();
+  const medication = await addMedication(patient, 'Zyrtec');
+  await addDoseLog(patient, medication, getBrowserTime('08:00'));
+  await page.clock.install({ time: getBrowserTime('09:00') });
+  await openApp(page, patient, `/medication/${medication.id}/edit`);
+
+  await page.getByRole('radio', { name: '2', exact: true }).click();
+  await page.getByText(t('medications.pendingChange.tomorrow')).scrollIntoViewIfNeeded();
+  await captureScreen('medication-form-pending-change');
+  await page.getByRole('button', { name: /Zyrtec/ }).click();
+  await page.getByRole('searchbox').fill('Norvasc');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^\u2068?Norvasc/i })
+    .first()
+    .click();
+  await captureScreen('medication-form-replacement');
+
+  await page.route(`${API_URL}/medications/*`, (route) => route.fulfill({ status: 422 }));
+  await submitDose(page, t);
+  await expect(page.getByText(t('findings.stale.notSaved.title')).last()).toBeVisible();
+  await captureScreen('medication-not-saved');
+});
+
+test('minor interaction and product information', async ({ page, t, captureScreen }) => {
+  const patient = await signUpAccount();
+  await addMedication(patient, 'Methotrexate', { frequency: 'weekly', weekdays: [0] });
+  const minor = await addMedication(patient, 'Folic acid');
+
+  await openApp(page, patient, `/medication/${minor.id}`);
+  for (const [name, key] of [
+    ['minor', 'findings.minorTitle'],
+    ['schedule', 'medications.detail.schedule'],
+    ['safety-sections', 'products.safetyInformation'],
+    ['lab-effects', 'products.topic.labEffect'],
+  ] as const) {
+    await scrollToHeading(page, t(key));
+    await captureScreen(`medication-${name}`);
+  }
+});
+
+test('no safety content', async ({ page, t, captureScreen }) => {
+  const patient = await signUpAccount();
+  const medication = await addMedication(patient, 'Zyrtec');
+  const freeText = await addMedication(patient, '', { freeName: 'Honey and ginger' });
+  // Every product of the starter catalog has content.
+  const { data: product } = await patient.api.getProduct({ path: { id: medication.productId! } });
+  const { data: result } = await patient.api.getAssessments();
+  const gap = buildGap({ ...product.substances[0], reason: 'noContent', preventsGreen: true });
+  const assessments = [
+    { ...result.assessments[0], subjectId: medication.id, color: 'grey', unassessedInputs: [gap] },
+  ];
+  await page.route(`${API_URL}/assessments`, (route) =>
+    route.fulfill({ json: { ...result, assessments } }),
+  );
+  await page.route(`${API_URL}/products/${product.id}`, (route) =>
+    route.fulfill({ json: { ...product, isAssessed: false, sections: [], contentSources: [] } }),
+  );
+
+  await openApp(page, patient, `/medication/${medication.id}`);
+  await expect(page.getByText(t('findings.gap.noContent.message'))).toBeVisible();
+  await captureScreen('medication-no-content');
+  await page.goto(`/medication/${freeText.id}?topic=missedDose`);
+  await expectHeading(page, t('safety.state.grey'));
+  await captureScreen('medication-no-guidance');
 });

@@ -84,6 +84,15 @@ test('missed, snoozed and red doses', async ({ page, t, captureScreen }) => {
   await captureScreen('today-dose-sheet');
 });
 
+test('a day without doses', async ({ page, t, captureScreen }) => {
+  const account = await signUpAccount();
+  const startDate = getBrowserTime('12:00', -1).toISOString().slice(0, 10);
+  await addMedication(account, 'Norvasc', { startDate });
+  await openAt(page, account, '15:00', '/today');
+  await expect(page.getByText(t('today.summary.emptyToday'))).toBeVisible();
+  await captureScreen('today-no-doses');
+});
+
 test('history', async ({ page, captureScreen }) => {
   const account = await signUpAccount();
   const medication = await addMedication(account, 'Glucophage', { times: ['08:00', '21:00'] });

@@ -60,7 +60,7 @@ export const findings = {
     otherMedicine: {
       title: 'لم يُفحص مع {{name}}',
       message: 'لا نعرف عنه ما يكفي للبحث عن كل التداخلات.',
-      open: 'فتح ذلك الدواء',
+      open: 'عرض الدواء الآخر',
     },
   },
   match: {
@@ -73,7 +73,7 @@ export const findings = {
     group: {
       allergies: 'الحساسية والأعراض السابقة',
       conditions: 'الحالات وعوامل الخطر',
-      background: 'التاريخ ونمط الحياة',
+      background: 'السوابق ونمط الحياة',
       medications: 'أدويتك الأخرى',
     },
     count: '{{checkedCount}} من {{totalCount}}',

@@ -5,7 +5,7 @@ export const history = {
   lastDays: 'آخر {{days}} يومًا',
   noRecentDoses: 'لا توجد جرعات حديثة.',
   emptyTitle: 'لا توجد جرعات بعد',
-  emptyMessage: 'ستظهر هنا الجرعات التي تأخذها أو تتخطّاها أو تفوتك.',
+  emptyMessage: 'ستظهر هنا الجرعات التي تأخذها أو تفوتك.',
   showOlder: 'عرض الجرعات الأقدم',
   olderFailed: 'تعذّر تحميل الجرعات الأقدم',
   sheet: {

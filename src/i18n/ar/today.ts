@@ -1,6 +1,7 @@
 export const today = {
   title: 'اليوم',
   yesterday: 'أمس',
+  tomorrow: 'غدًا',
   backToToday: 'العودة إلى اليوم',
   dayTime: '{{day}}، {{time}}',
   week: 'آخر 7 أيام',
@@ -9,6 +10,8 @@ export const today = {
   emptyTitle: 'أضف دواءك الأول.',
   emptyMessage: 'سنراجعه مع ملفك الصحي ونذكّرك بموعد كل جرعة.',
   addMedication: 'إضافة دواء',
+  emptyDayTitle: 'ستظهر جرعاتك هنا',
+  openMedications: 'عرض أدويتي',
   greeting: {
     morning: 'صباح الخير، {{name}}',
     afternoon: 'مساء الخير، {{name}}',
@@ -16,6 +19,8 @@ export const today = {
   },
   summary: {
     empty: 'لا جرعات مجدولة',
+    emptyToday: 'لا جرعات مجدولة اليوم',
+    nextDay: 'الجرعة التالية: {{time}}',
     due_zero: 'لم يحن موعد أي جرعة',
     due_one: 'حان موعد جرعة',
     due_two: 'حان موعد جرعتين',
@@ -50,7 +55,7 @@ export const today = {
     skipped: 'تم تخطّيها',
   },
   dose: {
-    takenAt: 'الساعة {{time}}',
+    takenAt: 'في {{time}}',
     snoozedUntil: 'حتى {{time}}',
     asNeeded: 'عند الحاجة',
   },
@@ -66,15 +71,15 @@ export const today = {
   asNeeded: {
     title: 'عند الحاجة',
     lastDose: 'آخر جرعة',
-    noRecentDose: 'لا شيء منذ 7 أيام',
+    noRecentDose: 'لم تُسجَّل منذ 7 أيام',
     log: 'تسجيل جرعة',
   },
   toast: {
-    taken: 'سُجّل أخذ جرعة {{name}}',
+    taken: 'سُجّلت جرعة {{name}}',
     skipped: 'تم تخطّي جرعة {{name}}',
     snoozed: 'أُجّلت جرعة {{name}} لمدة {{minutes}} دقيقة',
-    cleared: 'أُزيل تسجيل جرعة {{name}}',
-    allTaken: 'سُجّل أخذ الجرعات',
+    cleared: 'أُلغي تسجيل جرعة {{name}}',
+    allTaken: 'سُجّلت الجرعات',
     failed: 'تعذّر الحفظ على هاتفك. حاول مرة أخرى.',
   },
   redAlert: {

@@ -6,6 +6,7 @@ export const medicationForm = {
     prompt: 'Type at least 2 characters of its name, in Arabic or English.',
     noResults: 'No medicine matches this name.',
     noResultsHint: 'Check the spelling, or try the active substance printed on the box.',
+    offlineHint: 'You can type its name and add it now, then match it once you’re online.',
     suggestion: 'Did you mean {{name}}?',
     useFreeText: 'Use “{{name}}” as typed',
     noContent: 'Safety information incomplete',

@@ -1,6 +1,7 @@
 export const today = {
   title: 'Today',
   yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
   backToToday: 'Back to today',
   dayTime: '{{day}}, {{time}}',
   week: 'Last 7 days',
@@ -9,6 +10,8 @@ export const today = {
   emptyTitle: 'Add your first medication.',
   emptyMessage: 'We’ll check it against your profile and remind you when each dose is due.',
   addMedication: 'Add medication',
+  emptyDayTitle: 'Your doses will appear here',
+  openMedications: 'See my medications',
   greeting: {
     morning: 'Good morning, {{name}}',
     afternoon: 'Good afternoon, {{name}}',
@@ -16,6 +19,8 @@ export const today = {
   },
   summary: {
     empty: 'No doses scheduled',
+    emptyToday: 'No doses due today',
+    nextDay: 'Next dose: {{time}}',
     due_one: '{{count}} dose due now',
     due_other: '{{count}} doses due now',
     next: 'Next dose at {{time}}',

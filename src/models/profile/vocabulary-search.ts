@@ -14,7 +14,7 @@ export interface IndexedItem {
   names: IndexedName[];
 }
 
-export interface VocabularyMatch {
+interface VocabularyMatch {
   item: VocabularyItem;
   /** The synonym that matched, or null when a name did. */
   synonym: string | null;

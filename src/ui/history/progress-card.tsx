@@ -11,14 +11,18 @@ const LISTED_STATES = ['taken', 'skipped', 'missed', 'snoozed', 'upcoming'] as c
 interface ProgressCardProps {
   title: string;
   counts: DoseCounts;
+  /** Replaces the counts by state. */
+  message?: string;
 }
 
-export function ProgressCard({ title, counts }: ProgressCardProps): ReactElement {
+export function ProgressCard({ title, counts, message }: ProgressCardProps): ReactElement {
   const { t } = useTranslation();
   const { taken, total } = counts;
-  const detail = LISTED_STATES.filter((state) => counts[state] > 0)
-    .map((state) => t(`today.counts.${state}`, { number: counts[state] }))
-    .join(' · ');
+  const detail =
+    message ??
+    LISTED_STATES.filter((state) => counts[state] > 0)
+      .map((state) => t(`today.counts.${state}`, { number: counts[state] }))
+      .join(' · ');
 
   return (
     <Card tone="brand" style={styles.card}>

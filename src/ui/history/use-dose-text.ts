@@ -29,6 +29,7 @@ export function useDoseText(now: number): DoseText {
   function formatDay(time: number): string {
     const dayCount = (getWallDay(now) - getWallDay(time)) / DAY_MS;
     if (dayCount === 0) return t('today.title');
+    if (dayCount === -1) return t('today.tomorrow');
     return dayCount === 1 ? t('today.yesterday') : formatDate(new Date(time), 'monthDay');
   }
 

@@ -43,18 +43,21 @@ const IntervalFields = withForm({
   render: function IntervalControls({ form }) {
     const { t } = useTranslation();
     const { intervalHours, times } = useStore(form.store, ({ values }) => values);
+    const label = t('medicationForm.commonIntervals');
 
     return (
       <>
-        <SegmentedControl
-          label={t('medicationForm.commonIntervals')}
-          options={INTERVAL_PRESETS.map((hours) => ({
-            value: `${hours}`,
-            label: t('medicationForm.shortHours', { hours }),
-          }))}
-          value={`${parseIntervalHours(intervalHours)}`}
-          onChange={(hours) => form.setFieldValue('intervalHours', hours)}
-        />
+        <FieldFrame label={label}>
+          <SegmentedControl
+            label={label}
+            options={INTERVAL_PRESETS.map((hours) => ({
+              value: `${hours}`,
+              label: t('medicationForm.shortHours', { hours }),
+            }))}
+            value={`${parseIntervalHours(intervalHours)}`}
+            onChange={(hours) => form.setFieldValue('intervalHours', hours)}
+          />
+        </FieldFrame>
         <FieldRow minimumFieldWidth={160}>
           <form.AppField name="intervalHours">
             {(field) => (

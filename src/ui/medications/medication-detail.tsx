@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { SectionType } from '@/api/generated';
 import { useAssessments } from '@/hooks/use-assessments';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useMarkRedAlertSeen } from '@/hooks/use-new-red-alerts';
 import { useFormatters } from '@/i18n';
 import { toDateString } from '@/models/date-strings';
 import { createListItem } from '@/models/medication-list';
@@ -45,6 +46,8 @@ export function MedicationDetail({ medication, topic }: MedicationDetailProps): 
   const today = toDateString(new Date(useCurrentTime()));
   const { isStopped, state } = createListItem(medication, assessments, today);
   const { id, product, endDate } = medication;
+  // With `topic`, the screen opens scrolled past the color panel.
+  useMarkRedAlertSeen(topic ? undefined : id);
 
   return (
     <ScreenFrame
@@ -77,6 +80,12 @@ export function MedicationDetail({ medication, topic }: MedicationDetailProps): 
             icon="stop-circle-outline"
             title={t('medications.stoppedOn', { date: formatDate(endDate) })}
             message={t(`medications.detail.${state ? 'washout' : 'washedOut'}`)}
+          />
+        )}
+        {!product && topic === 'missedDose' && (
+          <Banner
+            title={t('medications.detail.noGuidance.title')}
+            message={t('medications.detail.noGuidance.message')}
           />
         )}
         {!isStopped && <WeeklyDosingBanner medication={medication} />}

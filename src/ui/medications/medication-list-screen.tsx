@@ -1,13 +1,13 @@
 import { isToday } from 'date-fns/isToday';
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAssessments, type Assessments } from '@/hooks/use-assessments';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useSession } from '@/hooks/use-session';
 import { useHasSynced, useRecords } from '@/hooks/use-stored-data';
+import { useSyncRefresh } from '@/hooks/use-sync-refresh';
 import { useFormatters } from '@/i18n';
 import { toDateString } from '@/models/date-strings';
 import { countStates, createListItem, sortListItems } from '@/models/medication-list';
@@ -34,12 +34,11 @@ function useCheckedAtText({ result, staleReason }: Assessments): string | undefi
 export function MedicationListScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { sync } = useSession();
   const hasSynced = useHasSynced();
   const medications = useRecords('medications');
   const assessments = useAssessments();
   const checkedAtText = useCheckedAtText(assessments);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = useSyncRefresh();
 
   const today = toDateString(new Date(useCurrentTime()));
   const items = sortListItems(medications.map((item) => createListItem(item, assessments, today)));
@@ -53,20 +52,13 @@ export function MedicationListScreen(): ReactElement {
     onPress: () => router.push('/medication/new'),
   } as const;
 
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await sync.requestSync();
-    setIsRefreshing(false);
-  }
-
   return (
     <ListScreen
       hasSafetyNotice
       title={t('medications.list.title')}
       subtitle={hasItems ? checkedAtText : undefined}
       headerAction={(hasItems || !hasSynced) && <Button {...addAction} size="small" />}
-      onRefresh={refreshList}
-      isRefreshing={isRefreshing}
+      {...refreshProps}
       data={items}
       keyExtractor={({ medication }) => medication.id}
       renderItem={({ item }) => (

@@ -12,6 +12,7 @@ export function ScheduleSection({ medication }: { medication: Medication }): Rea
   const { formatDate, formatList, formatTime } = useFormatters();
   const { formatDose, formatFrequency } = useMedicationText();
   const { frequency, times, startDate, endDate } = medication;
+  const timesKey = times.length > 1 ? 'times' : 'time';
 
   return (
     <>
@@ -21,7 +22,7 @@ export function ScheduleSection({ medication }: { medication: Medication }): Rea
         <ValueRow label={t('medicationForm.frequency')} value={formatFrequency(medication)} />
         {frequency !== 'asNeeded' && (
           <ValueRow
-            label={t(`medicationForm.${frequency === 'everyXHours' ? 'firstDose' : 'times'}`)}
+            label={t(`medicationForm.${frequency === 'everyXHours' ? 'firstDose' : timesKey}`)}
             value={formatList(times.map(formatTime))}
           />
         )}

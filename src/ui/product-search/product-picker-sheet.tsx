@@ -86,7 +86,13 @@ function OpenPickerSheet({
         renderItem={renderProduct}
         keyExtractor={({ id }) => id}
         onEndReached={search.fetchNextPage}
-        ListEmptyComponent={<ProductSearchMessage search={search} onAcceptSuggestion={setQuery} />}
+        ListEmptyComponent={
+          <ProductSearchMessage
+            search={search}
+            offlineHint={onSelectFreeText && t('medicationForm.search.offlineHint')}
+            onAcceptSuggestion={setQuery}
+          />
+        }
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         style={styles.list}

@@ -8,12 +8,15 @@ import { Banner, EmptyState, SkeletonList } from '@/ui/components';
 
 interface ProductSearchMessageProps {
   search: ProductSearch;
+  /** Says what can be done without a connection. */
+  offlineHint?: string;
   onAcceptSuggestion: (name: string) => void;
 }
 
 /** Explains why a search has no products to show. */
 export function ProductSearchMessage({
   search,
+  offlineHint,
   onAcceptSuggestion,
 }: ProductSearchMessageProps): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +39,8 @@ export function ProductSearchMessage({
       <Banner
         tone="neutral"
         icon="cloud-offline-outline"
-        message={t('safety.connectToCheck')}
+        title={offlineHint && t('safety.connectToCheck')}
+        message={offlineHint ?? t('safety.connectToCheck')}
         action={retryAction}
       />
     );

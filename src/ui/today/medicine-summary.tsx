@@ -24,22 +24,24 @@ export function MedicineSummary({
   tag,
   onPress,
 }: MedicineSummaryProps): ReactElement {
-  const badge = ['red', 'orange'].includes(alertState) && <SafetyBadge state={alertState} />;
+  const hasBadge = alertState === 'red' || alertState === 'orange';
 
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <MedicineTile doseForm={medication.product?.doseForm} />
       <View style={styles.content}>
-        <View style={styles.titleRow}>
-          <View style={styles.titles}>
-            <Text variant="subheading">{getMedicationName(medication)}</Text>
-            <Text variant="caption" color={colors.textSecondary}>
-              {detail}
-            </Text>
-          </View>
-          {tag || badge}
+        <View style={styles.titles}>
+          <Text variant="subheading">{getMedicationName(medication)}</Text>
+          <Text variant="caption" color={colors.textSecondary}>
+            {detail}
+          </Text>
         </View>
-        {!!tag && badge}
+        {!!tag && <View>{tag}</View>}
+        {hasBadge && (
+          <View>
+            <SafetyBadge state={alertState} />
+          </View>
+        )}
       </View>
     </Touchable>
   );
@@ -47,13 +49,13 @@ export function MedicineSummary({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  content: { flex: 1, justifyContent: 'center', gap: 6 },
-  titleRow: {
+  content: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xs,
+    gap: 6,
   },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDoseActions } from '@/hooks/use-dose-actions';
-import { useSession, useUser } from '@/hooks/use-session';
+import { useUser } from '@/hooks/use-session';
 import { useHasSynced } from '@/hooks/use-stored-data';
+import { useSyncRefresh } from '@/hooks/use-sync-refresh';
 import { useToday } from '@/hooks/use-today';
 import { isolateText, useFormatters } from '@/i18n';
 import { getFirstName } from '@/models/first-name';
@@ -25,13 +26,12 @@ import { WeekStrip } from './week-strip';
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { sync } = useSession();
   const { displayName } = useUser();
   const hasSynced = useHasSynced();
   const actions = useDoseActions();
   const { now, hasMedications, week, selectedDay, selectDay, agenda, asNeededMedications } =
     useToday();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshProps = useSyncRefresh();
   const [selectedDoseId, setSelectedDoseId] = useState<string>();
   const selectedDose = week.flatMap(({ doses }) => doses).find(({ id }) => id === selectedDoseId);
   const isToday = selectedDay === getWallDay(now);
@@ -40,20 +40,9 @@ export function TodayScreen(): ReactElement {
     name: isolateText(getFirstName(displayName)),
   });
 
-  async function refreshRecords(): Promise<void> {
-    setIsRefreshing(true);
-    await sync.requestSync();
-    setIsRefreshing(false);
-  }
-
   if (!hasMedications) {
     return (
-      <Screen
-        overline={greeting}
-        title={t('today.title')}
-        onRefresh={refreshRecords}
-        isRefreshing={isRefreshing}
-      >
+      <Screen overline={greeting} title={t('today.title')} {...refreshProps}>
         {hasSynced ? (
           <EmptyState
             illustration="today"
@@ -90,13 +79,12 @@ export function TodayScreen(): ReactElement {
             />
           )
         }
-        onRefresh={refreshRecords}
-        isRefreshing={isRefreshing}
+        {...refreshProps}
         listHeader={
           <>
             <RedAlertBanners />
             <ReminderBanner />
-            <DaySummary agenda={agenda} isToday={isToday} />
+            <DaySummary agenda={agenda} isToday={isToday} now={now} />
             <WeekStrip week={week} selectedDay={selectedDay} onSelectDay={selectDay} />
           </>
         }
@@ -111,6 +99,18 @@ export function TodayScreen(): ReactElement {
             onSelectDose={({ id }) => setSelectedDoseId(id)}
           />
         )}
+        emptyContent={
+          isToday && asNeededMedications.length === 0 ? (
+            <EmptyState
+              illustration="today"
+              title={t('today.emptyDayTitle')}
+              action={{
+                label: t('today.openMedications'),
+                onPress: () => router.navigate('/medications'),
+              }}
+            />
+          ) : null
+        }
         listFooter={
           isToday ? (
             <AsNeededSection items={asNeededMedications} now={now} actions={actions} />

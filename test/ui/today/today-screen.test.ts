@@ -8,6 +8,7 @@ import type { Medication } from '@/models/records';
 import { MINUTE_MS } from '@/models/schedule';
 import { buildScheduledLog, parseLocalTime } from '@test/builders/doses';
 import { buildMedication, buildUser } from '@test/builders/records';
+import { pressControl } from '@test/controls';
 import { failWith, FakeApi } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
 import { flushTimers, renderApp } from '@test/render-app';
@@ -40,11 +41,6 @@ async function resumeAt(localTime: string): Promise<void> {
 async function openToday(time: string): Promise<void> {
   await renderApp(api, buildUser(), { initialUrl: '/today' });
   await resumeAt(`${TODAY} ${time}`);
-}
-
-async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushTimers();
 }
 
 function listStatuses(): string[] {
@@ -129,6 +125,23 @@ it('links a missed dose to its guidance', async () => {
   expect(screen).toHaveSearchParams({ id, topic: 'missedDose' });
 });
 
+it('gives general advice for a missed dose of a free-text medication', async () => {
+  addMedication();
+  await openToday('10:01');
+
+  await pressControl('What to do: Zestril');
+
+  expect(screen.getByText(/don’t double the next dose/)).toBeVisible();
+});
+
+it('names the next dose on a day without any', async () => {
+  addMedication({ startDate: '2027-01-12' });
+
+  await openToday('15:00');
+
+  expect(screen.getByText('Next dose: Tomorrow, 8:00 AM')).toBeVisible();
+});
+
 it('corrects a dose of an earlier day', async () => {
   const log = buildScheduledLog(addMedication(), '2027-01-09 08:00');
   server.doseLogs.set(log.id, log);
@@ -151,6 +164,20 @@ it('logs an as-needed dose once on a double tap, and shows its time', async () =
 
   expect(listStatuses()).toEqual(['taken']);
   expect(screen.getByText('Today, 1:20 PM')).toBeVisible();
+});
+
+it('moves an as-needed dose to its corrected time', async () => {
+  addMedication({ frequency: 'asNeeded', times: [] });
+  await openToday('13:20');
+  await pressControl('Log dose: Zestril');
+  fireEvent.press(screen.getByText(/· as needed/));
+  await flushTimers();
+
+  await pressControl('I took it at another time');
+  fireEvent.changeText(screen.getByTestId('picker-input'), '09:45');
+  await flushTimers();
+
+  expect(screen.getByRole('heading', { name: '9:45 AM' })).toBeVisible();
 });
 
 it('keeps a due dose in view past midnight', async () => {
@@ -198,6 +225,42 @@ describe('a medication that turns red', () => {
 
     expect(screen.queryByText(BANNER_TEXT)).toBeNull();
     expect(screen.getByText('Possible raised risk')).toBeVisible();
+  });
+
+  it('has no banner if the patient saw it before opening Today', async () => {
+    const { id } = addMedication();
+    server.assessments.set(id, { color: 'red' });
+    await renderApp(api, buildUser(), { initialUrl: '/medications' });
+    await pressControl(/Zestril/);
+    await pressControl('Back');
+
+    await pressControl(/Today/, 'tab');
+
+    expect(screen).toHavePathname('/today');
+    expect(screen.queryByText(BANNER_TEXT)).toBeNull();
+  });
+
+  it('keeps its banner after the patient opens only the missed-dose guidance', async () => {
+    await openWithRedMedication();
+    await resumeAt(`${TODAY} 10:01`);
+
+    await pressControl('What to do: Zestril');
+    await pressControl('Back');
+
+    expect(screen.getByText(BANNER_TEXT)).toBeVisible();
+  });
+
+  it('gets another banner when a dismissed red resolves and returns', async () => {
+    await openWithRedMedication();
+    await pressControl(/^Dismiss the alert/);
+    const redAssessments = [...server.assessments];
+    server.assessments.clear();
+    await resumeAt(`${TODAY} 07:20`);
+
+    for (const [id, assessment] of redAssessments) server.assessments.set(id, assessment);
+    await resumeAt(`${TODAY} 07:30`);
+
+    expect(screen.getByText(BANNER_TEXT)).toBeVisible();
   });
 
   it('has no banner once the patient has opened it', async () => {

@@ -1,32 +1,18 @@
 import { useRouter } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSession } from '@/hooks/use-session';
-import { useHasSynced, useSyncStatus } from '@/hooks/use-stored-data';
-import { ErrorState, IconButton, OfflineState, Screen, SkeletonList } from '@/ui/components';
+import { useHasSynced } from '@/hooks/use-stored-data';
+import { useSyncRefresh } from '@/hooks/use-sync-refresh';
+import { IconButton, Screen } from '@/ui/components';
+import { FirstSyncState } from '@/ui/medications/first-sync-state';
 import { ProfileSections } from '@/ui/profile/profile-sections';
 
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
-  const { sync } = useSession();
   const hasSynced = useHasSynced();
-  const { failureCode, isSyncing } = useSyncStatus();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshProfile(): Promise<void> {
-    setIsRefreshing(true);
-    await sync.requestSync();
-    setIsRefreshing(false);
-  }
-
-  function renderBody(): ReactElement {
-    if (hasSynced) return <ProfileSections />;
-    if (!failureCode) return <SkeletonList rowCount={6} />;
-    const FailureState = failureCode === 'network' ? OfflineState : ErrorState;
-    return <FailureState isRetrying={isSyncing} onRetry={() => void sync.requestSync()} />;
-  }
+  const refreshProps = useSyncRefresh();
 
   return (
     <Screen
@@ -39,10 +25,9 @@ export default function ProfileScreen(): ReactElement {
           onPress={() => router.push('/sharing')}
         />
       }
-      isRefreshing={isRefreshing}
-      onRefresh={() => void refreshProfile()}
+      {...refreshProps}
     >
-      {renderBody()}
+      {hasSynced ? <ProfileSections /> : <FirstSyncState />}
     </Screen>
   );
 }
