@@ -12,7 +12,7 @@ export const alerts = {
     subtitle: 'مستجدات السلامة لجميع الأدوية',
     emptyMessage: 'تظهر هنا رسائل السلامة الدوائية ومواد الحد من المخاطر فور نشرها.',
   },
-  emptyTitle: 'لا تنبيهات بعد',
+  emptyTitle: 'لا توجد تنبيهات بعد',
   medicationHeading: 'تنبيهات عن هذا الدواء',
   unread: 'غير مقروء',
   open: 'فتح المستند',

@@ -21,7 +21,7 @@ export const reports = {
     title: 'Report a reaction',
     subtitle: 'You don’t need to be sure the medicine caused it',
     chooseMedication: 'Choose a medicine',
-    addOtherMedication: 'Add another medicine',
+    addOtherMedication: 'Add another medication',
     descriptionPlaceholder:
       'For example: an itchy rash on both arms, an hour after the second dose',
     descriptionHint: 'Leave out names and contact details.',
@@ -50,9 +50,9 @@ export const reports = {
       'If you feel very unwell, call your local emergency number or go to a hospital now. Don’t wait for a reply here.',
   },
   noMedication: {
-    title: 'Add the medicine first',
+    title: 'Add the medication first',
     message:
-      'A report is about a medicine on your list. Add the one you suspect, even if you’ve stopped it.',
+      'A report is about a medication on your list. Add the one you suspect, even if you’ve stopped it.',
     action: 'Add a medication',
   },
   state: {
@@ -95,7 +95,7 @@ export const reports = {
     add: 'Add to my profile',
     recordedTitle: 'In your profile',
     recordedMessage:
-      'Your past reactions cover {{name}}. Ask your doctor or pharmacist before you take it again.',
+      '{{name}} is recorded under your past reactions. Ask your doctor or pharmacist before you take it again.',
   },
   list: {
     title: 'My reports',

@@ -3,7 +3,7 @@ import { getTermKey, type EntryTerm } from '@/models/profile/entries';
 import { findExactCode, type IndexedItem } from '@/models/profile/vocabulary-search';
 import type { ProfileEntry } from '@/models/records';
 
-const MAX_NOTE_LENGTH = 1000;
+const MAXIMUM_NOTE_LENGTH = 1000;
 
 export interface SuspectMedicine {
   name: string;
@@ -39,6 +39,6 @@ export function listMissingTerms(
 /** Shortens `description` to the limit of an entry's note, which is counted in code points. */
 export function createEntryNote(description: string): string {
   const characters = [...description];
-  if (characters.length <= MAX_NOTE_LENGTH) return description;
-  return `${characters.slice(0, MAX_NOTE_LENGTH - 1).join('')}…`;
+  if (characters.length <= MAXIMUM_NOTE_LENGTH) return description;
+  return `${characters.slice(0, MAXIMUM_NOTE_LENGTH - 1).join('')}…`;
 }

@@ -6,8 +6,8 @@ import { toDateString } from '@/models/date-strings';
 import { getMedicationName, type Medication, type ReactionReport } from '@/models/records';
 
 export const MINIMUM_ONSET = '1900-01-01';
-export const MAX_DESCRIPTION_LENGTH = 2000;
-const MIN_DESCRIPTION_LENGTH = 10;
+export const MAXIMUM_DESCRIPTION_LENGTH = 2000;
+const MINIMUM_DESCRIPTION_LENGTH = 10;
 
 export interface ReportFormValues {
   /** The whole record, so that the report survives its deletion on another device. */
@@ -40,11 +40,11 @@ export const reportFormSchema = z.object({
   description: z
     .string()
     .refine(
-      (text) => countDescriptionLength(text) >= MIN_DESCRIPTION_LENGTH,
+      (text) => countDescriptionLength(text) >= MINIMUM_DESCRIPTION_LENGTH,
       'reports.error.descriptionTooShort',
     )
     .refine(
-      (text) => countDescriptionLength(text) <= MAX_DESCRIPTION_LENGTH,
+      (text) => countDescriptionLength(text) <= MAXIMUM_DESCRIPTION_LENGTH,
       'reports.error.descriptionTooLong',
     )
     .transform(cleanDescription),

@@ -1,18 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getFailureCode } from '@/api/errors';
+import { queryKeys } from '@/hooks/query-keys';
 import { useCommunications } from '@/hooks/use-communications';
+import { useManualRefresh } from '@/hooks/use-manual-refresh';
+import { useRefetchOnFocus } from '@/hooks/use-refetch-on-focus';
 import { useIsOnline } from '@/hooks/use-stored-data';
 import { AccountButton } from '@/ui/account/account-button';
-import {
-  Banner,
-  EmptyState,
-  ErrorState,
-  ListScreen,
-  OfflineState,
-  SkeletonList,
-} from '@/ui/components';
+import { Banner, EmptyState, ListScreen } from '@/ui/components';
+import { LoadState } from '@/ui/loading/load-state';
 
 import { CommunicationCard } from './communication-card';
 
@@ -20,31 +17,11 @@ export function AlertsScreen({ audience }: { audience: 'patient' | 'professional
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { communications, query } = useCommunications();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refresh } = useManualRefresh(query.refetch);
+  useRefetchOnFocus(queryKeys.communications);
   const isOffline = !isOnline || (query.isError && getFailureCode(query.error) === 'network');
   const isOutdated = communications !== undefined && (isOffline || query.isError);
   const hasPatientAdvice = audience === 'patient' && !!communications?.length;
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
-  function renderEmptyContent(): ReactElement {
-    if (communications) {
-      return (
-        <EmptyState
-          illustration="alerts"
-          title={t('alerts.emptyTitle')}
-          message={t(`alerts.${audience}.emptyMessage`)}
-        />
-      );
-    }
-    const retryProps = { isRetrying: query.isFetching, onRetry: () => void query.refetch() };
-    if (isOffline) return <OfflineState {...retryProps} />;
-    return query.isError ? <ErrorState {...retryProps} /> : <SkeletonList rowCount={3} />;
-  }
 
   return (
     <ListScreen
@@ -55,21 +32,29 @@ export function AlertsScreen({ audience }: { audience: 'patient' | 'professional
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <CommunicationCard hasMedicineTags communication={item} />}
       isRefreshing={isRefreshing}
-      onRefresh={() => void refreshList()}
+      onRefresh={refresh}
       listHeader={
         isOutdated && (
           <Banner
             tone="neutral"
             icon="cloud-offline-outline"
             message={t(isOffline ? 'alerts.offline' : 'alerts.outdated')}
-            action={
-              isOnline ? { label: t('common.retry'), onPress: () => void refreshList() } : undefined
-            }
+            action={isOnline ? { label: t('common.retry'), onPress: refresh } : undefined}
           />
         )
       }
       listFooter={hasPatientAdvice ? <Banner message={t('alerts.patient.advice')} /> : null}
-      emptyContent={renderEmptyContent()}
+      emptyContent={
+        communications ? (
+          <EmptyState
+            illustration="alerts"
+            title={t('alerts.emptyTitle')}
+            message={t(`alerts.${audience}.emptyMessage`)}
+          />
+        ) : (
+          <LoadState error={query.error} isRefreshing={isRefreshing} refresh={refresh} />
+        )
+      }
     />
   );
 }

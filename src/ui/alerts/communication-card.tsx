@@ -15,7 +15,7 @@ const TYPE_ICONS = {
   riskMinimizationMaterial: 'book-outline',
 } as const;
 
-const MAX_TAG_COUNT = 6;
+const MAXIMUM_TAG_COUNT = 6;
 
 function MedicineTags({ communication }: { communication: Communication }): ReactElement {
   const { t } = useTranslation();
@@ -24,11 +24,11 @@ function MedicineTags({ communication }: { communication: Communication }): Reac
   const names = listMedicineNames(communication, medications, (substance) =>
     selectLocalizedText(substance, 'name'),
   );
-  const hiddenCount = names.length - MAX_TAG_COUNT;
+  const hiddenCount = names.length - MAXIMUM_TAG_COUNT;
 
   return (
     <View style={styles.tags}>
-      {names.slice(0, MAX_TAG_COUNT).map((name) => (
+      {names.slice(0, MAXIMUM_TAG_COUNT).map((name) => (
         <Tag key={name} label={name} />
       ))}
       {hiddenCount > 0 && <Tag label={t('alerts.moreMedicines', { count: hiddenCount })} />}

@@ -4,7 +4,7 @@ import { zReactionOutcome } from '@/api/generated/zod.gen';
 import { toDateString } from '@/models/date-strings';
 import {
   countDescriptionLength,
-  MAX_DESCRIPTION_LENGTH,
+  MAXIMUM_DESCRIPTION_LENGTH,
   MINIMUM_ONSET,
 } from '@/models/reports/report-form';
 import { Chip, ChipGroup, SegmentedControl } from '@/ui/components';
@@ -25,7 +25,7 @@ export const ReportFields = withForm({
       const length = countDescriptionLength(description);
       return length < COUNTER_THRESHOLD
         ? t('reports.form.descriptionHint')
-        : t('reports.form.descriptionLength', { length, maximum: MAX_DESCRIPTION_LENGTH });
+        : t('reports.form.descriptionLength', { length, maximum: MAXIMUM_DESCRIPTION_LENGTH });
     }
 
     return (

@@ -16,7 +16,7 @@ const PHASE_ICONS = {
   refused: 'close-circle-outline',
 } as const;
 
-/** Where a report is on its way to the server, and its reference once it has one. */
+/** The report's delivery state, and its reference once submitted. */
 export function ReportStatus({ report, state, refusedEntry }: ReportItem): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -4,6 +4,7 @@ import type { Communication } from '@/models/communications';
 import type { Services } from '@/services/services';
 import { buildCommunication } from '@test/builders/communications';
 import { buildMedication, buildProduct, buildUser } from '@test/builders/records';
+import { pressControl } from '@test/controls';
 import { createPage, failWith, FakeApi } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
 import { createFakeNetworkState } from '@test/fakes/services';
@@ -70,6 +71,16 @@ test('a withdrawn communication leaves the list after it is opened', async () =>
   api.setRoute('PUT /communications/:id/read', failWith(404, 'notFound'));
 
   await openCommunication();
+
+  expect(screen.getByText('No alerts yet')).toBeOnTheScreen();
+});
+
+test('returning to the tab refetches the list', async () => {
+  await renderAlerts();
+  await pressControl('More', 'tab');
+  api.setRoute('GET /communications', () => createPage([]));
+
+  await pressControl(/Alerts/, 'tab');
 
   expect(screen.getByText('No alerts yet')).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Medication } from '@/models/records';
 import { buildMedication, buildUser } from '@test/builders/records';
+import { pressControl } from '@test/controls';
 import { failWith, FakeApi } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
 import { flushTimers, renderApp } from '@test/render-app';
@@ -20,11 +21,6 @@ beforeEach(() => {
   server.medications.set(medication.id, medication);
 });
 
-async function pressControl(role: 'button' | 'radio', name: string | RegExp): Promise<void> {
-  await fireEvent.press(screen.getByRole(role, { name }));
-  await flushTimers();
-}
-
 async function renderForm(): Promise<void> {
   await renderApp(api, buildUser(), { initialUrl: `/reports/new?medicationId=${medication.id}` });
 }
@@ -32,17 +28,17 @@ async function renderForm(): Promise<void> {
 async function fillForm(): Promise<void> {
   await renderForm();
   await fireEvent.changeText(screen.getByLabelText('What happened'), DESCRIPTION);
-  await pressControl('button', /When did it start/);
+  await pressControl(/When did it start/);
   await fireEvent.changeText(screen.getByTestId('picker-input'), '2025-01-05');
-  await pressControl('radio', 'Not serious');
-  await pressControl('radio', 'Recovering');
+  await pressControl('Not serious', 'radio');
+  await pressControl('Recovering', 'radio');
 }
 
 async function submitRefusedReport(): Promise<void> {
   await fillForm();
   const { intercept } = api;
   api.intercept = failWith(422, 'unknownMedication');
-  await pressControl('button', 'Send report');
+  await pressControl('Send report');
   api.intercept = intercept;
 }
 
@@ -58,8 +54,8 @@ test('a stopped medication can be chosen', async () => {
   medication.endDate = '2020-01-05';
   await renderApp(api, buildUser(), { initialUrl: '/reports/new' });
 
-  await pressControl('button', /Suspected medicine/);
-  await pressControl('radio', /Herbal syrup/);
+  await pressControl(/Suspected medicine/);
+  await pressControl(/Herbal syrup/, 'radio');
 
   expect(screen.getByLabelText('Suspected medicine: Herbal syrup')).toBeOnTheScreen();
 });
@@ -67,7 +63,7 @@ test('a stopped medication can be chosen', async () => {
 test('an incomplete form shows its errors and sends nothing', async () => {
   await renderForm();
 
-  await pressControl('button', 'Send report');
+  await pressControl('Send report');
 
   expect(screen.getByText('Choose whether it was serious.')).toBeOnTheScreen();
   expect(server.reactionReports.size).toBe(0);
@@ -76,7 +72,7 @@ test('an incomplete form shows its errors and sends nothing', async () => {
 test('a serious reaction shows the emergency notice before submission', async () => {
   await renderForm();
 
-  await pressControl('radio', 'Serious');
+  await pressControl('Serious', 'radio');
 
   expect(screen.getByText('Tiryaq is not an emergency service')).toBeOnTheScreen();
 });
@@ -84,7 +80,7 @@ test('a serious reaction shows the emergency notice before submission', async ()
 test('the confirmation shows the reference and names Tiryaq as the recipient', async () => {
   await fillForm();
 
-  await pressControl('button', 'Send report');
+  await pressControl('Send report');
 
   expect(screen.getByText(/TQ-1/)).toBeOnTheScreen();
   expect(screen.getByText(/Tiryaq received your report.*regulator/)).toBeOnTheScreen();
@@ -94,7 +90,7 @@ test('a failed disk write is shown and keeps the answers', async () => {
   await fillForm();
   jest.spyOn(AsyncStorage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
 
-  await pressControl('button', 'Send report');
+  await pressControl('Send report');
 
   expect(screen.getByText(/couldn’t save this on your phone/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue(DESCRIPTION)).toBeOnTheScreen();
@@ -102,9 +98,9 @@ test('a failed disk write is shown and keeps the answers', async () => {
 
 test('a free-text medicine is added to the profile once, with the description', async () => {
   await fillForm();
-  await pressControl('button', 'Send report');
+  await pressControl('Send report');
 
-  await pressControl('button', 'Add to my profile');
+  await pressControl('Add to my profile');
 
   expect([...server.profileEntries.values()]).toMatchObject([
     { kind: 'pastReaction', label: 'Herbal syrup', code: null, note: DESCRIPTION },
@@ -116,7 +112,7 @@ test('a refused report names the cause and can be retried', async () => {
   await submitRefusedReport();
   expect(screen.getByText(/The medication it belongs to wasn’t saved/)).toBeOnTheScreen();
 
-  await pressControl('button', 'Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText(/TQ-1/)).toBeOnTheScreen();
 });
@@ -124,9 +120,9 @@ test('a refused report names the cause and can be retried', async () => {
 test('an edited refused report is submitted once', async () => {
   await submitRefusedReport();
 
-  await pressControl('button', 'Edit and send again');
-  await pressControl('radio', 'Recovered');
-  await pressControl('button', 'Send report');
+  await pressControl('Edit and send again');
+  await pressControl('Recovered', 'radio');
+  await pressControl('Send report');
 
   expect([...server.reactionReports.values()]).toMatchObject([
     { description: DESCRIPTION, outcome: 'recovered' },
@@ -137,8 +133,16 @@ test('an edited refused report is submitted once', async () => {
 test('a discarded refused report leaves My reports', async () => {
   await submitRefusedReport();
 
-  await pressControl('button', 'Discard report');
-  await pressControl('button', 'Discard');
+  await pressControl('Discard report');
+  await pressControl('Discard');
 
   expect(screen.getByText('No reports yet')).toBeOnTheScreen();
+});
+
+test('Medication Detail opens the form with its medication selected', async () => {
+  await renderApp(api, buildUser(), { initialUrl: `/medication/${medication.id}` });
+
+  await pressControl('Report a reaction');
+
+  expect(screen.getByRole('button', { name: /Suspected medicine.*Herbal syrup/ })).toBeVisible();
 });

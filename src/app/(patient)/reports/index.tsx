@@ -1,7 +1,8 @@
 import { useFocusEffect, useRouter } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useManualRefresh } from '@/hooks/use-manual-refresh';
 import { useReports } from '@/hooks/use-reports';
 import { useSession } from '@/hooks/use-session';
 import { useHasSynced } from '@/hooks/use-stored-data';
@@ -15,7 +16,7 @@ export default function ReportsScreen(): ReactElement {
   const { sync } = useSession();
   const hasSynced = useHasSynced();
   const items = useReports();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refresh } = useManualRefresh(() => sync.requestSync());
   const reportAction = {
     label: t('reports.form.title'),
     icon: 'add',
@@ -25,12 +26,6 @@ export default function ReportsScreen(): ReactElement {
   // A report from another device causes no live event.
   useFocusEffect(useCallback(() => void sync.requestSync(), [sync]));
 
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await sync.requestSync();
-    setIsRefreshing(false);
-  }
-
   return (
     <ListScreen
       hasBackButton
@@ -39,7 +34,7 @@ export default function ReportsScreen(): ReactElement {
       keyExtractor={({ report }) => report.id}
       renderItem={({ item }) => <ReportCard {...item} />}
       isRefreshing={isRefreshing}
-      onRefresh={() => void refreshList()}
+      onRefresh={refresh}
       emptyContent={
         hasSynced ? (
           <EmptyState
