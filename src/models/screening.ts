@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import orderBy from 'lodash/orderBy';
 
 import type {
   Color,
@@ -27,6 +28,7 @@ export interface UnassessedMedicine extends ScreenedMedicine {
 export interface ScreeningGaps {
   medicines: UnassessedMedicine[];
   unresolvedEntries: UnassessedInput[];
+  /** Those that prevent a green come first, because the summary names only a few. */
   withheldSections: ProfileSection[];
 }
 
@@ -74,8 +76,8 @@ export function collectGaps(result: ScreeningResult): ScreeningGaps {
       .filter(({ isAssessed }) => !isAssessed)
       .map((medicine) => ({ ...medicine, substanceGaps: listSubstanceGaps(medicine.subjectId) })),
     unresolvedEntries: result.profileGaps.filter(({ reason }) => reason === 'unresolvedEntry'),
-    withheldSections: result.profileGaps.flatMap(({ reason, section }) =>
-      reason === 'sectionNotShared' && section ? section : [],
+    withheldSections: orderBy(result.profileGaps, 'preventsGreen', 'desc').flatMap(
+      ({ reason, section }) => (reason === 'sectionNotShared' && section ? section : []),
     ),
   };
 }

@@ -10,5 +10,5 @@ export const search = {
   noResultsHint: 'Check the spelling, or try the active substance or another trade name.',
   searchAllNames: 'Search all names',
   recent: 'Recently viewed',
-  recentOffline: 'Recently viewed medicines still open.',
+  recentOffline: 'You can still open recently viewed medicines.',
 } as const;

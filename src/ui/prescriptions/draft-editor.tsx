@@ -65,7 +65,7 @@ export function DraftEditor({
     draft.setIsUnderReview(isComplete);
   }
 
-  const deleteButton = draft.isSaved && (
+  const deleteButton = draft.isSaved && !isDeleted && (
     <DeleteDraftButton deleteDraft={draft.deleteDraft} onDeleted={handleDeletion} />
   );
 

@@ -7,7 +7,7 @@ const apiPort = process.env.E2E_API_PORT ?? '8100';
 const webPort = process.env.E2E_WEB_PORT ?? '8181';
 
 export const API_URL = `http://127.0.0.1:${apiPort}`;
-export const WEB_URL = `http://127.0.0.1:${webPort}`;
+const WEB_URL = `http://127.0.0.1:${webPort}`;
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);

@@ -60,3 +60,14 @@ test('a grey result names the withheld section', async () => {
     /Not assessed.*Not checked: Allergies/,
   );
 });
+
+test('the summary names withheld medications before sections that allow a green', async () => {
+  const sections = ['riskFactor', 'history', 'lifestyle', 'medications'] as const;
+  const profileGaps = sections.map((section) =>
+    buildGap({ reason: 'sectionNotShared', section, preventsGreen: section === 'medications' }),
+  );
+
+  await renderResult({ color: 'grey', hasPatient: true, medicines: [brufen], profileGaps });
+
+  expect(screen.getByTestId('screening-status')).toHaveTextContent(/Not checked: Medications/);
+});
