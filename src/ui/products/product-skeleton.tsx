@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
   column: { gap: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   titles: { flex: 1 },
-  card: { gap: spacing.xl, paddingVertical: spacing.xxl },
+  card: { gap: spacing.lg, paddingVertical: spacing.xxl },
 });

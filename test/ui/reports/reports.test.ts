@@ -6,7 +6,7 @@ import { buildMedication, buildUser } from '@test/builders/records';
 import { pressControl } from '@test/controls';
 import { failWith, FakeApi } from '@test/fakes/api';
 import { FakePatientServer } from '@test/fakes/patient-server';
-import { flushTimers, renderApp } from '@test/render-app';
+import { renderApp } from '@test/render-app';
 
 const DESCRIPTION = 'An itchy rash on both arms';
 
