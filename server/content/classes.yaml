@@ -459,3 +459,9 @@
   nameEn: Strong CYP2D6 inhibitors
   nameAr: مثبطات CYP2D6 القوية
   members: [fluoxetine, paroxetine]
+
+- code: glycopeptides
+  nameEn: Glycopeptide antibiotics
+  nameAr: المضادات الحيوية الغليكوببتيدية
+  isAllergen: true
+  members: [vancomycin, teicoplanin]

@@ -170,3 +170,5 @@
 - {code: hydroxyzine, nameEn: Hydroxyzine, nameAr: هيدروكسيزين, aliases: [hydroxyzine hydrochloride, hydroxyzine pamoate]}
 - {code: valaciclovir, nameEn: Valaciclovir, nameAr: فالاسيكلوفير, aliases: [valacyclovir, valaciclovir hydrochloride, valaciclovir hydrochloride monohydrate, valacyclovir hydrochloride]}
 - {code: prasugrel, nameEn: Prasugrel, nameAr: براسوجريل, aliases: [prasugrel hydrochloride, prasugrel hcl]}
+- { code: vancomycin, nameEn: Vancomycin, nameAr: فانكومايسين, aliases: [vancomycin hydrochloride] }
+- { code: teicoplanin, nameEn: Teicoplanin, nameAr: تيكوبلانين }

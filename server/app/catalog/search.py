@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import array
 from sqlmodel import Session, col, func, select
 from sqlmodel.sql.expression import SelectOfScalar
 
-from app.catalog.enums import RecordOrigin
+from app.catalog.enums import AdministrationRoute, RecordOrigin
 from app.catalog.models import CatalogName, Product, Substance
 from app.catalog.names import (
     is_one_typo_apart,
@@ -71,6 +71,8 @@ def _select_products(
         .group_by(matches.c.product_id)
         .subquery()
     )
+    # Hospital injections are often sold under the substance's name, and few users mean them.
+    is_injection = col(Product.route) == AdministrationRoute.INJECTION
     return (
         select(Product)
         .join(best_matches, best_matches.c.product_id == Product.id)
@@ -79,9 +81,10 @@ def _select_products(
             *_list_description_keys(query, best_matches.c.has_whole_query),
             best_matches.c.rank,
             HAS_UNASSESSED_SUBSTANCE,
-            best_matches.c.is_trade_name.desc(),
-            func.cardinality(Product.substance_ids),
             col(Product.origin) == RecordOrigin.REGISTER,
+            (best_matches.c.is_trade_name & ~is_injection).desc(),
+            func.cardinality(Product.substance_ids),
+            is_injection,
             TRADE_NAME_WITHOUT_STRENGTH,
             *PRESENTATION_ORDER,
         )

@@ -1,7 +1,7 @@
 code: paracetamol
 nameEn: Paracetamol
 nameAr: باراسيتامول
-aliases: [acetaminophen, paracetamol (acetaminophen), APAP, Tylenol, بنادول, أسيتامينوفين, بارسيتامول, باراسيتمول, براسيتامول]
+aliases: [acetaminophen, paracetamol (acetaminophen), APAP, Tylenol, أسيتامينوفين, بارسيتامول, باراسيتمول, براسيتامول]
 assessedAdministrationRoutes: [oral, rectal, injection]
 sourceRef: US Drug Facts label for acetaminophen, DailyMed set 00eb3e4b-1507-4c9a-83a5-ef50cb312753; US labels for acetaminophen suppositories and injection; UK product and safety information for Panadol (excerpts); My Medicines NZ leaflet
 sourceVersion: '2026-06-15'

@@ -187,3 +187,8 @@
   nameEn: Eggplant
   nameAr: الباذنجان
   synonyms: [aubergine, eggplant allergy, بتنجان, حساسية الباذنجان]
+
+- code: honey
+  kinds: [allergy, pastReaction]
+  nameEn: Honey
+  nameAr: العسل

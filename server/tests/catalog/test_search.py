@@ -44,6 +44,10 @@ def test_later_word_of_a_trade_name_matches(search):
     assert "Panadol Extra" in [item["tradeName"] for item in search("extra")["items"]]
 
 
+def test_oral_products_precede_an_injection_named_after_the_substance(search):
+    assert search("paracetamol")["items"][0]["route"] == "oral"
+
+
 def test_single_substance_products_precede_combinations(search):
     substance_counts = [len(item["substances"]) for item in search("paracetamol")["items"]]
 
