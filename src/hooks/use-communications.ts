@@ -57,7 +57,7 @@ function countMedicationEdits(records: RecordStore): number {
 }
 
 /** Medications decide which communications apply, and the editing device gets no live event. */
-function useRefetchAfterMedicationSync(): void {
+export function useRefetchAfterMedicationSync(): void {
   const { records } = useSession();
   const queryClient = useQueryClient();
 
@@ -73,7 +73,6 @@ function useRefetchAfterMedicationSync(): void {
 
 /** For the tab layouts, which stay mounted and so keep the list current for every screen. */
 export function useUnreadCount(): number {
-  useRefetchAfterMedicationSync();
   return useCommunications().communications?.filter(isUnread).length ?? 0;
 }
 

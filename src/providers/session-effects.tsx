@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 
 import { useAccountSync } from '@/hooks/use-account-sync';
 import { useResumeEffect } from '@/hooks/use-app-activity';
+import { useRefetchAfterMedicationSync } from '@/hooks/use-communications';
 import { useLiveUpdates } from '@/hooks/use-live-updates';
 import { useSession } from '@/hooks/use-session';
 
@@ -16,5 +17,6 @@ export function SessionEffects(): null {
 export function PatientEffects(): null {
   const { sync } = useSession();
   useResumeEffect(useCallback(() => void sync.requestSync(), [sync]));
+  useRefetchAfterMedicationSync();
   return null;
 }

@@ -29,7 +29,7 @@ def get_authenticated_user(login_session_id: LoginSessionId, session: DatabaseSe
     return get_login_session_user(session, login_session_id)
 
 
-# Has any status, so it is only for routes about the caller's own account.
+# Its status is unchecked, so it is only for routes about the caller's own account.
 AuthenticatedUser = Annotated[User, Depends(get_authenticated_user)]
 
 

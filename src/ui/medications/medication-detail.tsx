@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SectionType } from '@/api/generated';
 import { useAssessments } from '@/hooks/use-assessments';
@@ -12,9 +12,7 @@ import { toDateString } from '@/models/date-strings';
 import { createListItem } from '@/models/medication-list';
 import { getMedicationName, type Medication } from '@/models/records';
 import { MedicationCommunications } from '@/ui/alerts/medication-communications';
-import { Banner, IconButton } from '@/ui/components';
-import { ScreenFrame } from '@/ui/components/layout/screen-frame';
-import { TitleBlock } from '@/ui/components/layout/screen-header';
+import { Banner, IconButton, Screen } from '@/ui/components';
 import { MedicationSafety } from '@/ui/findings/medication-safety';
 import { DoseHistory } from '@/ui/history/dose-history';
 import { MedicineTile } from '@/ui/illustrations';
@@ -50,7 +48,7 @@ export function MedicationDetail({ medication, topic }: MedicationDetailProps): 
   useMarkRedAlertSeen(topic ? undefined : id);
 
   return (
-    <ScreenFrame
+    <Screen
       hasBackButton
       hasSafetyNotice
       headerAction={
@@ -60,57 +58,44 @@ export function MedicationDetail({ medication, topic }: MedicationDetailProps): 
           onPress={() => router.push(`/medication/${id}/edit`)}
         />
       }
+      title={getMedicationName(medication)}
+      subtitle={
+        product
+          ? `${formatSubstances(product)}\n${formatPresentation(product)}`
+          : formatSummary(medication)
+      }
+      titleLeading={<MedicineTile doseForm={product?.doseForm} size="large" />}
+      scrollViewProps={scrollViewProps}
     >
-      <ScrollView
-        {...scrollViewProps}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <TitleBlock
-          title={getMedicationName(medication)}
-          subtitle={
-            product
-              ? `${formatSubstances(product)}\n${formatPresentation(product)}`
-              : formatSummary(medication)
-          }
-          titleLeading={<MedicineTile doseForm={product?.doseForm} size="large" />}
+      {isStopped && !!endDate && (
+        <Banner
+          icon="stop-circle-outline"
+          title={t('medications.stoppedOn', { date: formatDate(endDate) })}
+          message={t(`medications.detail.${state ? 'washout' : 'washedOut'}`)}
         />
-        {isStopped && !!endDate && (
-          <Banner
-            icon="stop-circle-outline"
-            title={t('medications.stoppedOn', { date: formatDate(endDate) })}
-            message={t(`medications.detail.${state ? 'washout' : 'washedOut'}`)}
-          />
-        )}
-        {!product && topic === 'missedDose' && (
-          <Banner
-            title={t('medications.detail.noGuidance.title')}
-            message={t('medications.detail.noGuidance.message')}
-          />
-        )}
-        {!isStopped && <WeeklyDosingBanner medication={medication} />}
-        {state && <MedicationSafety medication={medication} />}
-        <MedicationCommunications medicationId={id} />
-        <ScheduleSection medication={medication} />
-        <PendingChangeBanner medication={medication} />
-        {product && (
-          <View onLayout={onAnchorLayout} style={styles.section}>
-            <ProductSection productId={product.id} topic={topic} />
-          </View>
-        )}
-        <DoseHistory medication={medication} />
-        <MedicationActions medication={medication} isStopped={isStopped} />
-      </ScrollView>
-    </ScreenFrame>
+      )}
+      {!product && topic === 'missedDose' && (
+        <Banner
+          title={t('medications.detail.noGuidance.title')}
+          message={t('medications.detail.noGuidance.message')}
+        />
+      )}
+      {!isStopped && <WeeklyDosingBanner medication={medication} />}
+      {state && <MedicationSafety medication={medication} />}
+      <MedicationCommunications medicationId={id} />
+      <ScheduleSection medication={medication} />
+      <PendingChangeBanner medication={medication} />
+      {product && (
+        <View onLayout={onAnchorLayout} style={styles.section}>
+          <ProductSection productId={product.id} topic={topic} />
+        </View>
+      )}
+      <DoseHistory medication={medication} />
+      <MedicationActions medication={medication} isStopped={isStopped} />
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.xxl,
-  },
   section: { gap: spacing.md },
 });

@@ -2,7 +2,9 @@ import { useRef, type RefObject } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
 
 interface ScrollAnchor {
-  scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  scrollViewProps: Pick<ScrollViewProps, 'onContentSizeChange' | 'onTouchStart'> & {
+    ref: RefObject<ScrollView | null>;
+  };
   /** For a direct child of the scroll view. */
   onAnchorLayout: (event: LayoutChangeEvent) => void;
 }
