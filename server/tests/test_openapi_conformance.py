@@ -52,7 +52,7 @@ def fetch_access_token(api_url, role):
 @pytest.mark.parametrize("role", PATH_PATTERNS)
 def test_generated_requests_get_only_documented_responses(api_url, role, tmp_path):
     command = [
-        *[Path(sys.executable).with_name("schemathesis"), "run", SERVER_DIRECTORY / "openapi.json"],
+        *[sys.executable, "-m", "schemathesis.cli", "run", SERVER_DIRECTORY / "openapi.json"],
         f"--url={api_url}",
         f"--header=Authorization: Bearer {fetch_access_token(api_url, role)}",
         f"--include-path-regex={PATH_PATTERNS[role]}",
