@@ -3,14 +3,12 @@
   nameEn: Latex
   nameAr: اللاتكس (المطاط الطبيعي)
   synonyms: [rubber, natural rubber, latex gloves, latex allergy, اللاتكس, لاتيكس, المطاط, حساسية اللاتكس]
-  quickPickKinds: [allergy]
 
 - code: egg
   kinds: [allergy, pastReaction]
   nameEn: Eggs
   nameAr: البيض
   synonyms: [egg, egg white, egg protein, egg allergy, بياض البيض, حساسية البيض]
-  quickPickKinds: [allergy]
 
 - code: milk-protein
   kinds: [allergy, pastReaction]
@@ -29,7 +27,6 @@
   nameEn: Peanuts
   nameAr: الفول السوداني
   synonyms: [peanut, groundnuts, peanut oil, arachis oil, peanut butter, peanut allergy, سوداني, فستق العبيد, زبدة الفول السوداني, حساسية الفول السوداني]
-  quickPickKinds: [allergy]
 
 - code: soy
   kinds: [allergy, pastReaction]
