@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isolateText } from '@/i18n';
@@ -35,42 +35,45 @@ export function useDoseActions(): DoseActions {
   const { showToast } = useToast();
   const isLocked = useRef(false);
 
-  async function saveLogs(logs: DoseLogFields[]): Promise<boolean> {
-    try {
-      await Promise.all(logs.map((log) => records.saveRecord('doseLogs', log)));
-      return true;
-    } catch {
-      haptics.playFeedback('warning');
-      showToast({ message: t('today.toast.failed') });
-      return false;
+  return useMemo<DoseActions>(() => {
+    async function saveLogs(logs: DoseLogFields[]): Promise<boolean> {
+      try {
+        await Promise.all(logs.map((log) => records.saveRecord('doseLogs', log)));
+        return true;
+      } catch {
+        haptics.playFeedback('warning');
+        showToast({ message: t('today.toast.failed') });
+        return false;
+      }
     }
-  }
 
-  function createMessage([dose, ...otherDoses]: Dose[], action: DoseAction): string {
-    if (!dose || otherDoses.length > 0) return t('today.toast.allTaken');
-    const name = isolateText(getMedicationName(dose.medication));
-    return t(`today.toast.${action}`, { name, minutes: SNOOZE_MINUTES });
-  }
+    function createMessage([dose, ...otherDoses]: Dose[], action: DoseAction): string {
+      if (!dose || otherDoses.length > 0) return t('today.toast.allTaken');
+      const name = isolateText(getMedicationName(dose.medication));
+      return t(`today.toast.${action}`, { name, minutes: SNOOZE_MINUTES });
+    }
 
-  async function logDoses(doses: Dose[], action: DoseAction, actionTime: number): Promise<void> {
-    if (isLocked.current) return;
-    isLocked.current = true;
-    const isSaved = await saveLogs(doses.map((dose) => createDoseLog(dose, action, actionTime)));
-    setTimeout(() => (isLocked.current = false), DOUBLE_TAP_INTERVAL_MS);
-    if (!isSaved) return;
+    async function logDoses(doses: Dose[], action: DoseAction, actionTime: number): Promise<void> {
+      if (isLocked.current) return;
+      isLocked.current = true;
+      const isSaved = await saveLogs(doses.map((dose) => createDoseLog(dose, action, actionTime)));
+      setTimeout(() => (isLocked.current = false), DOUBLE_TAP_INTERVAL_MS);
+      if (!isSaved) return;
 
-    haptics.playFeedback(action === 'taken' ? 'success' : 'selection');
-    showToast({
-      message: createMessage(doses, action),
-      onUndo: () => void saveLogs(doses.map((dose) => createUndoLog(dose, Date.now()))),
-    });
-  }
+      haptics.playFeedback(action === 'taken' ? 'success' : 'selection');
+      showToast({
+        message: createMessage(doses, action),
+        onUndo: () => void saveLogs(doses.map((dose) => createUndoLog(dose, Date.now()))),
+      });
+    }
 
-  return {
-    logDoses: (doses, action, actionTime = Date.now()) => void logDoses(doses, action, actionTime),
-    logAsNeededDose: (medication) => {
-      const now = Date.now();
-      void logDoses([createAsNeededDose(medication, randomUUID(), now)], 'taken', now);
-    },
-  };
+    return {
+      logDoses: (doses, action, actionTime = Date.now()) =>
+        void logDoses(doses, action, actionTime),
+      logAsNeededDose: (medication) => {
+        const now = Date.now();
+        void logDoses([createAsNeededDose(medication, randomUUID(), now)], 'taken', now);
+      },
+    };
+  }, [t, records, haptics, showToast]);
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,10 +22,16 @@ interface DoseCardProps {
   alertState: AlertState;
   now: number;
   actions: DoseActions;
-  onPress: () => void;
+  onSelect: (doseId: string) => void;
 }
 
-export function DoseCard({ dose, alertState, now, actions, onPress }: DoseCardProps): ReactElement {
+function DoseCardContent({
+  dose,
+  alertState,
+  now,
+  actions,
+  onSelect,
+}: DoseCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDetail } = useDoseText(now);
   const state = getDoseState(dose, now);
@@ -52,7 +59,7 @@ export function DoseCard({ dose, alertState, now, actions, onPress }: DoseCardPr
         alertState={alertState}
         detail={formatDetail(dose)}
         tag={state !== 'due' && state !== 'upcoming' && <DoseStateTag state={state} />}
-        onPress={onPress}
+        onPress={() => onSelect(dose.id)}
       />
       {isOpenDose(dose, now) && (
         <View style={styles.buttons}>
@@ -87,6 +94,9 @@ export function DoseCard({ dose, alertState, now, actions, onPress }: DoseCardPr
     </Card>
   );
 }
+
+// Each log rebuilds every dose object, so comparing by value lets the unchanged cards skip rendering.
+export const DoseCard = memo(DoseCardContent, isEqual);
 
 const BORDER_WIDTH = 1.5;
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAssessments } from '@/hooks/use-assessments';
 import type { DoseActions } from '@/hooks/use-dose-actions';
 import { useFormatters } from '@/i18n';
-import { getDoseState, getWallDay, type Dose } from '@/models/schedule';
+import { getDoseState, getWallDay } from '@/models/schedule';
 import type { DoseGroup } from '@/models/today';
 import { Button, SectionHeading } from '@/ui/components';
 import { useDoseText } from '@/ui/history/use-dose-text';
@@ -18,7 +18,7 @@ interface DoseGroupSectionProps {
   selectedDay: number;
   now: number;
   actions: DoseActions;
-  onSelectDose: (dose: Dose) => void;
+  onSelectDose: (doseId: string) => void;
 }
 
 export function DoseGroupSection({
@@ -65,7 +65,7 @@ export function DoseGroupSection({
           alertState={getMedicationState(dose.medication.id)}
           now={now}
           actions={actions}
-          onPress={() => onSelectDose(dose)}
+          onSelect={onSelectDose}
         />
       ))}
     </View>

@@ -96,7 +96,7 @@ export function TodayScreen(): ReactElement {
             selectedDay={selectedDay}
             now={now}
             actions={actions}
-            onSelectDose={({ id }) => setSelectedDoseId(id)}
+            onSelectDose={setSelectedDoseId}
           />
         )}
         emptyContent={
