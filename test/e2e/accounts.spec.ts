@@ -45,8 +45,10 @@ test('a patient who signs up reaches Today', async ({ page }) => {
   await pressButton(page, 'Create account');
 
   await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
-  const { data } = await anonymousApi.logIn({ body: { email, password: PASSWORD } });
-  expect(data.user).toMatchObject({ role: 'patient', locale: 'en', timeZone: 'Asia/Riyadh' });
+  // The app sends the time zone in a request after the sign-up.
+  await expect
+    .poll(async () => (await anonymousApi.logIn({ body: { email, password: PASSWORD } })).data.user)
+    .toMatchObject({ role: 'patient', locale: 'en', timeZone: 'Asia/Riyadh' });
 });
 
 test('acceptance check 12: a pending professional sees only the pending screen', async ({
